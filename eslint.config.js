@@ -1,0 +1,50 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// A layer may import only from the layers after it.
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'data',
+  'device',
+  'icons',
+  'theme',
+  'saving',
+  'todotxt',
+];
+const upwardImports = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
+  message: 'Imports point down the layers in docs/architecture.md.',
+}));
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'ios', 'android', '.expo', 'test-results']),
+  expo,
+  {
+    files: ['src/**', 'App.tsx', 'index.ts'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...upwardImports, { target: './src', from: ['./dev', './test'] }] },
+      ],
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks toSorted.' }],
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['src/saving/**', 'src/todotxt/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(react|expo|zustand|@)', message: 'This layer is pure TypeScript.' }] },
+      ],
+    },
+  },
+  {
+    files: ['*.js', 'test/**', 'dev/**', 'scripts/**', 'plugins/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);

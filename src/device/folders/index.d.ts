@@ -1,0 +1,3 @@
+import type { Folders } from './types';
+
+export const folders: Folders;
