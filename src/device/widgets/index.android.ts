@@ -1,0 +1,48 @@
+import { PixelRatio } from 'react-native';
+import {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+  type WidgetInfo,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
+import { paletteOf, type Scheme } from '../../theme/palette';
+import { dayOf } from '../../todotxt/days';
+import { readSnapshot, storeSnapshot } from './android/storedSnapshot';
+import { TodayWidget } from './android/TodayWidget';
+import { faceOn } from './face';
+import { WIDGET_NAME } from './identity';
+import { widgetLinks } from './links';
+import type { Widgets, WidgetSnapshot } from './types';
+
+function draw(snapshot: WidgetSnapshot, size: WidgetInfo): WidgetRepresentation {
+  const { theme, colorMode } = snapshot;
+  const face = faceOn(dayOf(new Date()), snapshot);
+  const inScheme = (scheme: Scheme) =>
+    TodayWidget({
+      face,
+      palette: paletteOf(theme, scheme),
+      links: widgetLinks(),
+      size,
+      fontScale: PixelRatio.getFontScale(),
+    });
+
+  // Given both, the launcher follows the system's mode without waking the app.
+  return colorMode === 'system' ? { light: inScheme('light'), dark: inScheme('dark') } : inScheme(colorMode);
+}
+
+export const widgets: Widgets = {
+  register() {
+    registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
+      renderWidget(draw(await readSnapshot(), widgetInfo));
+    });
+  },
+
+  async show(snapshot) {
+    // Stored first, so that a background refresh cannot draw the older snapshot over this one.
+    try {
+      await storeSnapshot(snapshot);
+    } finally {
+      await requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: (info) => draw(snapshot, info) });
+    }
+  },
+};
