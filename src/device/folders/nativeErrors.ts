@@ -1,0 +1,16 @@
+import type { ProblemCode } from '../../../modules/plaindue-device';
+import { FileError, type FileProblem } from '../../saving/fileAccess';
+
+const PROBLEMS: Record<string, FileProblem> = {
+  ERR_MISSING: 'missing',
+  ERR_REVOKED: 'revoked',
+  ERR_NOT_DOWNLOADED: 'notDownloaded',
+  ERR_TOO_LARGE: 'tooLarge',
+} satisfies Record<ProblemCode, FileProblem>;
+
+const codeOf = (error: unknown): string =>
+  typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
+
+export function throwFileError(error: unknown, fileName?: string): never {
+  throw new FileError(PROBLEMS[codeOf(error)] ?? 'failed', fileName, error);
+}
