@@ -1,0 +1,48 @@
+import { getAllScheduledNotificationsAsync } from 'expo-notifications';
+import { androidDevice } from '../../../modules/plaindue-device';
+import { CHANNEL, createChannel } from './androidChannel';
+import { scheduleAt } from './scheduleAt';
+
+/** How long after its time Android may take to deliver an inexact alarm. */
+const LATENESS_MS = 60 * 60 * 1000;
+
+const setAlarm = (id: string, fireAt: number, title: string | null) =>
+  scheduleAt(id, new Date(fireAt), { title, sound: true, data: { fireAt } }, CHANNEL);
+
+export async function schedule(id: string, fireAt: Date, title: string): Promise<void> {
+  // Before Android 13 permission needs no question, so nothing else has made the channel.
+  await createChannel();
+  await setAlarm(id, fireAt.getTime(), title);
+}
+
+async function storedReminders() {
+  return (await getAllScheduledNotificationsAsync()).map(({ identifier, content }) => ({
+    id: identifier,
+    fireAt: Number(content.data?.fireAt),
+    title: content.title,
+  }));
+}
+
+let wereSetExact: boolean | undefined;
+
+/**
+ * The library lists its own records, which outlive the alarms when the app is force-stopped or loses the
+ * right to exact ones. An inexact alarm also stays so once that right is given. So the alarms are set
+ * again once a launch, and whenever the right changes.
+ */
+async function restoreAlarms() {
+  const areExact = await androidDevice.exactAlarmsAllowed();
+  if (areExact === wereSetExact) return;
+  const coming = (await storedReminders()).filter(({ fireAt }) => fireAt > Date.now());
+  await Promise.all(coming.map(({ id, fireAt, title }) => setAlarm(id, fireAt, title)));
+  wereSetExact = areExact;
+}
+
+export async function pending(): Promise<string[]> {
+  await restoreAlarms();
+  const stored = await storedReminders();
+  const now = Date.now();
+  // No plan holds a time that has passed, so reporting a late alarm would get it cancelled unseen.
+  const isOnItsWay = (fireAt: number) => fireAt <= now && now - fireAt < LATENESS_MS;
+  return stored.filter(({ fireAt }) => !isOnItsWay(fireAt)).map(({ id }) => id);
+}
