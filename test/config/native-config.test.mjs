@@ -8,7 +8,7 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 
 const require = createRequire(import.meta.url);
-const { AndroidConfig, IOSConfig } = require('expo/config-plugins');
+const { IOSConfig, XML } = require('expo/config-plugins');
 const plist = require('@expo/plist').default;
 const { version } = require('../../package.json');
 
@@ -40,7 +40,7 @@ const VARIANTS = [
 ];
 
 const readText = (...parts) => readFileSync(path.join(...parts), 'utf8');
-const readManifest = async (file) => (await AndroidConfig.Manifest.readAndroidManifestAsync(file)).manifest;
+const readManifest = async (file) => (await XML.parseXMLAsync(readText(file))).manifest;
 const shortName = (element) => element.$['android:name'].split('.').at(-1);
 
 const run = (command, args, cwd, env) =>
