@@ -1,4 +1,12 @@
-import type { Day } from './days';
+import { type Day, shiftDay } from './days';
+import { clip, displayOf } from './display';
+import { type Region, clockLabel, relativeLabel } from './labels';
+import { isForToday, todaySections } from './sections';
+import type { SortOrder } from './sorting';
+import type { TaskLine } from './taskLine';
+
+const DAYS_COVERED = 14;
+const TASKS_SHOWN = 5;
 
 export interface OutlookTask {
   title: string;
@@ -16,4 +24,38 @@ export interface DayOutlook {
   overdueCount: number;
   /** The first five. */
   tasks: OutlookTask[];
+}
+
+function glanceAt(task: TaskLine, day: Day, region: Region): OutlookTask {
+  const { due, reminder } = task;
+  const dueLabel = due ? relativeLabel(due, day, region) : '';
+  return {
+    title: clip(displayOf(task).title, 100),
+    priority: task.priority ?? '',
+    label: due === day && reminder ? clockLabel(reminder, region) : dueLabel,
+    overdue: due !== null && due < day,
+  };
+}
+
+/** Today and the days after it, for the widgets and the badge. */
+export function outlookOf(
+  tasks: readonly TaskLine[],
+  order: SortOrder,
+  today: Day,
+  region: Region,
+): DayOutlook[] {
+  // The last day's list holds every earlier day's, in the same order.
+  const ordered = todaySections(tasks, order, shiftDay(today, DAYS_COVERED - 1)).flatMap(
+    ({ lines }) => lines,
+  );
+  return Array.from({ length: DAYS_COVERED }, (_, ahead) => {
+    const day = shiftDay(today, ahead);
+    const listed = ordered.filter((task) => isForToday(task, day));
+    return {
+      day,
+      count: listed.length,
+      overdueCount: listed.filter(({ due }) => due && due < day).length,
+      tasks: listed.slice(0, TASKS_SHOWN).map((task) => glanceAt(task, day, region)),
+    };
+  });
 }

@@ -1,0 +1,22 @@
+import { groupBy } from './collections';
+import type { Day } from './days';
+import { completionDateOf } from './taskLine';
+
+/** A line of done.txt. There may be 100,000, so only those that come into view are parsed. */
+export interface ArchivedLine {
+  id: number;
+  raw: string;
+  day: Day | null;
+}
+
+export const archivedLines = (raws: readonly string[]) =>
+  raws.map((raw, id): ArchivedLine => ({ id, raw, day: completionDateOf(raw) }));
+
+/** Newest first, within a day too. Lines without a completion date come last. */
+export function archiveDays(lines: readonly ArchivedLine[]): { day: Day | null; lines: ArchivedLine[] }[] {
+  const days = groupBy(lines, (line) => line.day ?? '');
+  return [...days.keys()]
+    .sort()
+    .reverse()
+    .map((day) => ({ day: day || null, lines: days.get(day)?.reverse() ?? [] }));
+}

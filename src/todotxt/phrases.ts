@@ -1,0 +1,43 @@
+/** Finds a date written in English words. This brings in a large parser, so it is loaded late. */
+import { casual } from 'chrono-node/en';
+import { type Clock, type Day, clockOf, dayOf, nextWeekday } from './days';
+import { setDue, setTag } from './lineEdits';
+import { parseLine } from './taskLine';
+import { tokensOf, withoutTokens } from './tokens';
+
+const LONGEST_LINE = 500;
+// The parser also takes these for dates, but in a task they are mostly just words.
+const DOUBTFUL =
+  /^(now|may|march|sat|sun|wed|(the |this )?(second|day|week|month|year|morning|afternoon|evening|night)|for .*)$|\d\/\d/i;
+
+export interface DatePhrase {
+  day: Day;
+  clock: Clock | null;
+  /** The line with the phrase swapped for tags. */
+  line: string;
+}
+
+export function findDatePhrase(raw: string, now: Date): DatePhrase | null {
+  if (raw.length > LONGEST_LINE || /[\r\n]/.test(raw)) return null;
+  const task = parseLine(raw);
+  if (task.completed) return null;
+
+  const mask = (text: string) => '#'.repeat(text.length);
+  let words = task.text.padStart(raw.length).replace(/\S+:\/\/\S+|`[^`]*`/g, mask);
+  for (const { start, end } of tokensOf(raw)) {
+    words = words.slice(0, start) + mask(words.slice(start, end)) + words.slice(end);
+  }
+  const found = casual.parse(words, now, { forwardDate: true }).findLast(({ text }) => !DOUBTFUL.test(text));
+  if (!found) return null;
+
+  const { start, index, text } = found;
+  const clock = start.isCertain('hour') ? clockOf(start.date()) : null;
+  let day = dayOf(start.date());
+  // As with due:fri, a weekday never means today.
+  if (day === dayOf(now) && start.isCertain('weekday') && !start.isCertain('day')) {
+    day = nextWeekday(day, now.getDay());
+  }
+  const leadIn = /\b(on|by|due) $/i.exec(raw.slice(0, index))?.[0].length ?? 0;
+  const dated = setDue(withoutTokens(raw, [{ start: index - leadIn, end: index + text.length }]), day);
+  return { day, clock, line: clock ? setTag(dated, 'rem', clock) : dated };
+}

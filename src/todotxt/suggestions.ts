@@ -1,0 +1,93 @@
+import { fold, nameKey, namesIn } from './matching';
+import type { TaskLine } from './taskLine';
+import { wordEnd, wordStart } from './tokens';
+
+const MOST_SHOWN = 8;
+const MOST_KEPT = 2000;
+const LONGEST_NAME = 100;
+
+export interface IndexEntry {
+  /** With its sign, which gives its type. */
+  token: string;
+  useCount: number;
+  lastUsed: number;
+}
+
+/** Ranked by use, then by recency. */
+export type SuggestionIndex = readonly IndexEntry[];
+
+type Update = (known: IndexEntry, uses: number) => IndexEntry;
+
+function updated(index: SuggestionIndex, uses: [token: string, count: number][], update: Update) {
+  const entries = new Map(index.map((entry) => [nameKey(entry.token), entry]));
+  let changed = false;
+  for (const [token, count] of uses) {
+    if (token.length > LONGEST_NAME) continue;
+    const known = entries.get(nameKey(token)) ?? { token, useCount: 0, lastUsed: 0 };
+    const entry = update(known, count);
+    changed ||= entry !== known;
+    entries.set(nameKey(token), entry);
+  }
+  if (!changed) return index;
+  return [...entries.values()]
+    .sort((one, other) => other.useCount - one.useCount || other.lastUsed - one.lastUsed)
+    .slice(0, MOST_KEPT);
+}
+
+/** A name was used at least as often as the file holds it, so reading the file again adds nothing. */
+export function learnFromFile(index: SuggestionIndex, tasks: readonly TaskLine[]): SuggestionIndex {
+  return updated(
+    index,
+    namesIn(tasks).map((group) => [group.name, group.tasks.length]),
+    (known, useCount) => (useCount > known.useCount ? { ...known, useCount } : known),
+  );
+}
+
+export function learnFromTyping(
+  index: SuggestionIndex,
+  names: readonly string[],
+  now: number,
+): SuggestionIndex {
+  return updated(
+    index,
+    names.map((name) => [name, 1]),
+    (known, uses) => ({ ...known, useCount: known.useCount + uses, lastUsed: now }),
+  );
+}
+
+const DAY_CHOICES = ['today', 'tomorrow', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun', '1w', '2w', '1m'];
+const TAG_CHOICES = [
+  ...DAY_CHOICES.flatMap((day) => [`due:${day}`, `t:${day}`]),
+  ...['1d', '1b', '1w', '2w', '1m', '1y', '+1w', '+1m', '+1d', '+1y'].map((step) => `rec:${step}`),
+];
+
+/** Whole words that could finish the one at the caret. */
+export function suggest(text: string, caret: number, index: SuggestionIndex): string[] {
+  const typed = fold(text.slice(wordStart(text, caret), caret));
+  if (/^(due|t|rec):/.test(typed))
+    return TAG_CHOICES.filter((tag) => tag.startsWith(typed)).slice(0, MOST_SHOWN);
+  if (!/^[+@]/.test(typed)) return [];
+  const found: string[] = [];
+  for (const { token } of index) {
+    if (fold(token).startsWith(typed) && found.push(token) === MOST_SHOWN) break;
+  }
+  return found;
+}
+
+export interface Typed {
+  text: string;
+  caret: number;
+}
+
+export function finishWord({ text, caret }: Typed, word: string): Typed {
+  const before = `${text.slice(0, wordStart(text, caret))}${word} `;
+  return { text: before + text.slice(wordEnd(text, caret)).replace(/^ /, ''), caret: before.length };
+}
+
+/** Begins a new word with `sign` at the caret, or after the word that the caret is in. */
+export function beginWord({ text, caret }: Typed, sign: string): Typed {
+  const atStart = wordStart(text, caret) === caret;
+  const at = atStart ? caret : wordEnd(text, caret);
+  const before = text.slice(0, at) + (atStart ? '' : ' ') + sign;
+  return { text: before + text.slice(at).replace(/^\S/, ' $&'), caret: before.length };
+}

@@ -1,0 +1,111 @@
+import type { Clock, Day } from './days';
+import { type Recurrence, readClock, readDay, readRecurrence } from './spelling';
+import { tokensOf } from './tokens';
+
+/** One line of a file. Only `raw` is ever written; the rest is read from it. */
+export interface TaskLine {
+  /** Follows the task through edits for as long as the app runs. */
+  readonly id: number;
+  readonly raw: string;
+  readonly completed: boolean;
+  readonly priority: string | null;
+  readonly completionDate: Day | null;
+  readonly creationDate: Day | null;
+  /** The end of `raw`, after the marks and dates that open it. */
+  readonly text: string;
+  readonly projects: readonly string[];
+  readonly contexts: readonly string[];
+  /** The first value of each key. Keys are in lower case. */
+  readonly tags: ReadonlyMap<string, string>;
+  readonly due: Day | null;
+  readonly start: Day | null;
+  readonly rec: Recurrence | null;
+  readonly reminder: Clock | null;
+}
+
+export const PRIORITIES = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+
+const NO_NAMES: readonly string[] = [];
+const NO_TAGS: ReadonlyMap<string, string> = new Map();
+const PRIORITY = /\([A-Z]\) /y;
+const DATE = /\d{4}-\d\d-\d\d(?: |$)/y;
+export const PRIORITY_WIDTH = '(A) '.length;
+export const DATE_WIDTH = 'YYYY-MM-DD '.length;
+
+export function priorityAt(raw: string, index: number): string | null {
+  PRIORITY.lastIndex = index;
+  return raw[index] === '(' && PRIORITY.test(raw) ? raw.charAt(index + 1) : null;
+}
+
+function dateAt(raw: string, index: number): Day | null {
+  DATE.lastIndex = index;
+  return DATE.test(raw) ? readDay(raw.slice(index, index + 10)) : null;
+}
+
+const pastPriority = (raw: string, index: number) =>
+  priorityAt(raw, index) ? index + PRIORITY_WIDTH : index;
+
+export const completionDateOf = (raw: string) =>
+  raw.startsWith('x ') ? dateAt(raw, pastPriority(raw, 2)) : null;
+
+let lastId = 0;
+export const newTaskId = () => ++lastId;
+
+export function parseLine(raw: string, id = newTaskId()): TaskLine {
+  const completed = raw.startsWith('x ');
+  const priority = priorityAt(raw, 0);
+  const completionDate = completionDateOf(raw);
+  // Some tools leave the priority in a done line, before or after the completion date.
+  let index = pastPriority(raw, completed ? 2 : 0);
+  if (completionDate) index = pastPriority(raw, index + DATE_WIDTH);
+  const creationDate = dateAt(raw, index);
+  const text = raw.slice(creationDate ? index + DATE_WIDTH : index);
+
+  let projects: string[] | undefined;
+  let contexts: string[] | undefined;
+  let tags: Map<string, string> | undefined;
+  for (const { type, key, value } of tokensOf(text)) {
+    if (type === 'project') projects = withName(projects, value);
+    else if (type === 'context') contexts = withName(contexts, value);
+    else if (!(tags ??= new Map()).has(key)) tags.set(key, value);
+  }
+
+  return {
+    id,
+    raw,
+    completed,
+    priority,
+    completionDate,
+    creationDate,
+    text,
+    projects: projects ?? NO_NAMES,
+    contexts: contexts ?? NO_NAMES,
+    tags: tags ?? NO_TAGS,
+    due: tags ? readDay(tags.get('due')) : null,
+    start: tags ? readDay(tags.get('t')) : null,
+    rec: tags ? readRecurrence(tags.get('rec')) : null,
+    reminder: tags ? readClock(tags.get('rem')) : null,
+  };
+}
+
+// Most lines have one name of a type, and a literal takes a fraction of the memory of a grown array.
+function withName(names: string[] | undefined, name: string): string[] {
+  if (!names) return [name];
+  names.push(name);
+  return names;
+}
+
+export const parseLines = (raws: readonly string[]) => raws.map((raw) => parseLine(raw));
+
+export const rawsOf = (tasks: readonly TaskLine[]) => tasks.map((task) => task.raw);
+
+/** The non-blank lines of a text, whatever ends them. */
+export function splitLines(text: string): string[] {
+  return text.split(text.includes('\r') ? /[\r\n]/ : '\n').filter((line) => line.trim() !== '');
+}
+
+/** Its projects and contexts with their signs: `+House`, `@phone`. */
+export const namesOf = (task: TaskLine) => [
+  ...task.projects.map((name) => `+${name}`),
+  ...task.contexts.map((name) => `@${name}`),
+];

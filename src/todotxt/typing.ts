@@ -1,0 +1,41 @@
+/** Turns what was typed into what is saved. */
+import type { Day } from './days';
+import { appendWord, setCreationDate, setTag } from './lineEdits';
+import { nameKey } from './matching';
+import { readTypedDay } from './spelling';
+import { namesOf, parseLine, splitLines } from './taskLine';
+
+export function expandTypedDays(raw: string, today: Day): string {
+  const { tags } = parseLine(raw);
+  return ['due', 't'].reduce((line, key) => {
+    const day = readTypedDay(tags.get(key) ?? '', today);
+    return day ? setTag(line, key, day) : line;
+  }, raw);
+}
+
+/** What the screen gives to a task that is added on it. */
+export interface Inherited {
+  due?: Day;
+  names?: readonly string[];
+}
+
+export function capturedLines(
+  typed: string,
+  today: Day,
+  addCreationDate: boolean,
+  inherited: Inherited = {},
+) {
+  return splitLines(typed).map((line) => {
+    let raw = expandTypedDays(line.trim(), today).replace(/^\([a-z]\) /, (mark) => mark.toUpperCase());
+    const task = parseLine(raw);
+    if (task.completed) return raw;
+    const present = namesOf(task).map(nameKey);
+    for (const name of inherited.names ?? [])
+      if (!present.includes(nameKey(name))) raw = appendWord(raw, name);
+    if (inherited.due && !task.tags.has('due')) raw = setTag(raw, 'due', inherited.due);
+    return addCreationDate && !task.creationDate ? setCreationDate(raw, today) : raw;
+  });
+}
+
+export const editedLines = (typed: string, today: Day) =>
+  splitLines(typed).map((raw) => expandTypedDays(raw, today));
