@@ -1,0 +1,94 @@
+import { type Bytes, FileError, type Folder, MAX_FILE_BYTES, sameBytes, startsWithBytes } from './fileAccess';
+import { decode, encode } from './fileText';
+import type { Timing } from './timing';
+
+const TIME_LIMIT_MS = 15_000;
+const RETRY_MS = 200;
+const RETRIES = 10;
+
+export type FileKind = 'todo' | 'done';
+
+/** What a write that was killed leaves behind: nothing, or the start of what it meant to write. */
+export const isCutOff = (found: Bytes | null, meant: Bytes) =>
+  !found || (found.length < meant.length && startsWithBytes(meant, found));
+
+export const isConflictCopy = (name: string) => /^todo\b.*conflict.*\.txt$/i.test(name.replace('_', ' '));
+
+/** todo.txt or done.txt, in whatever letter case the folder has it, with a time limit on each call. */
+export class TaskFile {
+  name: string;
+  /** Whether the file had content when it was last seen. */
+  hadContent = false;
+  private lastWrite: Promise<unknown> = Promise.resolve();
+  /** Spares decoding and encoding while the file stays as it is. */
+  private last: { text: string; bytes: Bytes } | null = null;
+
+  constructor(
+    private readonly folder: Folder,
+    private readonly kind: FileKind,
+    private readonly timing: Timing,
+  ) {
+    this.name = `${kind}.txt`;
+  }
+
+  /** Sync tools leave a file gone, empty or still loading for a moment, so that is only believed after a while. */
+  async read(): Promise<Bytes | null> {
+    for (let retries = RETRIES; ; retries--) {
+      try {
+        const bytes = await this.readNow();
+        if (bytes?.length || !this.hadContent || !retries) {
+          this.hadContent = !!bytes?.length;
+          return bytes;
+        }
+      } catch (error) {
+        if (!retries || !(error instanceof FileError) || error.problem !== 'notDownloaded') throw error;
+      }
+      await new Promise<void>((resolve) => this.timing.after(RETRY_MS, resolve));
+    }
+  }
+
+  async readText(): Promise<string> {
+    const bytes = await this.read();
+    return bytes ? decode(bytes, this.name) : '';
+  }
+
+  bytesOf(text: string): Bytes {
+    if (this.last?.text !== text) this.last = { text, bytes: encode(text) };
+    return this.last.bytes;
+  }
+
+  textOf(bytes: Bytes): string {
+    if (!this.last || !sameBytes(this.last.bytes, bytes))
+      this.last = { text: decode(bytes, this.name), bytes };
+    return this.last.text;
+  }
+
+  /** False if the file no longer holds `expected`. */
+  async write(bytes: Bytes, expected: Bytes | null): Promise<boolean> {
+    if (bytes.length > MAX_FILE_BYTES) throw new FileError('tooLarge', this.name);
+    const writing = this.folder.write(this.name, bytes, expected);
+    this.lastWrite = writing.catch(() => {});
+    const written = await this.inTime(writing);
+    if (written) this.hadContent = bytes.length > 0;
+    return written;
+  }
+
+  private readNow(): Promise<Bytes | null> {
+    // A write that ran out of time may still land, and until it ends no read can tell whether it did.
+    return this.inTime(this.lastWrite.then(() => this.find()));
+  }
+
+  private async find(): Promise<Bytes | null> {
+    const bytes = await this.folder.read(this.name);
+    if (bytes) return bytes;
+    const name = (await this.folder.list()).find((other) => other.toLowerCase() === `${this.kind}.txt`);
+    return name ? this.folder.read((this.name = name)) : null;
+  }
+
+  private inTime<T>(work: Promise<T>): Promise<T> {
+    return new Promise((resolve, reject) => {
+      const cancel = this.timing.after(TIME_LIMIT_MS, () => reject(new FileError('timedOut', this.name)));
+      work.then(resolve, reject).finally(cancel);
+    });
+  }
+}

@@ -1,0 +1,25 @@
+/** A `ReminderScheduler` that holds reminders in memory and records each call. */
+export class RecordingScheduler {
+  cap = 64;
+  status = 'granted';
+  held = new Map();
+  calls = [];
+
+  async schedule(id, fireAt, title) {
+    this.calls.push(`schedule ${title}`);
+    this.held.set(id, { fireAt, title });
+  }
+
+  async cancel(id) {
+    this.calls.push(`cancel ${this.held.get(id).title}`);
+    this.held.delete(id);
+  }
+
+  async pending() {
+    return [...this.held.keys()];
+  }
+
+  async permission() {
+    return this.status;
+  }
+}

@@ -1,0 +1,229 @@
+// One seeded life of a todo.txt: a user, an outside writer, bad writes and crashes, then an audit.
+// Every task has a unique word (k7;). The user stamps each edit u:N; and the outside writer o:N;.
+import { addition } from '../../src/saving/edits';
+import { FileError, sameBytes } from '../../src/saving/fileAccess';
+import { linesOf } from '../../src/saving/fileText';
+import { TodoWriter } from '../../src/saving/todoWriter';
+import { complete, reopen, setPriority, setTag } from '../../src/todotxt/lineEdits';
+import { ManualTiming } from '../stand-ins/manualTiming';
+import { MemoryFolder } from '../stand-ins/memoryFolder';
+import { MemoryStore } from '../stand-ins/memoryStore';
+import { seeded } from './seeded';
+
+const never = () => new Promise(() => {});
+const taskOf = (raw) => /k\d+;/.exec(raw)?.[0];
+const stampOf = (raw, side) => new RegExp(`${side}:\\d+;`).exec(raw)?.[0];
+
+class Life {
+  folder = new MemoryFolder();
+  store = new MemoryStore();
+  timing = new ManualTiming();
+  log = [];
+  steps = 0;
+  serial = 0;
+  calm = false;
+  /** By side, then by task: the stamp that must survive. */
+  owed = { u: new Map(), o: new Map() };
+  deleted = { u: new Set(), o: new Set() };
+  /** Files whose last write was torn. */
+  torn = new Set();
+  scrambled = false;
+
+  constructor(seed, crashAt) {
+    Object.assign(this, seeded(seed), { crashAt });
+    this.put(
+      'todo.txt',
+      Array.from({ length: this.below(6) }, () => this.stamp(this.newTask(), 'o')),
+    );
+    if (this.chance(0.5)) this.put('done.txt', [this.stamp(`x 2030-01-01 ${this.newTask()}`, 'o')]);
+  }
+
+  lines = (name) => linesOf(this.folder.text(name) ?? '');
+  put = (name, raws) => this.folder.put(name, raws.map((raw) => `${raw}\n`).join(''));
+  newTask = () => `Prüfen k${++this.serial};`;
+
+  stamp(raw, side) {
+    const stamped = setTag(raw, side, `${++this.serial};`);
+    if (side === 'o') this.owed.o.set(taskOf(raw), stampOf(stamped, 'o'));
+    return stamped;
+  }
+
+  vary(raw) {
+    if (raw.startsWith('x ')) return this.chance(0.5) ? reopen(raw) : raw;
+    return this.pick([complete(raw, '2030-01-14'), setPriority(raw, this.pick([...'AB'])), raw]);
+  }
+
+  /** Whoever deletes a line gives up the stamps that they saw on it. */
+  forget(raw) {
+    for (const side of ['u', 'o']) {
+      if (this.owed[side].get(taskOf(raw)) === stampOf(raw, side)) this.owed[side].delete(taskOf(raw));
+    }
+  }
+
+  userActs() {
+    const { writer, process } = this;
+    if (!writer || !process.alive || !this.listShown) return;
+    const line = this.pick(writer.state.lines);
+    let edits = [addition(this.stamp(this.newTask(), 'u'))];
+    if (this.lastEffects && this.chance(0.15)) {
+      edits = writer.reversalOf(this.lastEffects).edits;
+      edits = edits.map((edit) => ({ ...edit, raw: edit.raw && this.stamp(edit.raw, 'u') }));
+    } else if (line && this.chance(0.7)) {
+      edits = [{ id: line.id, raw: this.chance(0.25) ? null : this.stamp(this.vary(line.raw), 'u') }];
+    }
+    this.lastEffects = writer.edit(edits);
+    if (!process.alive) return;
+    for (const { before, after } of this.lastEffects) {
+      this.log.push(`user: ${before?.raw} -> ${after?.raw}`);
+      if (before) this.forget(after?.raw.includes(stampOf(before.raw, 'o')) ? '' : before.raw);
+      if (after) this.owed.u.set(taskOf(after.raw), stampOf(after.raw, 'u'));
+      else this.deleted.u.add(before.raw);
+    }
+  }
+
+  outsiderActs() {
+    const text = this.folder.text();
+    if (text === null || text.includes('\uFFFD') || (this.torn.has('todo.txt') && this.chance(0.8))) return;
+    this.scrambled ||= this.torn.has('todo.txt');
+    const raws = this.lines('todo.txt');
+    const at = this.below(raws.length);
+    const act = raws.length ? this.pick(['add', 'edit', 'edit', 'delete', 'move']) : 'add';
+    if (act === 'add') raws.push(this.stamp(this.newTask(), 'o'));
+    if (act === 'edit') raws[at] = this.stamp(this.vary(raws[at]), 'o');
+    if (act === 'move') raws.unshift(...raws.splice(at, 1));
+    if (act === 'delete') {
+      const [raw] = raws.splice(at, 1);
+      this.forget(raw);
+      // Until a write is confirmed, a deletion cannot be told from that write failing, so the line stays.
+      if (!this.writeInDoubt()) this.deleted.o.add(raw);
+    }
+    this.log.push(`outside ${act}: ${raws.join(' | ')}`);
+    this.put('todo.txt', raws);
+  }
+
+  writeInDoubt() {
+    return [...this.store.texts].some(([name, text]) => /^journal-\w+$/.test(name) && JSON.parse(text).sent);
+  }
+
+  mayCrash(process, where) {
+    const crashes = this.crashAt === undefined ? this.chance(0.015) : this.steps === this.crashAt;
+    this.steps++;
+    if (this.calm || !crashes) return;
+    this.log.push(`crash ${where}`);
+    process.kill();
+    this.onCrash();
+  }
+
+  /** Anything can happen between two calls to the folder. */
+  async meanwhile(process, where) {
+    if (process.alive && !this.calm) {
+      if (this.chance(0.1)) this.userActs();
+      if (this.chance(0.06)) this.outsiderActs();
+      if (process.alive) this.mayCrash(process, where);
+    }
+    if (!process.alive) await never();
+  }
+
+  async write(process, name, bytes, expected) {
+    await this.meanwhile(process, 'before a write');
+    const fault =
+      !this.calm && this.chance(0.2) && this.pick(['refused', 'slow', 'torn', 'gone', 'unconfirmed']);
+    if (fault === 'slow') {
+      this.timing.runOut();
+      for (let turn = this.below(60); turn > 0; turn--) await null;
+    }
+    if (!process.alive) await never();
+    if (fault === 'refused') throw new FileError('failed', name);
+    if (!sameBytes(this.folder.files.get(name) ?? null, expected)) return false;
+
+    this.folder.put(name, bytes.slice(0, fault === 'torn' ? this.below(bytes.length) : undefined));
+    if (fault === 'gone') this.folder.files.delete(name);
+    this.torn[fault === 'torn' || fault === 'gone' ? 'add' : 'delete'](name);
+    this.log.push(`write ${name} ${fault || ''}: ${this.lines(name).join(' | ')}`);
+    await this.meanwhile(process, 'after a write');
+    if (fault && fault !== 'slow') throw new FileError('failed', name);
+    return true;
+  }
+
+  async start() {
+    const process = this.store.process((name) =>
+      this.mayCrash(process, `before keeping ${name.split('.')[1]}`),
+    );
+    const folder = {
+      list: () => this.folder.list(),
+      write: (...args) => this.write(process, ...args),
+      read: async (name) => {
+        await this.meanwhile(process, 'before a read');
+        if (!this.calm && this.chance(0.02)) throw new FileError('notDownloaded', name);
+        return this.folder.read(name);
+      },
+    };
+    Object.assign(this, { process, writer: null, listShown: false, lastEffects: null });
+    this.writer = await TodoWriter.open(folder, { store: process, timing: this.timing });
+  }
+
+  async attempt(job) {
+    if (!this.process?.alive) await this.start();
+    this.log.push(job);
+    const { writer } = this;
+    const crashed = new Promise((resolve) => (this.onCrash = resolve));
+    const finished = writer[job]().then(
+      () => (this.listShown ||= writer === this.writer),
+      (error) => {
+        if (!(error instanceof FileError) || this.calm) throw error;
+      },
+    );
+    await Promise.race([finished, crashed]);
+  }
+
+  audit() {
+    const { lines, notices } = this.writer.state;
+    const saved = [...this.lines('todo.txt'), ...this.lines('done.txt')];
+    const offered = [...saved, ...notices.vanished].join('\n');
+    const faults = [];
+    const holding = {
+      u: this.scrambled ? offered : saved.join('\n'),
+      o: offered + JSON.stringify(notices.conflicts),
+    };
+    for (const side of ['u', 'o']) {
+      for (const stamp of this.owed[side].values())
+        if (!holding[side].includes(stamp)) faults.push(`lost ${stamp}`);
+    }
+    if (lines.map(({ raw }) => raw).join() !== this.lines('todo.txt').join())
+      faults.push('list and file differ');
+    // An outside edit to a torn file leaves fragments of lines, which the two checks below cannot judge.
+    if (this.scrambled) return faults;
+    if (new Set(saved.map(taskOf)).size < saved.length) faults.push('doubled');
+    // A line deleted outside while it was being archived rightly ends in done.txt.
+    const back = [
+      ...saved.filter((raw) => this.deleted.u.has(raw)),
+      ...this.lines('todo.txt').filter((raw) => this.deleted.o.has(raw)),
+    ];
+    if (back.length) faults.push(`came back: ${back}`);
+    return faults;
+  }
+}
+
+/** With `crashAt`, the app dies at exactly that step; without, at random. Answers the number of steps. */
+export async function liveOneLife(seed, crashAt) {
+  const life = new Life(seed, crashAt);
+  await life.attempt('refresh');
+  for (let round = 0; round < 8; round++) {
+    for (let acts = life.below(3); acts > 0; acts--) life.userActs();
+    if (life.chance(0.4)) life.outsiderActs();
+    await life.attempt(life.pick(['save', 'save', 'refresh', 'archive']));
+  }
+  const { steps } = life;
+  life.calm = true;
+  await life.attempt('refresh');
+  await life.attempt('save');
+
+  const faults = life.audit();
+  if (faults.length) {
+    const files = ['todo.txt', 'done.txt'].map((name) => `${name}: ${life.lines(name).join(' | ')}`);
+    throw new Error(
+      [`seed ${seed}, crash at ${crashAt}: ${faults.join(', ')}`, ...life.log, ...files].join('\n'),
+    );
+  }
+  return steps;
+}
