@@ -63,7 +63,9 @@ export async function archiveCompleted(ledger: Ledger): Promise<number> {
   const start = await startOfMove(ledger);
   // A line that was edited during that read is not saved yet, and waits for the next archive.
   const saved = new Set(ledger.state.base.lines);
-  const archiving = rawsOf(ledger.state.lines.filter((line) => line.completed && saved.has(line)));
+  const leaving = ledger.state.lines.filter((line) => line.completed && saved.has(line));
+  for (const { id, raw } of leaving) ledger.archivedHere.set(id, raw);
+  const archiving = rawsOf(leaving);
   ledger.update({ archiving, doneMove: { ...start, add: archiving, remove: [] } });
   await finishMove(ledger);
   await saveBoth(ledger);

@@ -12,6 +12,9 @@ export type FileKind = 'todo' | 'done';
 export const isCutOff = (found: Bytes | null, meant: Bytes) =>
   !found || (found.length < meant.length && startsWithBytes(meant, found));
 
+export const nameAmong = (names: string[], kind: FileKind) =>
+  names.find((name) => name.toLowerCase() === `${kind}.txt`);
+
 export const isConflictCopy = (name: string) => /^todo\b.*conflict.*\.txt$/i.test(name.replace('_', ' '));
 
 /** todo.txt or done.txt, in whatever letter case the folder has it, with a time limit on each call. */
@@ -81,7 +84,7 @@ export class TaskFile {
   private async find(): Promise<Bytes | null> {
     const bytes = await this.folder.read(this.name);
     if (bytes) return bytes;
-    const name = (await this.folder.list()).find((other) => other.toLowerCase() === `${this.kind}.txt`);
+    const name = nameAmong(await this.folder.list(), this.kind);
     return name ? this.folder.read((this.name = name)) : null;
   }
 

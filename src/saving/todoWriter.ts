@@ -39,9 +39,9 @@ export class TodoWriter {
     if (!effects.length) return effects;
     const isOnItsWay = takerOf(state.doneMove ? subtract(state.archiving, state.leavingDone) : []);
     const returning = effects.flatMap(({ id, before }) => {
-      const archivedAs = before && isOnItsWay(before.raw) ? before.raw : archivedHere.get(id);
+      const archivedAs = before ? isOnItsWay(before.raw) && before.raw : archivedHere.get(id);
       archivedHere.delete(id);
-      return archivedAs ?? [];
+      return archivedAs || [];
     });
     this.ledger.update({
       lines,

@@ -1,5 +1,6 @@
 import { groupBy } from './collections';
 import type { Day } from './days';
+import type { Section } from './sections';
 import { completionDateOf } from './taskLine';
 
 /** A line of done.txt. There may be 100,000, so only those that come into view are parsed. */
@@ -13,10 +14,10 @@ export const archivedLines = (raws: readonly string[]) =>
   raws.map((raw, id): ArchivedLine => ({ id, raw, day: completionDateOf(raw) }));
 
 /** Newest first, within a day too. Lines without a completion date come last. */
-export function archiveDays(lines: readonly ArchivedLine[]): { day: Day | null; lines: ArchivedLine[] }[] {
+export function archiveSections(lines: readonly ArchivedLine[]): Section<ArchivedLine>[] {
   const days = groupBy(lines, (line) => line.day ?? '');
   return [...days.keys()]
     .sort()
     .reverse()
-    .map((day) => ({ day: day || null, lines: days.get(day)?.reverse() ?? [] }));
+    .map((day) => ({ key: day, title: day || 'No date', lines: days.get(day)?.reverse() ?? [] }));
 }

@@ -35,3 +35,8 @@ export function oncePer<K extends object, V>(compute: (key: K) => V): (key: K) =
     return result;
   };
 }
+
+export function toggled(list: string[], item: string, same = (one: string, other: string) => one === other) {
+  const rest = list.filter((other) => !same(item, other));
+  return rest.length < list.length ? rest : [...list, item];
+}

@@ -11,6 +11,10 @@ const MOST_CHIPS = 12;
 
 const SCHEDULE_KEYS = ['due', 't', 'rec', 'rem'];
 
+/** Such a tag shows as a label or an icon, and is set by a picker. */
+export const hasOwnControl = ({ key }: Token, task: TaskLine) =>
+  SCHEDULE_KEYS.includes(key) || (key === 'pri' && task.completed);
+
 export interface TitleSpan extends Span {
   type?: TokenType;
 }
@@ -63,7 +67,7 @@ function warningsOf(task: TaskLine, tokens: Token[]): string[] {
 export const displayOf = oncePer((task: TaskLine): TaskDisplay => {
   const { text } = task;
   const tokens = tokensOf(text);
-  const labelled = ({ key }: Token) => SCHEDULE_KEYS.includes(key) || (key === 'pri' && task.completed);
+  const labelled = (token: Token) => hasOwnControl(token, task);
 
   let sentenceEnd = text.length;
   for (const token of [...tokens].reverse()) {

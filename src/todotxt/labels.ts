@@ -17,6 +17,7 @@ const SHAPES = {
   dateYear: { ...DATE, year: 'numeric' },
   full: { ...DATE, weekday: 'short' },
   fullYear: { ...DATE, weekday: 'short', year: 'numeric' },
+  hour: { hour: 'numeric' },
   clock: { timeStyle: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -51,7 +52,12 @@ export const fullDateLabel = (day: Day, today: Day, region: Region) =>
 export const dayHeading = (day: Day, today: Day, region: Region) =>
   nearWord(day, today) ?? fullDateLabel(day, today, region);
 
+export const dayInSentence = (day: Day, today: Day, region: Region) =>
+  nearWord(day, today)?.toLowerCase() ?? fullDateLabel(day, today, region);
+
 export const clockLabel = (clock: Clock, region: Region) => format(region, 'clock', '2000-01-01', clock);
+
+export const hourLabel = (clock: Clock, region: Region) => format(region, 'hour', '2000-01-01', clock);
 
 export function relativeLabel(day: Day, today: Day, region: Region): string {
   const ahead = daysBetween(today, day);

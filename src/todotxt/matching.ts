@@ -75,3 +75,20 @@ export function groupByName(tasks: readonly TaskLine[], { sign, field }: (typeof
 export const namesIn = oncePer((tasks: readonly TaskLine[]): NameGroup[] =>
   NAME_TYPES.flatMap((type) => groupByName(tasks, type)),
 );
+
+const openTasks = oncePer((tasks: readonly TaskLine[]) => tasks.filter(({ completed }) => !completed));
+
+/** The `most` busiest names among the open tasks. An active filter stays, even when its last task is gone. */
+export function filterChoices(tasks: readonly TaskLine[], filters: readonly string[], most: number) {
+  const used = namesIn(openTasks(tasks)).map(({ name, tasks: { length } }) => ({
+    name,
+    count: length,
+    active: filters.some((filter) => sameName(filter, name)),
+  }));
+  const busiest = new Set([...used].sort((one, other) => other.count - one.count).slice(0, most));
+  const unused = filters.filter((filter) => !used.some(({ name }) => sameName(filter, name)));
+  return [
+    ...used.filter((choice) => choice.active || busiest.has(choice)),
+    ...unused.map((name) => ({ name, count: 0, active: true })),
+  ];
+}

@@ -39,5 +39,8 @@ export async function reconcileReminders(plan: readonly ScheduledReminder[], sch
   const planned = new Set(plan.map(({ id }) => id));
   for (const id of pending) if (!planned.has(id)) await scheduler.cancel(id);
   if ((await scheduler.permission()) !== 'granted') return;
-  for (const { id, fireAt, title } of plan) if (!pending.has(id)) await scheduler.schedule(id, fireAt, title);
+  for (const { id, fireAt, title } of plan) {
+    // One that is refused, because its instant has just passed, must not hold up the rest.
+    if (!pending.has(id)) await scheduler.schedule(id, fireAt, title).catch(() => {});
+  }
 }

@@ -59,7 +59,7 @@ function grouped(tasks: readonly TaskLine[], grouping: Grouping, today: Day): Se
 }
 
 /** The section at the end of Tasks that holds a task, or an empty string for a task of the main list. */
-function shelfOf(task: TaskLine, today: Day): string {
+export function shelfOf(task: TaskLine, today: Day): string {
   if (task.completed) return COMPLETED;
   if (task.tags.get('h') === '1') return HIDDEN;
   return task.start && task.start > today ? STARTS_LATER : '';
@@ -76,14 +76,21 @@ export function taskSections(tasks: readonly TaskLine[], order: SortOrder, group
     .filter(({ lines }) => lines.length);
 }
 
+const SOONEST_FIRST: SortOrder = { sortKey: 'due', sortDir: 'asc' };
+
 export const isForToday = ({ completed, due, priority }: TaskLine, today: Day) =>
   !completed && (due ? due <= today : priority === 'A');
 
 export function todaySections(tasks: readonly TaskLine[], order: SortOrder, today: Day): Section[] {
   const chosen = tasks.filter((task) => isForToday(task, today));
-  const oldestFirst = sortTasks(sortTasks(chosen, order), { sortKey: 'due', sortDir: 'asc' });
+  const oldestFirst = sortTasks(sortTasks(chosen, order), SOONEST_FIRST);
   return sectionsBy(oldestFirst, [OVERDUE, 'Due today', 'Priority A'], ({ due }) => {
     if (!due) return 'Priority A';
     return due < today ? OVERDUE : 'Due today';
   }).filter(({ lines }) => lines.length);
+}
+
+export function nextDue(tasks: readonly TaskLine[], today: Day): TaskLine | undefined {
+  const coming = tasks.filter(({ completed, due }) => !completed && due && due > today);
+  return sortTasks(coming, SOONEST_FIRST)[0];
 }

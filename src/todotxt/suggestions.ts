@@ -91,3 +91,13 @@ export function beginWord({ text, caret }: Typed, sign: string): Typed {
   const before = text.slice(0, at) + (atStart ? '' : ' ') + sign;
   return { text: before + text.slice(at).replace(/^\S/, ' $&'), caret: before.length };
 }
+
+/** Applies a picker's edit, and leaves the caret where typing can go on without running into a tag. */
+export function editTyped({ text, caret }: Typed, edit: (raw: string) => string): Typed {
+  const edited = edit(text);
+  if (text.trim() && edited.endsWith(text.slice(wordStart(text, caret)))) {
+    return { text: edited, caret: Math.max(0, caret + edited.length - text.length) };
+  }
+  const spaced = edited.replace(/\S$/, '$& ');
+  return { text: spaced, caret: spaced.length };
+}

@@ -15,7 +15,7 @@ export function expandTypedDays(raw: string, today: Day): string {
 
 /** What the screen gives to a task that is added on it. */
 export interface Inherited {
-  due?: Day;
+  dueToday?: boolean;
   names?: readonly string[];
 }
 
@@ -32,7 +32,7 @@ export function capturedLines(
     const present = namesOf(task).map(nameKey);
     for (const name of inherited.names ?? [])
       if (!present.includes(nameKey(name))) raw = appendWord(raw, name);
-    if (inherited.due && !task.tags.has('due')) raw = setTag(raw, 'due', inherited.due);
+    if (inherited.dueToday && !task.tags.has('due')) raw = setTag(raw, 'due', today);
     return addCreationDate && !task.creationDate ? setCreationDate(raw, today) : raw;
   });
 }

@@ -1,0 +1,20 @@
+import { generateSW } from 'workbox-build';
+
+export async function writeServiceWorker(folder) {
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,ttf,woff2,ico}', 'manifest.json', 'icon-192.png'],
+    // The fonts keep their package's path, which the default would leave out.
+    globIgnores: [],
+    swDest: `${folder}/service-worker.js`,
+    importScripts: ['reminder-taps.js'],
+    navigateFallback: '/index.html',
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    // A new version takes over at once, and shows at the next launch.
+    skipWaiting: true,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+  });
+  if (warnings.length) throw new Error(warnings.join('\n'));
+}

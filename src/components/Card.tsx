@@ -1,0 +1,56 @@
+import { Children, type PropsWithChildren, isValidElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { CARD_RADIUS, GUTTER, ROW_INSET } from '../theme/layout';
+import { usePalette } from '../theme/usePalette';
+
+interface SliceProps extends ViewProps {
+  first: boolean;
+  last: boolean;
+  dividerInset?: number;
+}
+
+/** One row's share of a card, so that a virtualised list can draw a card around thousands of rows. */
+export function CardSlice({ first, last, dividerInset = ROW_INSET, style, children, ...props }: SliceProps) {
+  const { card, edge, divider } = usePalette();
+  return (
+    <View
+      {...props}
+      style={[
+        styles.slice,
+        first && styles.first,
+        last && styles.last,
+        { backgroundColor: card, borderColor: edge },
+        style,
+      ]}
+    >
+      {!first && <View style={[styles.divider, { backgroundColor: divider, marginLeft: dividerInset }]} />}
+      {children}
+    </View>
+  );
+}
+
+export const Card = ({ style, ...props }: ViewProps) => (
+  <CardSlice first last {...props} style={[styles.padded, style]} />
+);
+
+/** A card with a divider between its children. */
+export function RowCard({ children }: PropsWithChildren) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <CardSlice key={row.key} first={index === 0} last={index === rows.length - 1}>
+          {row}
+        </CardSlice>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slice: { marginHorizontal: GUTTER, borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
+  first: { borderTopWidth: 1, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
+  divider: { height: 1 },
+  padded: { paddingVertical: 12, paddingHorizontal: 14, gap: 6 },
+});

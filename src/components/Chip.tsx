@@ -1,0 +1,70 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon } from '../icons/Icon';
+import { type Glyph, TriangleAlertIcon } from '../icons/glyphs';
+import { LAYOUT } from '../theme/layout';
+import { priorityTones } from '../theme/palette';
+import { usePalette } from '../theme/usePalette';
+import type { TokenType } from '../todotxt/tokens';
+import { Label } from './Label';
+
+export const TOKEN_TONES = {
+  project: { text: 'accent', tint: 'accentTint' },
+  context: { text: 'second', tint: 'chip' },
+  tag: { text: 'quiet', tint: 'chip' },
+} as const;
+
+export function Chip({ text, type }: { text: string; type: TokenType }) {
+  const tones = TOKEN_TONES[type];
+  return (
+    <Label
+      kind="chip"
+      tone={tones.text}
+      numberOfLines={1}
+      style={[styles.chip, { backgroundColor: usePalette()[tones.tint] }]}
+    >
+      {text}
+    </Label>
+  );
+}
+
+export function IconChip({ text, icon }: { text: string; icon: Glyph }) {
+  return (
+    <View style={[styles.chip, styles.withIcon, { backgroundColor: usePalette().chip }]}>
+      <Icon glyph={icon} size={12} />
+      <Label kind="chip" tone="second" style={LAYOUT.shrink}>
+        {text}
+      </Label>
+    </View>
+  );
+}
+
+export function PriorityBadge({ priority, style }: { priority: string; style?: StyleProp<ViewStyle> }) {
+  const tones = priorityTones(priority);
+  return (
+    <View style={style}>
+      <Label
+        kind="badge"
+        tone={tones.text}
+        style={[styles.chip, { backgroundColor: usePalette()[tones.tint] }]}
+      >
+        {priority}
+      </Label>
+    </View>
+  );
+}
+
+export function Warning({ text }: { text: string }) {
+  return (
+    <View style={styles.withIcon}>
+      <Icon glyph={TriangleAlertIcon} tone="warning" size={14} />
+      <Label kind="small" tone="warning" style={LAYOUT.shrink}>
+        {text}
+      </Label>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '100%', paddingHorizontal: 5, borderRadius: 4, overflow: 'hidden' },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../icons/Icon';
+import type { Glyph } from '../icons/glyphs';
+import { LAYOUT, TOUCH } from '../theme/layout';
+import { usePalette } from '../theme/usePalette';
+import { Label } from './Label';
+import { Tap, type TapProps } from './Tap';
+
+interface Props extends TapProps {
+  label: string;
+  chosen?: boolean;
+  /** For a label that is data, such as a project. */
+  mono?: boolean;
+  icon?: Glyph;
+}
+
+export function Pill({ label, chosen, mono, icon, style, ...props }: Props) {
+  const { accent, card, edge } = usePalette();
+  const tone = chosen ? 'onFill' : mono ? 'second' : 'text';
+  return (
+    <Tap {...props} filled style={[styles.target, style]}>
+      <View
+        style={[
+          styles.pill,
+          { backgroundColor: chosen ? accent : card, borderColor: chosen ? accent : edge },
+        ]}
+      >
+        {icon && <Icon glyph={icon} tone={tone} size={14} />}
+        <Label kind={mono ? 'due' : 'choice'} tone={tone} numberOfLines={1} style={LAYOUT.shrink}>
+          {label}
+        </Label>
+      </View>
+    </Tap>
+  );
+}
+
+interface ChoicesProps<Value> {
+  label: string;
+  options: readonly (readonly [Value, string])[];
+  value: Value | undefined;
+  onChoose(value: Value, ...press: Parameters<NonNullable<TapProps['onPress']>>): void;
+  /** Lays them out as a grid. */
+  columns?: number;
+}
+
+/** One choice among several. */
+export function Choices<Value>({ label, options, value, onChoose, columns }: ChoicesProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={LAYOUT.pills}>
+      {options.map(([option, name]) => (
+        <Pill
+          key={name}
+          role="radio"
+          aria-checked={option === value}
+          chosen={option === value}
+          label={name}
+          onPress={(press) => onChoose(option, press)}
+          style={!!columns && { minWidth: `${Math.floor(10_000 / columns) / 100}%` }}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: TOUCH,
+    maxWidth: '100%',
+    paddingHorizontal: 3,
+    justifyContent: 'center',
+    borderRadius: 8,
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    minHeight: 33,
+    minWidth: TOUCH - 6,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderRadius: 8,
+  },
+});

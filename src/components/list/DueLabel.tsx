@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { useCalendar } from '../../data/calendar';
+import { Icon } from '../../icons/Icon';
+import { BellIcon, RepeatIcon } from '../../icons/glyphs';
+import type { Tone } from '../../theme/palette';
+import type { Day } from '../../todotxt/days';
+import { clockLabel, relativeLabel, repeatLabel } from '../../todotxt/labels';
+import type { TaskLine } from '../../todotxt/taskLine';
+import { Label } from '../Label';
+
+export function dueTone({ due, completed }: TaskLine, today: Day): Tone {
+  if (completed || !due || due > today) return 'quiet';
+  return due < today ? 'danger' : 'accent';
+}
+
+export function DueLabel({ task }: { task: TaskLine }) {
+  const { today, region } = useCalendar();
+  const { due, reminder, rec, completed } = task;
+  const tone = dueTone(task, today);
+  const day = due && !completed && relativeLabel(due, today, region);
+  const clock = day && reminder && clockLabel(reminder, region);
+  if (!day && !rec) return null;
+
+  const spoken = [
+    day && `${tone === 'danger' ? 'Overdue' : 'Due'}: ${day}`,
+    clock && `Reminder: ${clock}`,
+    rec && `Repeats: ${repeatLabel(rec)}`,
+  ];
+  return (
+    <View accessible role="note" aria-label={spoken.filter(Boolean).join('. ')} style={styles.label}>
+      {rec && <Icon glyph={RepeatIcon} tone={tone} size={13} />}
+      {!!clock && <Icon glyph={BellIcon} tone={tone} size={13} />}
+      {!!day && (
+        <Label kind="due" tone={tone} style={styles.words}>
+          {clock ? `${day} ${clock}` : day}
+        </Label>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 20, maxWidth: '100%' },
+  words: { flexShrink: 1 },
+});

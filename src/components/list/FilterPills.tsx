@@ -1,0 +1,42 @@
+import { type ListName, setFilters, toggleFilter, useSettings } from '../../data/settings';
+import { useTaskList } from '../../data/taskList';
+import { XIcon } from '../../icons/glyphs';
+import { clip } from '../../todotxt/display';
+import { filterChoices } from '../../todotxt/matching';
+import { Pill } from '../Pill';
+import { PillStrip } from '../PillStrip';
+
+/** The `most` busiest projects and contexts, and every active filter. */
+export function useFilterChoices(list: ListName, most: number) {
+  const tasks = useTaskList((state) => (most ? state.arranged : null));
+  const active = useSettings((settings) => settings.activeFilters[list]);
+  return filterChoices(tasks ?? [], active, most);
+}
+
+export const filterProps = (list: ListName, name: string, active: boolean) => ({
+  'aria-label': `Filter ${name}`,
+  'aria-pressed': active,
+  accessibilityState: { selected: active },
+  onPress: () => toggleFilter(list, name),
+});
+
+export function FilterPill({ list, name, active }: { list: ListName; name: string; active: boolean }) {
+  return <Pill mono label={clip(name, 30)} chosen={active} {...filterProps(list, name, active)} />;
+}
+
+/** Active filters come first, so that none is ever out of sight. */
+export function FilterStrip({ list, most }: { list: ListName; most: number }) {
+  const choices = useFilterChoices(list, most);
+  const chosen = choices.filter(({ active }) => active);
+  if (!choices.length) return null;
+  return (
+    <PillStrip rewindOn={chosen.length}>
+      {chosen.length > 0 && (
+        <Pill label="Clear" aria-label="Clear filters" icon={XIcon} onPress={() => setFilters(list, [])} />
+      )}
+      {[...chosen, ...choices.filter(({ active }) => !active)].map(({ name, active }) => (
+        <FilterPill key={name} list={list} name={name} active={active} />
+      ))}
+    </PillStrip>
+  );
+}

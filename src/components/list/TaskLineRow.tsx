@@ -1,0 +1,119 @@
+import { memo, useEffect, useState } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { startEditing } from '../../data/editing';
+import type { ListName } from '../../data/settings';
+import { toggleTask } from '../../data/taskActions';
+import { useTaskList } from '../../data/taskList';
+import { NATIVE_MOTION, playUnlessReduced } from '../../device/feedback';
+import { LAYOUT } from '../../theme/layout';
+import { usePalette } from '../../theme/usePalette';
+import { displayOf } from '../../todotxt/display';
+import type { TaskLine } from '../../todotxt/taskLine';
+import { Ring, SpringingRing } from '../Ring';
+import { Tap } from '../Tap';
+import { useGestureParts } from '../laterParts';
+import { ROW, TaskBody } from './TaskBody';
+import { ROW_ACTIONS } from './rowActions';
+import { unlessSwiping } from './swipedRow';
+
+interface Props {
+  line: TaskLine;
+  list: ListName;
+  section: string;
+  /** Its detail is open in the pane beside the list. */
+  inDetail: boolean;
+}
+
+const SWIPE_ACTIONS = [...ROW_ACTIONS.left, ...ROW_ACTIONS.right];
+const READER_ACTIONS = ['Edit', 'Details', ...SWIPE_ACTIONS.map(({ label }) => label)].map((name) => ({
+  name,
+  label: name,
+}));
+
+function Flash() {
+  const [progress] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    void playUnlessReduced(
+      Animated.timing(progress, { toValue: 1, duration: 900, useNativeDriver: NATIVE_MOTION }),
+    );
+  }, [progress]);
+  const opacity = progress.interpolate({ inputRange: [0, 0.1, 1], outputRange: [0, 1, 0] });
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        LAYOUT.untouchable,
+        { opacity, backgroundColor: usePalette().accentTint },
+      ]}
+    />
+  );
+}
+
+export const TaskLineRow = memo(function TaskLineRow({ line, list, section, inDetail }: Props) {
+  const { accentTint } = usePalette();
+  const settling = useTaskList((state) => state.settling.get(line.id));
+  const isNewest = useTaskList((state) => state.newest === line.id);
+  const gestures = useGestureParts(false);
+  const task = settling ?? line;
+  const { id, completed, priority } = task;
+
+  const edit = () => startEditing(id, list, section);
+  const showDetail = () => startEditing(id, 'detail');
+  const act = (name: string) => {
+    if (name === 'Edit') edit();
+    else if (name === 'Details') showDetail();
+    else SWIPE_ACTIONS.find(({ label }) => label === name)?.run(task);
+  };
+  const onContextMenu = (event: { preventDefault(): void }) => {
+    event.preventDefault();
+    showDetail();
+  };
+
+  const TheRing = settling ? SpringingRing : Ring;
+  const row = (
+    <Tap
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      style={[ROW.row, inDetail && { backgroundColor: `${accentTint}80` }]}
+      onPress={() => unlessSwiping(edit)}
+      onLongPress={() => unlessSwiping(showDetail)}
+      {...(Platform.OS === 'web' && { onContextMenu })}
+    >
+      {isNewest && <Flash />}
+      <Tap
+        filled
+        role="checkbox"
+        aria-checked={completed}
+        aria-label={displayOf(task).title}
+        accessibilityActions={READER_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
+        style={ROW.ring}
+        onPress={() => unlessSwiping(() => toggleTask(id))}
+      >
+        <TheRing completed={completed} priority={priority} />
+      </Tap>
+      {/* Browsers have no custom actions. This is the keyboard's way to click the row. */}
+      {Platform.OS === 'web' && <View role="button" aria-label="Edit task" style={styles.keyboardTarget} />}
+      <TaskBody task={task} section={section} />
+    </Tap>
+  );
+  return gestures ? (
+    <gestures.Swipe task={task} rowKey={`${list} ${section} ${id}`}>
+      {row}
+    </gestures.Swipe>
+  ) : (
+    row
+  );
+});
+
+const styles = StyleSheet.create({
+  keyboardTarget: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: ROW.ring.width,
+    right: 0,
+    borderRadius: 8,
+  },
+});

@@ -1,0 +1,71 @@
+import { type GestureResponderEvent, Platform, StyleSheet, Text } from 'react-native';
+import { confirmLink } from '../../data/links';
+import { TYPE, family } from '../../theme/type';
+import { usePalette } from '../../theme/usePalette';
+import { type TitleSpan, displayOf } from '../../todotxt/display';
+import type { TaskLine } from '../../todotxt/taskLine';
+import { PriorityBadge, TOKEN_TONES } from '../Chip';
+import { Label } from '../Label';
+
+function linkProps(href: string) {
+  const onPress = (event?: GestureResponderEvent) => {
+    event?.stopPropagation();
+    confirmLink(href);
+  };
+  const onKeyDown = (event: GestureResponderEvent & { key: string }) =>
+    event.key === 'Enter' && onPress(event);
+  return { role: 'link', onPress, ...(Platform.OS === 'web' && { onKeyDown }) } as const;
+}
+
+function StyledSpan({ span: { text, bold, italic, code, href, type } }: { span: TitleSpan }) {
+  const palette = usePalette();
+  const style = [
+    bold && styles.bold,
+    italic && (bold ? styles.boldItalic : styles.italic),
+    (code || type) && styles.mono,
+    code && { backgroundColor: palette.chip },
+    type && { color: palette[TOKEN_TONES[type].text], backgroundColor: palette[TOKEN_TONES[type].tint] },
+    !!href && [styles.link, { color: palette.accent }],
+  ];
+  return (
+    <Text style={style} {...(href ? linkProps(href) : null)}>
+      {text}
+    </Text>
+  );
+}
+
+const isPlain = (span: TitleSpan) => Object.keys(span).length === 1;
+
+export function TaskTitle({ task, archived }: { task: TaskLine; archived?: boolean }) {
+  const struck = task.completed && !archived;
+  return (
+    <Label
+      kind="task"
+      tone={archived ? 'second' : struck ? 'quiet' : 'text'}
+      numberOfLines={3}
+      style={styles.title}
+    >
+      {task.priority && <PriorityBadge priority={task.priority} style={styles.badge} />}
+      <Text style={struck && styles.struck} {...OWN_DIRECTION}>
+        {displayOf(task).spans.map((span, index) =>
+          isPlain(span) ? span.text : <StyledSpan key={index} span={span} />,
+        )}
+      </Text>
+    </Label>
+  );
+}
+
+// Right-to-left words keep their own order beside the badge.
+const OWN_DIRECTION = Platform.select({ web: { dir: 'auto' } });
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 130, textAlign: 'left' },
+  // On phones a view inside text stands on the baseline.
+  badge: { paddingRight: 7, transform: [{ translateY: Platform.OS === 'web' ? -1 : 3 }] },
+  struck: { textDecorationLine: 'line-through' },
+  bold: family('PlexSansBold'),
+  italic: family('PlexSansItalic'),
+  boldItalic: family('PlexSansBoldItalic'),
+  mono: { ...family('PlexMono'), fontSize: TYPE.data.fontSize, paddingHorizontal: 3, borderRadius: 4 },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,35 @@
+import type { GestureResponderEvent } from 'react-native';
+import { currentDay } from '../../data/calendar';
+import { type LineField, openSheet } from '../../data/sheets';
+import { deleteTask, editTask } from '../../data/taskActions';
+import { CalendarIcon, FlagIcon, type Glyph, SunriseIcon, TrashIcon } from '../../icons/glyphs';
+import type { Tone } from '../../theme/palette';
+import { shiftDay } from '../../todotxt/days';
+import { setDue } from '../../todotxt/lineEdits';
+import type { TaskLine } from '../../todotxt/taskLine';
+
+/** What a swipe reveals, and a screen reader offers. */
+export interface RowAction {
+  label: string;
+  icon: Glyph;
+  fill: Tone;
+  run(task: TaskLine, press?: GestureResponderEvent): void;
+}
+
+const picking =
+  (field: LineField): RowAction['run'] =>
+  ({ id, raw }, press) =>
+    openSheet({ kind: 'field', field, raw, onEdit: (edit) => editTask(id, edit) }, press);
+
+const postpone = ({ id }: TaskLine) => editTask(id, (raw) => setDue(raw, shiftDay(currentDay(), 1)));
+
+export const ROW_ACTIONS: Record<'left' | 'right', RowAction[]> = {
+  left: [
+    { label: 'Tomorrow', icon: SunriseIcon, fill: 'accent', run: postpone },
+    { label: 'Date', icon: CalendarIcon, fill: 'second', run: picking('due') },
+  ],
+  right: [
+    { label: 'Priority', icon: FlagIcon, fill: 'second', run: picking('priority') },
+    { label: 'Delete', icon: TrashIcon, fill: 'danger', run: ({ id }) => deleteTask(id) },
+  ],
+};

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+
+/** The one row that is swiped aside. It is kept outside the rows, which are recycled. */
+export const useSwipedRow = create<{ rowKey: string | null; side: 'left' | 'right' }>(() => ({
+  rowKey: null,
+  side: 'left',
+}));
+
+export function closeSwipedRow(): void {
+  if (useSwipedRow.getState().rowKey) useSwipedRow.setState({ rowKey: null });
+}
+
+const CLICK_AFTER_DRAG_MS = 100;
+let dragging = false;
+
+export function noteDrag(underWay: boolean): void {
+  if (underWay) dragging = true;
+  else setTimeout(() => (dragging = false), CLICK_AFTER_DRAG_MS);
+}
+
+/** A mouse ends each drag with a click, and a tap beside an open row only closes it. */
+export function unlessSwiping(act: () => void): void {
+  if (dragging) return;
+  if (useSwipedRow.getState().rowKey) closeSwipedRow();
+  else act();
+}

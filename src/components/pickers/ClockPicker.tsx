@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useCalendar } from '../../data/calendar';
+import { changeSettings, useSettings } from '../../data/settings';
+import { closeSheet } from '../../data/sheets';
+import { LAYOUT } from '../../theme/layout';
+import { type Clock, makeClock } from '../../todotxt/days';
+import { clockLabel, hourLabel } from '../../todotxt/labels';
+import { Button } from '../Button';
+import { Choices } from '../Pill';
+import { ScreenActions } from '../Screen';
+import { PickerGroup } from './PickerGroup';
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MINUTES = Array.from({ length: 12 }, (_, step) => [step * 5, makeClock(0, step * 5).slice(2)] as const);
+
+interface Props {
+  value: Clock;
+  onPick(clock: Clock): void;
+  onRemove?(): void;
+}
+
+export function ClockPicker({ value, onPick, onRemove }: Props) {
+  const region = useCalendar((calendar) => calendar.region);
+  const [hour, setHour] = useState(Number(value.slice(0, 2)));
+  const [minute, setMinute] = useState(Number(value.slice(3)));
+  const clock = makeClock(hour, minute);
+  const hours = HOURS.map((each) => [each, hourLabel(makeClock(each, 0), region)] as const);
+  const columns = hours.some(([, label]) => label.length > 3) ? 4 : 6;
+  return (
+    <>
+      <PickerGroup title="Hour">
+        <Choices
+          label="Hour"
+          columns={columns}
+          options={hours}
+          value={hour}
+          onChoose={(each) => setHour(each)}
+        />
+      </PickerGroup>
+      <PickerGroup title="Minute">
+        <Choices
+          label="Minute"
+          columns={6}
+          options={MINUTES}
+          value={minute}
+          onChoose={(each) => setMinute(each)}
+        />
+      </PickerGroup>
+      <ScreenActions>
+        {onRemove && <Button label="Use default" onPress={onRemove} style={LAYOUT.grow} />}
+        <Button
+          solid
+          label={`Set ${clockLabel(clock, region)}`}
+          onPress={() => onPick(clock)}
+          style={LAYOUT.grow}
+        />
+      </ScreenActions>
+    </>
+  );
+}
+
+export function DefaultReminderPicker() {
+  const value = useSettings((settings) => settings.defaultReminder);
+  const pick = (defaultReminder: Clock) => {
+    changeSettings({ defaultReminder });
+    closeSheet();
+  };
+  return <ClockPicker value={value} onPick={pick} />;
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { type Anchor, type LineField, type Sheet, closeSheet } from '../../data/sheets';
+import { Label } from '../Label';
+import { AnchoredPanel } from './AnchoredPanel';
+import { Answers } from './Answers';
+import { DefaultReminderPicker } from './ClockPicker';
+import { FieldPicker } from './FieldPicker';
+import { RisingSheet } from './RisingSheet';
+import { ViewPicker } from './ViewPicker';
+
+const FIELD_TITLES: Record<LineField, string> = {
+  priority: 'Priority',
+  due: 'Due date',
+  start: 'Start date',
+  reminder: 'Reminder time',
+  repeat: 'Repeat',
+};
+
+function contentOf(sheet: Sheet): [title: string, body: ReactElement] {
+  switch (sheet.kind) {
+    case 'field':
+      return [FIELD_TITLES[sheet.field], <FieldPicker key={sheet.field} {...sheet} />];
+    case 'view':
+      return ['View options', <ViewPicker key="view" list={sheet.list} />];
+    case 'question':
+      return [sheet.title, <Answers key="question" {...sheet} />];
+    case 'defaultReminder':
+      return ['Default reminder time', <DefaultReminderPicker key="clock" />];
+  }
+}
+
+export function OpenSheet({ sheet, anchor }: { sheet: Sheet; anchor: Anchor | null }) {
+  const [title, body] = contentOf(sheet);
+  const content = (
+    <>
+      <Label kind="heading" role="heading" style={styles.title}>
+        {title}
+      </Label>
+      {body}
+    </>
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={closeSheet}
+    >
+      <GestureHandlerRootView>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={closeSheet}
+          style={[StyleSheet.absoluteFill, anchor ? styles.faint : styles.dim]}
+        />
+        {anchor ? (
+          <AnchoredPanel anchor={anchor}>{content}</AnchoredPanel>
+        ) : (
+          <RisingSheet>{content}</RisingSheet>
+        )}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 4 },
+  dim: { backgroundColor: 'rgba(0, 0, 0, 0.45)', outlineWidth: 0 },
+  faint: { backgroundColor: 'rgba(0, 0, 0, 0.14)', outlineWidth: 0 },
+});

@@ -1,0 +1,52 @@
+/** The add field: its half-typed text, and turning that into tasks. */
+import { create } from 'zustand';
+import { addition } from '../saving/edits';
+import { plural } from '../todotxt/labels';
+import { shelfOf } from '../todotxt/sections';
+import type { TaskLine } from '../todotxt/taskLine';
+import { type Inherited, capturedLines } from '../todotxt/typing';
+import { currentDay } from './calendar';
+import { type ListName, useSettings } from './settings';
+import { isText, storedState } from './storedState';
+import { changeTasks, spokenDay } from './taskActions';
+import { useTaskList } from './taskList';
+import { showToast, useToast } from './toast';
+
+const FLASH_WITHIN_MS = 1500;
+
+export const useCapture = storedState('capture', { text: '' }, { text: isText });
+
+export const typeInCapture = (text: string) => void useCapture.setState({ text });
+
+/** The list whose add field should take the focus, as soon as it is there to take it. */
+export const useCaptureFocus = create<{ wanted: ListName | null }>(() => ({ wanted: null }));
+
+export const focusCapture = (wanted: ListName | null) => useCaptureFocus.setState({ wanted });
+
+let flashTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function addCaptured(inherited: Inherited): void {
+  if (!useTaskList.getState().loaded) return;
+  const { text } = useCapture.getState();
+  const raws = capturedLines(text, currentDay(), useSettings.getState().addCreationDate, inherited);
+  const [first] = changeTasks(
+    raws.map(addition),
+    raws.length > 1 ? `Added ${plural(raws.length, 'task')}` : 'Added',
+  );
+  if (!first) return;
+  typeInCapture('');
+  useTaskList.setState({ newest: first.id });
+  clearTimeout(flashTimer);
+  flashTimer = setTimeout(() => useTaskList.setState({ newest: null }), FLASH_WITHIN_MS);
+}
+
+/** For a new task that the list on screen does not show. */
+export function sayWhereItWent(task: TaskLine, list: ListName, foldedSection?: string): void {
+  const { toast } = useToast.getState();
+  const today = currentDay();
+  const section = foldedSection ?? shelfOf(task, today);
+  let where = ', but your search or filter hides it';
+  if (section) where = ` under ${section}`;
+  else if (list === 'today' && task.due && task.due > today) where = ` to Tasks, due ${spokenDay(task.due)}`;
+  if (toast) showToast({ ...toast, message: toast.message + where });
+}

@@ -1,0 +1,89 @@
+/** Choosing, finding and changing the folder. No file is ever overwritten or removed here. */
+import { folders } from '../device/folders';
+import type { DeviceFolder } from '../device/folders/types';
+import { encode } from '../saving/fileText';
+import { createTodo, holdsTodo, copyArchiveInto } from '../saving/newFolder';
+import { plural } from '../todotxt/labels';
+import { rawsOf } from '../todotxt/taskLine';
+import { reporting } from './problems';
+import { addLines, linesLacking } from './recoveryActions';
+import { ask } from './sheets';
+import { useTaskList } from './taskList';
+import { readAgain, saveNow, todoWriter, workIn } from './todoFile';
+
+async function settleIn(folder: DeviceFolder, list: 'same' | 'another') {
+  await folder.remember();
+  await workIn(folder, list);
+}
+
+const createIn = reporting(async (folder: DeviceFolder) => {
+  await createTodo(folder);
+  await settleIn(folder, 'same');
+});
+
+/** In the current folder if that is still there, and otherwise wherever new files go. */
+export const createNewFile = reporting(async () => {
+  const current = useTaskList.getState().folder;
+  const isVacant = current && !(await holdsTodo(current).catch(() => true));
+  const folder = isVacant ? current : await folders.forNewFile();
+  if (folder) await createIn(folder);
+});
+
+export const openFolder = reporting(async () => {
+  const folder = await folders.pick();
+  if (!folder) return;
+  if (await holdsTodo(folder)) return settleIn(folder, 'same');
+  if (!useTaskList.getState().folder) return createIn(folder);
+  ask({
+    title: `No todo.txt in ${folder.label}`,
+    message: 'Choose the folder that holds your file, or start a new one in this folder.',
+    answers: [{ label: 'Create it here', run: () => createIn(folder) }],
+    decline: 'Cancel',
+  });
+});
+
+export const reconnect = reporting(async () => {
+  await useTaskList.getState().folder?.reconnect?.();
+  await readAgain();
+  await saveNow();
+});
+
+const bringFilesTo = reporting(async (folder: DeviceFolder) => {
+  await saveNow();
+  await copyArchiveInto(folder, await todoWriter().read('done'));
+  await createTodo(folder, encode(todoWriter().state.base.text ?? ''));
+  await settleIn(folder, 'same');
+});
+
+const startEmptyIn = reporting(async (folder: DeviceFolder) => {
+  await createTodo(folder);
+  await settleIn(folder, 'another');
+});
+
+export const changeFolder = reporting(async () => {
+  const folder = await folders.pick();
+  if (!folder) return;
+  await saveNow();
+  if (!(await holdsTodo(folder))) {
+    return ask({
+      title: `No todo.txt in ${folder.label}`,
+      message: 'Bring todo.txt and done.txt along? The old files stay where they are.',
+      answers: [
+        { label: 'Bring both files', run: () => bringFilesTo(folder) },
+        { label: 'Start empty', run: () => startEmptyIn(folder) },
+      ],
+      decline: 'Cancel',
+    });
+  }
+
+  const previous = rawsOf(useTaskList.getState().tasks);
+  await settleIn(folder, 'another');
+  const lacking = linesLacking(previous);
+  if (!lacking.length || !useTaskList.getState().loaded) return;
+  ask({
+    title: `Opened todo.txt in ${folder.label}`,
+    message: `Your previous list has ${plural(lacking.length, 'task')} that this one lacks. The old files stay where they are.`,
+    answers: [{ label: `Add ${plural(lacking.length, 'task')}`, run: () => addLines(lacking) }],
+    decline: 'Not now',
+  });
+});

@@ -1,0 +1,43 @@
+/** Ways to get lines back: from a conflict, an outside change, another file or an earlier version. */
+import { privateStore } from '../device/privateStore';
+import { type Edit, addition } from '../saving/edits';
+import { editsToReach } from '../saving/restoring';
+import type { Conflict } from '../saving/merge';
+import { keepVersion } from '../saving/versions';
+import { snapshotOf } from '../saving/writerState';
+import { subtract } from '../todotxt/collections';
+import { plural } from '../todotxt/labels';
+import { rawsOf } from '../todotxt/taskLine';
+import { reporting } from './problems';
+import { useTaskList } from './taskList';
+import { todoWriter } from './todoFile';
+import { change } from './undoable';
+
+export const linesLacking = (raws: readonly string[]) => subtract(raws, rawsOf(useTaskList.getState().tasks));
+
+export const addLines = (raws: readonly string[]) =>
+  change(raws.map(addition), `Added ${plural(raws.length, 'task')}`);
+
+export const dismissMerge = () => todoWriter().changeNotices({ external: null, conflicts: [] });
+
+export const dismissVanished = () => todoWriter().changeNotices({ vanished: [] });
+
+export function bringBackVanished(): void {
+  addLines(useTaskList.getState().notices.vanished);
+  dismissVanished();
+}
+
+export function resolveConflict(conflict: Conflict, keep: 'ours' | 'theirs' | 'both'): void {
+  const { tasks, notices } = useTaskList.getState();
+  // A line that was edited again since is no longer ours to replace.
+  const ours = keep === 'theirs' && tasks.find(({ raw }) => raw === conflict.ours);
+  const edit: Edit = ours ? { id: ours.id, raw: conflict.theirs } : addition(conflict.theirs);
+  if (keep !== 'ours') change([edit], ours ? 'Using their line' : 'Kept both lines');
+  todoWriter().changeNotices({ conflicts: notices.conflicts.filter((other) => other !== conflict) });
+}
+
+export const restoreVersion = reporting(async (raws: readonly string[]) => {
+  const { lines, base } = todoWriter().state;
+  await keepVersion(privateStore, snapshotOf(lines, base.format).text, 'restore', new Date());
+  change(editsToReach(todoWriter().state.lines, raws), 'Restored the earlier version');
+});

@@ -1,0 +1,61 @@
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { folders } from '../device/folders';
+import { prepareFrame } from '../device/frame';
+import { currentDay, followTheClock, refreshRegion } from './calendar';
+import { useCapture } from './capture';
+import { followEditedTask, resumeEditing, useKeptDraft } from './editing';
+import { keepGlancesCurrent } from './glances';
+import { reporting } from './problems';
+import { queryClient } from './queryClient';
+import { lookUpPermission } from './reminderPermission';
+import { useSettings } from './settings';
+import { useSuggestions } from './suggestionIndex';
+import { useTaskList } from './taskList';
+import { saveNow, workIn } from './todoFile';
+
+function followAppState(setFocused: (focused: boolean) => void) {
+  const subscription = AppState.addEventListener('change', (state) => {
+    setFocused(state === 'active');
+    if (state !== 'active') return void saveNow();
+    currentDay();
+    refreshRegion();
+    lookUpPermission().catch(() => {});
+  });
+  return () => subscription.remove();
+}
+
+const openRememberedFolder = reporting(async () => {
+  const folder = await folders.recall();
+  if (!folder) return;
+  useTaskList.setState({ folder });
+  void workIn(folder, 'same');
+});
+
+async function start() {
+  const stored = [useSettings, useSuggestions, useCapture, useKeptDraft].map((store) =>
+    store.persist.rehydrate(),
+  );
+  const ready = Promise.all([openRememberedFolder(), prepareFrame(), ...stored]);
+
+  const stopWaiting = useTaskList.subscribe(({ loaded, started }) => {
+    if (!loaded || !started) return;
+    stopWaiting();
+    resumeEditing().catch(() => {});
+  });
+  useTaskList.subscribe((now, before) => now.tasks !== before.tasks && followEditedTask());
+  focusManager.setEventListener(followAppState);
+  queryClient.mount();
+  followTheClock();
+  keepGlancesCurrent();
+  lookUpPermission().catch(() => {});
+
+  await ready;
+  useTaskList.setState({ started: true });
+}
+
+let starting: Promise<void> | undefined;
+
+export function startApp(): void {
+  starting ??= start();
+}

@@ -1,0 +1,112 @@
+import { feelCompletion } from '../device/feedback';
+import { type Edit, type Effect, addition } from '../saving/edits';
+import type { Day } from '../todotxt/days';
+import { dayInSentence, plural } from '../todotxt/labels';
+import { type LineEdit, complete, reopen, setDue } from '../todotxt/lineEdits';
+import { copyMadeBy, nextCopy } from '../todotxt/recurrence';
+import { type TaskLine, parseLine } from '../todotxt/taskLine';
+import { currentDay, useCalendar } from './calendar';
+import { reporting } from './problems';
+import { askIfFirstDate } from './reminderPermission';
+import { useSettings } from './settings';
+import { learnTypedNames } from './suggestionIndex';
+import { findTask, holdRow, releaseRows, useTaskList } from './taskList';
+import { showToast } from './toast';
+import { readAgain, saveNow, todoWriter } from './todoFile';
+import { change } from './undoable';
+
+const AUTO_ARCHIVE_AFTER_MS = 500;
+
+export const spokenDay = (day: Day) => dayInSentence(day, currentDay(), useCalendar.getState().region);
+
+async function archive(): Promise<number> {
+  try {
+    return await todoWriter().archive();
+  } finally {
+    // Whatever a failure left undone is retried, and shown, like any other save.
+    void saveNow().then(readAgain);
+  }
+}
+
+export const archiveNow = reporting(async () => {
+  const count = await archive();
+  showToast({ message: count ? `Archived ${plural(count, 'task')}` : 'No completed tasks to archive' });
+});
+
+/** A change to tasks in the user's own words, with all that follows from one. */
+export function changeTasks(edits: readonly Edit[], message: string): Effect[] {
+  releaseRows();
+  const effects = change(edits, message);
+  learnTypedNames(effects);
+  askIfFirstDate(effects).catch(() => {});
+  archiveIfWanted(effects);
+  return effects;
+}
+
+function archiveIfWanted(effects: readonly Effect[]) {
+  const completed = effects.some(({ before, after }) => after?.completed && !before?.completed);
+  if (completed && useSettings.getState().autoArchive) setTimeout(reporting(archive), AUTO_ARCHIVE_AFTER_MS);
+}
+
+/** The lines that stand for an open task once it is completed, and what to say about it. */
+export function completion(task: TaskLine) {
+  const today = currentDay();
+  const copy = nextCopy(task, today);
+  const { due, start } = parseLine(copy ?? '');
+  const next = due ? `is due ${spokenDay(due)}` : start && `starts ${spokenDay(start)}`;
+  feelCompletion();
+  return {
+    done: complete(task.raw, today),
+    copies: copy ? [copy] : [],
+    message: next ? `Done. Next one ${next}` : 'Done',
+  };
+}
+
+export function toggleTask(id: number): void {
+  const task = findTask(id);
+  if (!task) return;
+  holdRow(id);
+  if (task.completed) {
+    const untouched = copyMadeBy(task);
+    const copy = useTaskList.getState().tasks.findLast(({ raw }) => raw === untouched);
+    change([{ id, raw: reopen(task.raw) }, ...(copy ? [{ id: copy.id, raw: null }] : [])], 'Reopened');
+  } else {
+    const { done, copies, message } = completion(task);
+    archiveIfWanted(change([{ id, raw: done }, ...copies.map(addition)], message));
+  }
+}
+
+export const deleteTask = (id: number) => void changeTasks([{ id, raw: null }], 'Deleted');
+
+export function editMessage(before: TaskLine, raw: string): string {
+  const { due, rec } = parseLine(raw);
+  if (!due || due === before.due) return 'Saved';
+  const moved = `Due ${spokenDay(due)}`;
+  return rec?.strict && before.due ? `${moved}. Later repeats move too` : moved;
+}
+
+export function editTask(id: number, edit: LineEdit): void {
+  const task = findTask(id);
+  if (!task) return showToast({ message: 'That task was removed elsewhere.', failure: true });
+  const raw = edit(task.raw);
+  changeTasks([{ id, raw }], editMessage(task, raw));
+}
+
+/** A strict repeat stays, because moving it would shift every later one. */
+export function moveToToday(overdue: readonly TaskLine[]): void {
+  const today = currentDay();
+  const chosen = new Set(overdue);
+  const tasks = useTaskList.getState().tasks.filter((task) => chosen.has(task));
+  const edits = tasks
+    .filter(({ rec }) => !rec?.strict)
+    .map(({ id, raw }) => ({ id, raw: setDue(raw, today) }));
+  const strict = tasks.length - edits.length;
+  const message = [
+    edits.length && `Moved ${plural(edits.length, 'task')} to today`,
+    strict && `Left ${plural(strict, 'strict repeat')} alone`,
+  ]
+    .filter(Boolean)
+    .join('. ');
+  if (edits.length) changeTasks(edits, message);
+  else if (strict) showToast({ message });
+}

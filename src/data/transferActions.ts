@@ -1,0 +1,35 @@
+import { sharing } from '../device/sharing';
+import { FileError, MAX_FILE_BYTES } from '../saving/fileAccess';
+import { decode, encode, linesOf } from '../saving/fileText';
+import type { FileKind } from '../saving/taskFile';
+import { snapshotOf } from '../saving/writerState';
+import { createNewFile } from './folderActions';
+import { reporting } from './problems';
+import { addLines, linesLacking } from './recoveryActions';
+import { useTaskList } from './taskList';
+import { showToast } from './toast';
+import { saveNow, todoWriter } from './todoFile';
+
+export const exportFile = reporting(async (kind: FileKind) => {
+  await saveNow();
+  const { name, bytes } = await todoWriter().read(kind);
+  const { lines, base } = todoWriter().state;
+  // While saving fails, an export is the way out for the unsaved edits.
+  const unsaved = kind === 'todo' && lines !== base.lines && encode(snapshotOf(lines, base.format).text);
+  await sharing.exportFile(name, unsaved || (bytes ?? new Uint8Array()));
+});
+
+/** Adds the tasks of a picked file that the list does not have yet. */
+export const importFile = reporting(async () => {
+  const file = await sharing.pickFile();
+  if (!file) return;
+  if (file.size > MAX_FILE_BYTES) throw new FileError('tooLarge', file.name);
+  const raws = linesOf(decode(await file.read(), file.name));
+  if (!useTaskList.getState().folder) await createNewFile();
+  const lacking = linesLacking(raws);
+  if (lacking.length) addLines(lacking);
+  else
+    showToast({
+      message: raws.length ? `You already have every task in ${file.name}` : `${file.name} has no tasks`,
+    });
+});

@@ -1,0 +1,76 @@
+import type { Input } from './types';
+
+// In a browser, a ref to a view is its element.
+const elementOf = <T = HTMLElement>(ref: unknown) => ref as T;
+
+const CLICK_GRACE_MS = 50;
+let pointerDown = false;
+let afterRelease: (() => void)[] = [];
+
+function release() {
+  pointerDown = false;
+  afterRelease.forEach(afterTap);
+  afterRelease = [];
+}
+
+function afterTap(run: () => void) {
+  setTimeout(() => (pointerDown ? afterRelease.push(run) : run()), CLICK_GRACE_MS);
+}
+
+addEventListener('pointerdown', () => (pointerDown = true), true);
+for (const end of ['pointerup', 'pointercancel', 'contextmenu']) addEventListener(end, release, true);
+
+export const input: Input = {
+  hasMouse: () => matchMedia('(pointer: fine)').matches,
+  afterTap,
+
+  keepsFieldFocus: {
+    onMouseDown(event: MouseEvent) {
+      if (!(event.target instanceof HTMLTextAreaElement)) event.preventDefault();
+    },
+  },
+
+  hasLeft: (event, editor) =>
+    document.hasFocus() &&
+    !elementOf<HTMLElement | null>(editor)?.contains(
+      elementOf<{ relatedTarget: Node | null }>(event).relatedTarget,
+    ),
+
+  placeCaret: (field, index) => elementOf<HTMLTextAreaElement>(field).setSelectionRange(index, index),
+
+  fitToText(field) {
+    if (CSS.supports('field-sizing', 'content')) return;
+    const element = elementOf(field);
+    element.style.height = '0';
+    element.style.height = `${element.scrollHeight}px`;
+  },
+
+  onKeys(actions) {
+    const listener = (event: KeyboardEvent) => {
+      const action = actions[event.key];
+      const busy =
+        elementOf(event.target).closest?.('input, textarea') || document.querySelector('[aria-modal]');
+      if (!action || busy || event.ctrlKey || event.metaKey || event.altKey) return;
+      event.preventDefault();
+      action();
+    };
+    addEventListener('keydown', listener);
+    return () => removeEventListener('keydown', listener);
+  },
+
+  orderRows(list) {
+    const holder = elementOf(list).querySelector(
+      '[style*="position: absolute"][style*="top:"]',
+    )?.parentElement;
+    const drawn = [...(holder?.children ?? [])] as HTMLElement[];
+    const sorted = [...drawn].sort((one, other) => parseFloat(one.style.top) - parseFloat(other.style.top));
+    if (sorted.every((row, index) => row === drawn[index])) return;
+    // Moving an element takes the focus from it, so the others move around the one that has it.
+    const still = Math.max(
+      0,
+      sorted.findIndex((row) => row.contains(document.activeElement)),
+    );
+    sorted[still]?.before(...sorted.slice(0, still));
+    sorted[still]?.after(...sorted.slice(still + 1));
+  },
+};

@@ -1,0 +1,18 @@
+import type { BlurEvent, TextInput, View } from 'react-native';
+
+/** What a mouse, a hardware keyboard and a page need, and a phone does by itself. */
+export interface Input {
+  hasMouse(): boolean;
+  /** Props for a view whose buttons must not take the focus from its text field. */
+  keepsFieldFocus: object;
+  /** False when the focus only moved within `editor`, or the user switched to another window. */
+  hasLeft(event: BlurEvent, editor: View | null): boolean;
+  /** Waits out a tap in progress, which would miss if the layout moved under it. */
+  afterTap(run: () => void): void;
+  placeCaret(field: TextInput, index: number): void;
+  fitToText(field: TextInput): void;
+  /** Keys pressed outside any field. Returns the way to stop. */
+  onKeys(actions: Record<string, () => void>): () => void;
+  /** Makes the reading and tab order of recycled rows match what is drawn. */
+  orderRows(list: View): void;
+}

@@ -1,0 +1,52 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
+import { useScheme } from '../components/Themed';
+import { useTaskList } from '../data/taskList';
+import type { StackRoutes } from '../screens/routes';
+import { usePalette } from '../theme/usePalette';
+import { Home } from './Home';
+import { sceneLayout } from './Scene';
+import { later } from './later';
+import { linking } from './links';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const Welcome = later((screens) => screens.WelcomeScreen);
+const Task = later((screens) => screens.TaskScreen);
+const Settings = later((screens) => screens.SettingsScreen);
+const Versions = later((screens) => screens.VersionsScreen);
+const Version = later((screens) => screens.VersionScreen);
+const External = later((screens) => screens.ExternalScreen);
+
+// In a browser a card would take the page below out of the layout, and a list without a size draws every row.
+const OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+const TITLE = { formatter: (_: unknown, route?: { name: string }) => `${route?.name ?? 'Tasks'} · Plaindue` };
+
+export function Pages() {
+  const { page } = usePalette();
+  const dark = useScheme() === 'dark';
+  const hasFolder = useTaskList((state) => !!state.folder);
+  const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } };
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={TITLE}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={sceneLayout}>
+        {hasFolder ? (
+          <>
+            <Stack.Screen name="Home" component={Home} />
+            <Stack.Screen name="Task" component={Task} />
+            <Stack.Screen name="Settings" component={Settings} />
+            <Stack.Screen name="Versions" component={Versions} />
+            <Stack.Screen name="Version" component={Version} />
+            <Stack.Screen name="External" component={External} />
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={Welcome} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { InViewContext, useInView } from '../components/Screen';
+import { LAYOUT } from '../theme/layout';
+
+/** Hides what is out of view from the eye, the keyboard and assistive tools. It keeps its size, which lists need. */
+export function Veil({ hidden, children }: PropsWithChildren<{ hidden: boolean }>) {
+  const inView = useInView() && !hidden;
+  return (
+    <View aria-hidden={hidden} style={[LAYOUT.fill, hidden && styles.hidden]}>
+      <InViewContext value={inView}>{children}</InViewContext>
+    </View>
+  );
+}
+
+const Scene = ({ children }: PropsWithChildren) => <Veil hidden={!useIsFocused()}>{children}</Veil>;
+
+export const sceneLayout = ({ children }: { children: ReactElement }) => <Scene>{children}</Scene>;
+
+const styles = StyleSheet.create({
+  // A phone's navigator hides the screen itself, once it has slid away.
+  hidden: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+});

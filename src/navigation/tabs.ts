@@ -1,0 +1,19 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { ArchiveIcon, ListTodoIcon, SunIcon } from '../icons/glyphs';
+import type { TabRoutes } from '../screens/routes';
+
+const ICONS = { Tasks: ListTodoIcon, Today: SunIcon, Archive: ArchiveIcon };
+
+/** What the tab bar and the rail both draw. */
+export const tabsOf = ({ state, navigation }: BottomTabBarProps) =>
+  state.routes.map((route, index) => {
+    const name = route.name as keyof TabRoutes;
+    const selected = index === state.index;
+    const control = {
+      role: 'tab',
+      'aria-label': name,
+      'aria-selected': selected,
+      onPress: () => navigation.navigate(name),
+    } as const;
+    return { name, icon: ICONS[name], selected, control };
+  });

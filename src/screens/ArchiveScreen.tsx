@@ -1,0 +1,96 @@
+import { memo, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
+import { Chip } from '../components/Chip';
+import { EmptyState } from '../components/EmptyState';
+import { Reading } from '../components/Reading';
+import { Ring } from '../components/Ring';
+import { Screen, useInView } from '../components/Screen';
+import { SectionTitle } from '../components/SectionTitle';
+import { CardList } from '../components/list/CardList';
+import { ROW, TaskBody } from '../components/list/TaskBody';
+import { listItems } from '../components/list/listItems';
+import { useCalendar } from '../data/calendar';
+import { useArchive } from '../data/otherFiles';
+import { archiveNow } from '../data/taskActions';
+import { useTaskList } from '../data/taskList';
+import { ArchiveIcon } from '../icons/glyphs';
+import { GUTTER } from '../theme/layout';
+import { type ArchivedLine, archiveSections } from '../todotxt/archiveDays';
+import { toggled } from '../todotxt/collections';
+import { dayHeading } from '../todotxt/labels';
+import { search } from '../todotxt/matching';
+import { parseLine } from '../todotxt/taskLine';
+import { NoMatches } from './list/NoMatches';
+import { SaveFailure } from './list/Notices';
+import { TabHeader } from './list/TabHeader';
+
+const ArchivedRow = memo(function ArchivedRow({ raw }: { raw: string }) {
+  return (
+    <View style={ROW.row}>
+      <View style={ROW.ring}>
+        <Ring completed priority={null} />
+      </View>
+      <TaskBody archived task={parseLine(raw, 0)} />
+    </View>
+  );
+});
+
+function Days({ lines }: { lines: readonly ArchivedLine[] }) {
+  const { today, region } = useCalendar();
+  const [folded, setFolded] = useState<string[]>([]);
+  const sections = archiveSections(lines);
+  return (
+    <CardList
+      items={listItems(sections, (key) => folded.includes(key))}
+      arrangement={lines}
+      renderLine={({ raw }) => <ArchivedRow raw={raw} />}
+      renderTitle={({ key, title, lines: { length } }) => (
+        <SectionTitle
+          title={key ? dayHeading(key, today, region) : title}
+          count={length}
+          folded={folded.includes(key)}
+          onFold={() => setFolded(toggled(folded, key))}
+        />
+      )}
+    />
+  );
+}
+
+export function ArchiveScreen() {
+  const { data, error } = useArchive(useInView());
+  const tasks = useTaskList((state) => state.arranged);
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const waiting = tasks.filter(({ completed }) => completed).length;
+  const found = data && search(data.lines, query);
+
+  let body = <Reading error={error} />;
+  if (found && !error) {
+    if (found.length) body = <Days lines={found} />;
+    else if (query) body = <NoMatches query={query} onShowAll={() => setTyped('')} />;
+    else
+      body = (
+        <EmptyState
+          icon={ArchiveIcon}
+          title="Nothing archived yet"
+          text="Archiving moves completed tasks to done.txt, and they show here."
+        />
+      );
+  }
+
+  return (
+    <Screen kind="tab">
+      <TabHeader title="Archive" note={String(data?.lines.length ?? '')} query={typed} onQuery={setTyped} />
+      <SaveFailure />
+      <Button label="Archive completed now" icon={ArchiveIcon} onPress={archiveNow} style={styles.action}>
+        {waiting > 0 && <Chip type="project" text={String(waiting)} />}
+      </Button>
+      {body}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { marginHorizontal: GUTTER, marginTop: 4 },
+});

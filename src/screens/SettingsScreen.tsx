@@ -1,0 +1,40 @@
+import Constants from 'expo-constants';
+import { StyleSheet } from 'react-native';
+import { RowCard } from '../components/Card';
+import { Label } from '../components/Label';
+import { Screen, ScreenScroll, TitleBar } from '../components/Screen';
+import { SectionTitle } from '../components/SectionTitle';
+import { ArchiveIcon, CalendarPlusIcon } from '../icons/glyphs';
+import type { PageProps } from './routes';
+import { AppearanceCard } from './settings/AppearanceCard';
+import { FilesCard } from './settings/FilesCard';
+import { RemindersCard } from './settings/RemindersCard';
+import { SwitchRow } from './settings/SwitchRow';
+
+export function SettingsScreen({ navigation }: PageProps<'Settings'>) {
+  return (
+    <Screen>
+      <TitleBar title="Settings" onBack={navigation.goBack} />
+      <ScreenScroll>
+        <SectionTitle title="Appearance" />
+        <AppearanceCard />
+        <SectionTitle title="Tasks" />
+        <RowCard>
+          <SwitchRow icon={CalendarPlusIcon} label="Add creation date" setting="addCreationDate" />
+          <SwitchRow icon={ArchiveIcon} label="Archive on completion" setting="autoArchive" />
+        </RowCard>
+        <SectionTitle title="Reminders" />
+        <RemindersCard />
+        <SectionTitle title="Files" />
+        <FilesCard />
+        <Label kind="chip" tone="quiet" style={styles.version}>
+          {`Plaindue ${Constants.expoConfig?.version} · collects no data`}
+        </Label>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: { margin: 16, textAlign: 'center' },
+});

@@ -1,0 +1,45 @@
+import { EmptyState } from '../components/EmptyState';
+import { FieldRow } from '../components/FieldRow';
+import { Reading } from '../components/Reading';
+import { Screen, TitleBar } from '../components/Screen';
+import { CardList } from '../components/list/CardList';
+import { listItems } from '../components/list/listItems';
+import { useVersions } from '../data/otherFiles';
+import { HistoryIcon } from '../icons/glyphs';
+import { DAYS_KEPT } from '../saving/versions';
+import { plural } from '../todotxt/labels';
+import type { PageProps } from './routes';
+import { Intro } from './versions/Intro';
+import { REASONS, useMomentOf } from './versions/versionWords';
+
+const WHAT_IS_KEPT = `todo.txt is copied once a day, and before anything replaces its lines. Copies stay on this device for ${DAYS_KEPT} days.`;
+
+export function VersionsScreen({ navigation }: PageProps<'Versions'>) {
+  const { data, error } = useVersions();
+  const momentOf = useMomentOf();
+  const lines = data?.map((version, id) => ({ ...version, id }));
+  return (
+    <Screen>
+      <TitleBar title="Earlier versions" onBack={navigation.goBack} />
+      {!lines && <Reading error={error} />}
+      {lines?.length === 0 && (
+        <EmptyState icon={HistoryIcon} title="No earlier versions yet" text={WHAT_IS_KEPT} />
+      )}
+      {!!lines?.length && (
+        <CardList
+          header={<Intro>{WHAT_IS_KEPT}</Intro>}
+          items={listItems([{ key: '', title: '', lines }])}
+          renderLine={(version) => (
+            <FieldRow
+              icon={HistoryIcon}
+              label={momentOf(version)}
+              note={REASONS[version.reason]}
+              value={plural(version.taskCount, 'task')}
+              onPress={() => navigation.navigate('Version', { name: version.name })}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

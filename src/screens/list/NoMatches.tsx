@@ -1,0 +1,13 @@
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchXIcon } from '../../icons/glyphs';
+import { clip } from '../../todotxt/display';
+
+export function NoMatches({ query, onShowAll }: { query: string; onShowAll(): void }) {
+  const text = query ? `Nothing here contains “${clip(query, 40)}”.` : 'Nothing here passes your filter.';
+  return (
+    <EmptyState icon={SearchXIcon} title="No matches" text={text}>
+      <Button label="Show everything" onPress={onShowAll} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { Label } from '../../components/Label';
+
+export const Intro = ({ children }: { children: string }) => (
+  <Label kind="small" tone="second" style={styles.intro}>
+    {children}
+  </Label>
+);
+
+const styles = StyleSheet.create({
+  intro: { paddingHorizontal: 18, paddingBottom: 10 },
+});

@@ -1,0 +1,17 @@
+import { useCalendar } from '../../data/calendar';
+import type { Version, VersionReason } from '../../saving/versions';
+import { clockOf, dayOf } from '../../todotxt/days';
+import { clockLabel, dayHeading } from '../../todotxt/labels';
+
+export const REASONS: Record<VersionReason, string> = {
+  daily: 'First of the day',
+  merge: 'Before a merge',
+  restore: 'Before a restore',
+  outside: 'Before an outside change',
+};
+
+export function useMomentOf() {
+  const { today, region } = useCalendar();
+  return ({ keptAt }: Version) =>
+    `${dayHeading(dayOf(keptAt), today, region)}, ${clockLabel(clockOf(keptAt), region)}`;
+}

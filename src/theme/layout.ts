@@ -1,0 +1,35 @@
+import { useSyncExternalStore } from 'react';
+import { Dimensions, StyleSheet } from 'react-native';
+
+/** The least that anything tappable measures. */
+export const TOUCH = 44;
+/** From a card to the screen's side. */
+export const GUTTER = 12;
+export const CARD_RADIUS = 12;
+export const CONTROL_RADIUS = 10;
+/** Where a row's words and its divider start. */
+export const ROW_INSET = 46;
+
+const RAIL_FROM = 900;
+
+function onResize(listener: () => void) {
+  const subscription = Dimensions.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+export const isWide = () => Dimensions.get('window').width >= RAIL_FROM;
+
+export const useIsWide = () => useSyncExternalStore(onResize, isWide);
+
+export const LAYOUT = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  chips: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: 4 },
+  // A pill's touch target reaches 3 past what is drawn.
+  pills: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginHorizontal: -3 },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  centredText: { textAlign: 'center' },
+  untouchable: { pointerEvents: 'none' },
+});

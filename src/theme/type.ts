@@ -1,0 +1,40 @@
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import type { Face } from './fonts';
+
+const onWeb = Platform.OS === 'web';
+
+export function family(face: Face) {
+  return { fontFamily: onWeb ? `${face}, ${face.includes('Mono') ? 'monospace' : 'sans-serif'}` : face };
+}
+
+// Phones scale text by themselves. A browser's text size setting reaches only sizes given in rem.
+const scalable = (size: number) => (onWeb ? (`${size / 16}rem` as unknown as number) : size);
+
+const style = (face: Face, size: number, lineHeight: number): TextStyle => ({
+  ...family(face),
+  fontSize: scalable(size),
+  lineHeight: scalable(lineHeight),
+});
+
+export const TYPE = StyleSheet.create({
+  hero: style('PlexSansBold', 28, 36),
+  title: style('PlexSansBold', 22, 28),
+  lead: style('PlexSansSemiBold', 18, 24),
+  heading: style('PlexSansSemiBold', 16, 22),
+  field: style('PlexSans', 16, 22),
+  task: style('PlexSansMedium', 15, 20),
+  body: style('PlexSans', 15, 21),
+  button: style('PlexSansSemiBold', 15, 20),
+  small: style('PlexSans', 13, 18),
+  choice: style('PlexSansMedium', 13, 18),
+  action: style('PlexSansSemiBold', 13, 18),
+  tab: style('PlexSansSemiBold', 11, 14),
+  rawField: style('PlexMono', 16, 22),
+  data: style('PlexMono', 13, 19),
+  due: style('PlexMono', 12, 20),
+  chip: style('PlexMono', 11.5, 17),
+  section: { ...style('PlexMono', 11, 16), letterSpacing: 1, textTransform: 'uppercase' },
+  badge: style('PlexMonoSemiBold', 11, 16),
+});
+
+export type TextKind = keyof typeof TYPE;

@@ -1,0 +1,194 @@
+// Runs the production web build in Chromium on a real folder, and works it by accessible names alone.
+import { mkdirSync, mkdtempSync, readFileSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { chromium } from '@playwright/test';
+import { findChromium } from '../../scripts/chromium.mjs';
+import { serve } from '../../scripts/serve.mjs';
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
+export const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false };
+export const MONDAY_NOON = '2030-01-14T12:00:00Z';
+
+export class DiskFolder {
+  constructor(path, files = {}) {
+    this.path = path;
+    mkdirSync(path, { recursive: true });
+    for (const [name, content] of Object.entries(files)) this.put(content, name);
+  }
+
+  /** Replaces the file by rename, as editors and sync tools do. */
+  put(content, name = 'todo.txt') {
+    writeFileSync(`${this.path}.incoming`, content);
+    renameSync(`${this.path}.incoming`, join(this.path, name));
+  }
+
+  names = () => readdirSync(this.path).filter((name) => !name.endsWith('.crswap'));
+  bytes = (name = 'todo.txt') => readFileSync(join(this.path, name));
+  text = (name = 'todo.txt') => (this.names().includes(name) ? this.bytes(name).toString() : null);
+  remove = (name = 'todo.txt') => rmSync(join(this.path, name));
+}
+
+// No script can work the system's folder picker, so it answers with the folder last dropped on the page.
+function pickWhatWasDropped() {
+  const take = (event) => {
+    event.preventDefault();
+    if (event.type === 'drop') window.dropped = event.dataTransfer.items[0].getAsFileSystemHandle();
+  };
+  for (const type of ['dragover', 'drop']) addEventListener(type, take, true);
+  window.showDirectoryPicker = () => window.dropped;
+}
+
+export class BrowserApp {
+  /** `files` fill the folder Notes, which is opened unless `open` is false. `now: null` keeps the real clock. */
+  static async launch(files = {}, { open = true, build = 'dist', ...options } = {}) {
+    const app = new BrowserApp();
+    app.root = mkdtempSync(join(tmpdir(), 'plaindue-'));
+    app.folder = app.newFolder('Notes', typeof files === 'string' ? { 'todo.txt': files } : files);
+    app.server = await serve(build);
+    app.options = options;
+    app.errors = [];
+    await app.start();
+    if (open) await app.pick(app.folder, 'Open existing folder');
+    return app;
+  }
+
+  async start({ folderAccess = true } = {}) {
+    const { now = MONDAY_NOON, beforeLoad, ...options } = this.options;
+    const profile = join(this.root, 'profile');
+    const grant = folderAccess ? { [`${this.server.origin},*`]: { setting: 1 } } : {};
+    const exceptions = { file_system_read_guard: grant, file_system_write_guard: grant };
+    new DiskFolder(join(profile, 'Default'), { Preferences: JSON.stringify({ profile: { content_settings: { exceptions } } }) });
+
+    const defaults = { ...PHONE, locale: 'en-GB', timezoneId: 'UTC', serviceWorkers: 'block', args: ['--disable-quic'] };
+    this.context = await chromium.launchPersistentContext(profile, { executablePath: findChromium(), ...defaults, ...options });
+    this.context.setDefaultTimeout(15_000);
+    this.context.on('weberror', (failure) => this.errors.push(failure.error().message));
+    if (now) await this.context.clock.install({ time: now });
+    await this.context.addInitScript(pickWhatWasDropped);
+    if (beforeLoad) await this.context.addInitScript(beforeLoad);
+    await this.attach(this.context.pages()[0]);
+  }
+
+  async attach(page) {
+    this.page = page;
+    this.devtools = await this.context.newCDPSession(page);
+    await this.visit('/');
+  }
+
+  async secondTab() {
+    const tab = Object.assign(new BrowserApp(), this);
+    await tab.attach(await this.context.newPage());
+    return tab;
+  }
+
+  async close() {
+    await this.context.close();
+    this.server.close();
+    rmSync(this.root, { recursive: true, force: true, maxRetries: 3 });
+  }
+
+  newFolder(name, files) {
+    return new DiskFolder(join(this.root, name), files);
+  }
+
+  visit(path) {
+    return this.page.goto(this.server.origin + path);
+  }
+
+  role(role, name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  button(name) {
+    return this.role('button', name);
+  }
+
+  box(title) {
+    return this.role('checkbox', title);
+  }
+
+  text(text) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  /** The last match, because a sheet is drawn after the screen that it covers. */
+  press(name) {
+    return this.button(name).last().click();
+  }
+
+  choose(group, name) {
+    return this.role('radiogroup', group).last().getByRole('radio', { name, exact: true }).click();
+  }
+
+  tab(name) {
+    return this.role('tab', name).click();
+  }
+
+  /** In reading order. */
+  titles() {
+    return this.page.getByRole('checkbox').evaluateAll((boxes) => boxes.map((box) => box.ariaLabel));
+  }
+
+  async pick(folder, button) {
+    await this.button(button).waitFor();
+    await this.page.evaluate(() => delete window.dropped);
+    const drag = { x: 60, y: 60, data: { files: [folder.path], items: [], dragOperationsMask: 1 } };
+    for (const type of ['dragEnter', 'dragOver', 'drop']) await this.devtools.send('Input.dispatchDragEvent', { type, ...drag });
+    await this.page.waitForFunction(() => 'dropped' in window);
+    await this.press(button);
+  }
+
+  async enter(field, text) {
+    await this.role('textbox', field).fill(text);
+    await this.page.keyboard.press('Enter');
+  }
+
+  add(text) {
+    return this.enter('Add a task', text);
+  }
+
+  /** A point in the row's top padding, clear of links. */
+  async spotOn(title) {
+    await this.box(title).first().hover({ trial: true });
+    const { x, y } = await this.box(title).first().evaluate((box) => box.getBoundingClientRect().toJSON());
+    return x || y ? { x: x + 150, y: y + 6 } : this.spotOn(title);
+  }
+
+  async tapRow(title, options) {
+    const { x, y } = await this.spotOn(title);
+    await this.page.mouse.click(x, y, options);
+  }
+
+  touch(type, point) {
+    return this.devtools.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] });
+  }
+
+  async holdRow(title) {
+    await this.swipesReady();
+    await this.touch('touchStart', await this.spotOn(title));
+    await this.role('textbox', 'Task text').waitFor();
+    await this.touch('touchEnd');
+  }
+
+  swipesReady() {
+    return this.page.locator('[style*="pan-y"]').filter({ visible: true }).first().waitFor();
+  }
+
+  async swipe(title, direction) {
+    await this.swipesReady();
+    const { x, y } = await this.spotOn(title);
+    await this.touch('touchStart', { x, y });
+    for (let step = 1; step <= 7; step++) await this.touch('touchMove', { x: x + step * (direction === 'left' ? -20 : 20), y });
+    await this.touch('touchEnd');
+  }
+
+  /** While true, the browser refuses every write, as a full disk would. */
+  refuseWrites(refuse) {
+    return this.page.evaluate((refusing) => {
+      const files = FileSystemFileHandle.prototype;
+      window.realWritable ??= files.createWritable;
+      files.createWritable = refusing ? () => Promise.reject(new DOMException('', 'QuotaExceededError')) : window.realWritable;
+    }, refuse);
+  }
+}

@@ -1,0 +1,110 @@
+// Walks through every screen, sheet, and empty and error state, calling `see(name)` at each.
+import { AWKWARD, SAMPLE } from '../../dev/sample.mjs';
+
+export async function tour(app, see) {
+  const { page, folder } = app;
+  const escape = async () => {
+    await page.keyboard.press('Escape');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+  };
+  const seeSheet = async (name, button, ready = page.getByRole('dialog')) => {
+    await app.press(button);
+    await ready.waitFor();
+    await see(name);
+    await escape();
+  };
+  const seeOnce = async (name, text) => {
+    await app.text(text).first().waitFor();
+    await see(name);
+  };
+
+  await seeOnce('welcome', 'Create new todo.txt');
+  await app.pick(folder, 'Open existing folder');
+  await seeOnce('tasks-empty', 'No tasks yet');
+  await app.tab('Today');
+  await seeOnce('today-empty', 'All clear');
+  await app.tab('Archive');
+  await seeOnce('archive-empty', 'Nothing archived');
+
+  for (const [name, text] of Object.entries(SAMPLE)) folder.put(text, name);
+  await seeOnce('archive', 'Submit the expense');
+  await app.tab('Today');
+  await seeOnce('reminder-offer', 'Get a reminder');
+  await app.press('Dismiss');
+  await see('today');
+  await app.tab('Tasks');
+  await see('tasks');
+  await app.swipe('Book the dentist', 'left');
+  await see('swipe-left');
+  await seeSheet('priority', 'Priority');
+  await app.swipe('Pay rent', 'right');
+  await see('swipe-right');
+  await seeSheet('date', 'Date', app.button('Next month'));
+
+  const capture = app.role('textbox', 'Add a task');
+  await capture.pressSequentially('(B) Clean gutters due:sat rec:6m +Ho');
+  await see('capture');
+  await capture.fill('Pay rent friday 6pm');
+  await seeOnce('phrase', '18:00');
+  await capture.fill('');
+  await escape();
+
+  await app.tapRow('Call plumber about the boiler');
+  await see('inline');
+  await app.press('Task details');
+  await seeOnce('detail', 'In todo.txt');
+  await seeSheet('time', /^Reminder/);
+  await seeSheet('repeat', /^Repeat/);
+  await app.press('Back');
+
+  await app.role('link', 'launch notes').click();
+  await seeOnce('link', 'Open this link?');
+  await escape();
+  await app.press('View options');
+  await app.choose('Group by', 'Project');
+  await app.press('Filter @phone');
+  await see('view-options');
+  await escape();
+  await see('grouped');
+  await app.press('Search');
+  await app.role('textbox', 'Search tasks').fill('zebra');
+  await seeOnce('no-matches', 'No matches');
+  await app.press('Show everything');
+  await app.press('Cancel');
+  await app.press('View options');
+  await app.choose('Group by', 'None');
+  await escape();
+
+  await app.refuseWrites(true);
+  await app.tapRow('Book the dentist');
+  await app.enter('Edit task line', '(A) Book the dentist @phone due:2030-01-16');
+  await seeOnce('not-saved', 'Not saved:');
+  folder.put(`${SAMPLE['todo.txt'].replace('(A) Book', '(C) Book')}Order a smoke alarm +House\n`);
+  await app.refuseWrites(false);
+  await app.text('Not saved:').waitFor({ state: 'detached' });
+  await seeOnce('conflict-banner', 'also changed elsewhere');
+  await app.press('View');
+  await seeOnce('conflict', 'Use theirs');
+  await app.press('Done');
+  folder.put('Buy stamps\nSharpen the knives\n', 'todo.sync-conflict-20300114-101500-ABCDEFG.txt');
+  await app.text('left a conflict copy').waitFor();
+  await app.press('View');
+  await seeOnce('conflict-copy', 'Add 1 line');
+  await app.press('Done');
+
+  await page.clock.fastForward(10_000);
+  await app.press('Settings');
+  await seeOnce('settings', 'Appearance');
+  await app.press(/^Earlier versions/);
+  await seeOnce('versions', 'Before a merge');
+  await app.press(/Before a merge/);
+  await seeOnce('version', 'Restore this version');
+
+  folder.put(AWKWARD);
+  await app.visit('/');
+  await seeOnce('removed-elsewhere', 'Bring back');
+  await app.press('Dismiss');
+  await see('awkward-text');
+  folder.remove();
+  await seeOnce('missing', 'Locate file');
+}
