@@ -6,13 +6,19 @@ const [folder, width = '390', colorScheme = 'light', textSize = '100'] = process
 const SIZES = { 320: { viewport: { width: 320, height: 640 } }, 390: {}, 1280: DESKTOP };
 
 const beforeLoad = `addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '${textSize}%'))`;
-const app = await BrowserApp.launch({}, { open: false, ...SIZES[width], colorScheme, beforeLoad, deviceScaleFactor: 2 });
+const app = await BrowserApp.launch(
+  {},
+  { open: false, ...SIZES[width], colorScheme, beforeLoad, deviceScaleFactor: 2 },
+);
 let count = 0;
 try {
   await tour(app, async (name) => {
     await app.page.mouse.move(0, 0);
     await app.page.waitForTimeout(500);
-    await app.page.screenshot({ path: `${folder}/${String(++count).padStart(2, '0')}-${name}.png`, caret: 'initial' });
+    await app.page.screenshot({
+      path: `${folder}/${String(++count).padStart(2, '0')}-${name}.png`,
+      caret: 'initial',
+    });
   });
 } catch (error) {
   await app.page.screenshot({ path: `${folder}/stuck.png` });

@@ -50,6 +50,10 @@
       :is(input, textarea, [tabindex='-1']):focus-visible {
         outline: none;
       }
+      /* Clipped text counts as a scroller, and would keep a swipe from its row. */
+      [style*='pan-y'] * {
+        touch-action: pan-y !important;
+      }
       textarea {
         field-sizing: content;
       }

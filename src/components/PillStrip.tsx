@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { GUTTER } from '../theme/layout';
+import { GUTTER, TOUCH } from '../theme/layout';
 
 /** One scrolling line of pills. Tapping them leaves the keyboard up. It returns to its start when `rewindOn` changes. */
 export function PillStrip({ rewindOn, children }: PropsWithChildren<{ rewindOn?: number }>) {
@@ -23,6 +23,6 @@ export function PillStrip({ rewindOn, children }: PropsWithChildren<{ rewindOn?:
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  strip: { flexGrow: 0, flexShrink: 0, minHeight: TOUCH },
   content: { paddingHorizontal: GUTTER - 3 },
 });

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToast } from '../data/toast';
 import { Icon } from '../icons/Icon';
@@ -11,7 +12,7 @@ import { Label } from './Label';
 export const TOAST_ROOM = 64;
 
 export function ToastBar() {
-  const toast = useToast((state) => state.toast);
+  const toast = useDeferredValue(useToast((state) => state.toast));
   const { text } = usePalette();
   return (
     <View role="status" style={styles.place}>

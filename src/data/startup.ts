@@ -14,6 +14,8 @@ import { useSuggestions } from './suggestionIndex';
 import { useTaskList } from './taskList';
 import { saveNow, workIn } from './todoFile';
 
+const QUICK_READ_MS = 400;
+
 function followAppState(setFocused: (focused: boolean) => void) {
   const subscription = AppState.addEventListener('change', (state) => {
     setFocused(state === 'active');
@@ -29,7 +31,8 @@ const openRememberedFolder = reporting(async () => {
   const folder = await folders.recall();
   if (!folder) return;
   useTaskList.setState({ folder });
-  void workIn(folder, 'same');
+  // Frame and rows are quicker drawn together, but a slow folder must not hold the frame back.
+  await Promise.race([workIn(folder, 'same'), new Promise((resolve) => setTimeout(resolve, QUICK_READ_MS))]);
 });
 
 async function start() {

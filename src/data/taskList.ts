@@ -17,7 +17,7 @@ interface TaskList {
   savedTasks: readonly TaskLine[];
   /** What the lists are arranged from. It trails `tasks` while a ticked row settles in its place. */
   arranged: readonly TaskLine[];
-  settling: ReadonlyMap<number, TaskLine>;
+  settling: ReadonlyMap<number, TaskLine | undefined>;
   /** The task that was just added, until its row has flashed. */
   newest: number | null;
   notices: Notices;
@@ -49,7 +49,7 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 
 function arrangement(tasks: readonly TaskLine[]) {
   if (!held.size) return { arranged: tasks, settling: NONE_SETTLING };
-  return { settling: new Map(tasks.filter(({ id }) => held.has(id)).map((task) => [task.id, task])) };
+  return { settling: new Map([...held].map((id) => [id, tasks.find((task) => task.id === id)])) };
 }
 
 /** The one place where the list is set. */

@@ -19,7 +19,12 @@ export function eachDifference(from: readonly TaskLine[], to: readonly TaskLine[
     for (; index < end; index++) visit(index, from[index] ?? null, null);
   };
 
-  for (const line of to) {
+  for (let at = 0; at < to.length; at++) {
+    const line = to[at]!;
+    if (line === from[index]) {
+      index++;
+      continue;
+    }
     if (index < from.length && from[index]?.id !== line.id) deleteUpTo(placeOf(line));
     const old = from[index];
     if (old?.id !== line.id) visit(index, null, line);

@@ -24,15 +24,17 @@ const parseEdit = (raw: string, id: number) => parseLine(raw.replaceAll('\0', '\
 export function applyEdits(current: readonly TaskLine[], edits: readonly Edit[]) {
   const waiting = new Map(edits.map((edit) => [edit.id, edit]));
   const effects: Effect[] = [];
-  const kept: TaskLine[] = [];
-  current.forEach((before, at) => {
-    const edit = waiting.size ? waiting.get(before.id) : undefined;
-    if (edit) waiting.delete(edit.id);
-    if (!edit || edit.raw === before.raw) return kept.push(before);
+  let kept = current.slice();
+  for (let at = 0; at < current.length && waiting.size; at++) {
+    const before = current[at]!;
+    const edit = waiting.get(before.id);
+    if (!edit || !waiting.delete(edit.id) || edit.raw === before.raw) continue;
     const after = edit.raw === null ? null : parseEdit(edit.raw, edit.id);
-    if (after) kept.push(after);
+    if (after) kept[at] = after;
     effects.push({ id: edit.id, before, after, at });
-  });
+  }
+  const deleted = new Set(effects.filter(({ after }) => !after).map(({ at }) => at));
+  if (deleted.size) kept = kept.filter((_, at) => !deleted.has(at));
   if (!waiting.size) return { lines: kept, effects };
 
   const lines: TaskLine[] = [];

@@ -53,9 +53,16 @@ export interface PrivateStore {
   exclusively<T>(job: () => Promise<T>): Promise<T>;
 }
 
+const viewOf = (bytes: Bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
 export function startsWithBytes(whole: Bytes, start: Bytes): boolean {
   if (start.length > whole.length) return false;
-  for (let index = 0; index < start.length; index++) if (whole[index] !== start[index]) return false;
+  // Four at a time, since each save compares the whole file three times.
+  const [one, other] = [viewOf(whole), viewOf(start)];
+  const wordsEnd = start.length - (start.length % 4);
+  for (let index = 0; index < wordsEnd; index += 4)
+    if (one.getInt32(index) !== other.getInt32(index)) return false;
+  for (let index = wordsEnd; index < start.length; index++) if (whole[index] !== start[index]) return false;
   return true;
 }
 

@@ -78,7 +78,10 @@ export function takeIn(state: WriterState, { text, raws, archived }: Outside, no
 
   // A line that they edited while we archived it stays in the list, so it has to leave done.txt again.
   const isArchiving = takerOf(subtract(state.archiving, state.leavingDone));
-  const revived = state.archiving.length ? state.base.lines.filter(({ id }) => theirs.edited.has(id)) : [];
+  const gists = new Map(state.archiving.length ? theirs.fresh.map((line) => [line.id, gistOf(line)]) : []);
+  const revived = gists.size
+    ? state.base.lines.filter((line) => gists.has(line.id) && gists.get(line.id) === gistOf(line))
+    : [];
   const leavingDone = state.leavingDone.concat(rawsOf(revived).filter(isArchiving));
 
   const base = { text, format: formatOf(text, state.base.format), lines: theirs.lines };

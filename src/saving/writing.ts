@@ -26,7 +26,14 @@ export async function saveTodo(ledger: Ledger): Promise<void> {
       notBegun();
       throw new FileError('failed', todo.name, error);
     });
-    if (!(await todo.write(todo.bytesOf(sent.text), found))) notBegun();
+    try {
+      if (!(await todo.write(todo.bytesOf(sent.text), found))) notBegun();
+    } catch (error) {
+      // The sooner we see what it left, the less chance that an outside change is taken for its damage.
+      if (!(error instanceof FileError && error.problem === 'timedOut'))
+        await readTodo(ledger).catch(() => {});
+      throw error;
+    }
   }
   throw new FileError('failed', todo.name);
 }

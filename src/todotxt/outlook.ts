@@ -1,7 +1,7 @@
 import { type Day, shiftDay } from './days';
 import { clip, displayOf } from './display';
 import { type Region, clockLabel, relativeLabel } from './labels';
-import { isForToday, todaySections } from './sections';
+import { todaySections } from './sections';
 import type { SortOrder } from './sorting';
 import type { TaskLine } from './taskLine';
 
@@ -48,13 +48,20 @@ export function outlookOf(
   const ordered = todaySections(tasks, order, shiftDay(today, DAYS_COVERED - 1)).flatMap(
     ({ lines }) => lines,
   );
+  const undated = ordered.filter(({ due }) => !due);
+  let dated = 0;
+  const countDueBefore = (day: Day) => {
+    while ((ordered[dated]?.due ?? day) < day) dated++;
+    return dated;
+  };
   return Array.from({ length: DAYS_COVERED }, (_, ahead) => {
     const day = shiftDay(today, ahead);
-    const listed = ordered.filter((task) => isForToday(task, day));
+    const overdueCount = countDueBefore(day);
+    const listed = ordered.slice(0, countDueBefore(shiftDay(day, 1))).concat(undated);
     return {
       day,
       count: listed.length,
-      overdueCount: listed.filter(({ due }) => due && due < day).length,
+      overdueCount,
       tasks: listed.slice(0, TASKS_SHOWN).map((task) => glanceAt(task, day, region)),
     };
   });

@@ -105,6 +105,14 @@ class Life {
     return [...this.store.texts].some(([name, text]) => /^journal-\w+$/.test(name) && JSON.parse(text).sent);
   }
 
+  /** A file that is the start of a failed write is written again, even if a deletion made it so. */
+  excuseCutOff() {
+    if (!this.deleted.o.size || !this.meant || !this.writeInDoubt()) return;
+    const meant = Buffer.from(this.meant).toString();
+    if (meant.startsWith(this.folder.text() ?? ''))
+      for (const raw of linesOf(meant)) this.deleted.o.delete(raw);
+  }
+
   mayCrash(process, where) {
     const crashes = this.crashAt === undefined ? this.chance(0.015) : this.steps === this.crashAt;
     this.steps++;
@@ -125,6 +133,7 @@ class Life {
   }
 
   async write(process, name, bytes, expected) {
+    if (name === 'todo.txt') this.meant = bytes;
     await this.meanwhile(process, 'before a write');
     const fault =
       !this.calm && this.chance(0.2) && this.pick(['refused', 'slow', 'torn', 'gone', 'unconfirmed']);
@@ -154,6 +163,7 @@ class Life {
       write: (...args) => this.write(process, ...args),
       read: async (name) => {
         await this.meanwhile(process, 'before a read');
+        this.excuseCutOff();
         if (!this.calm && this.chance(0.02)) throw new FileError('notDownloaded', name);
         return this.folder.read(name);
       },

@@ -7,10 +7,13 @@ import type { Section } from '../../todotxt/sections';
 import { CardSlice } from '../Card';
 import { SectionTitle } from '../SectionTitle';
 import { TOAST_ROOM } from '../ToastBar';
+import { useHasPainted } from '../useHasPainted';
 import type { ListItem } from './listItems';
 import { closeSwipedRow } from './swipedRow';
 
 const ORDER_AFTER_MS = 100;
+const SCREENFUL = 30;
+const DRAW_AHEAD = 250;
 
 interface Props<Line> {
   items: readonly ListItem<Line>[];
@@ -51,6 +54,7 @@ export function CardList<Line extends { id: number }>({
 }: Props<Line>) {
   const ownScroller = useRef<FlashListRef<ListItem<Line>>>(null);
   const scroller = ref ?? ownScroller;
+  const painted = useHasPainted();
   const frame = useRef<View>(null);
   const orderTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -84,11 +88,11 @@ export function CardList<Line extends { id: number }>({
       <FlashList
         ref={scroller}
         ListHeaderComponent={header}
-        data={items}
+        data={painted ? items : items.slice(0, SCREENFUL)}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        drawDistance={250}
+        drawDistance={painted ? DRAW_AHEAD : 0}
         maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         // In a browser any scroll would count as a drag, the one to a new task included.

@@ -3,8 +3,10 @@ import { useTaskList } from '../../data/taskList';
 import { XIcon } from '../../icons/glyphs';
 import { clip } from '../../todotxt/display';
 import { filterChoices } from '../../todotxt/matching';
+import type { TaskLine } from '../../todotxt/taskLine';
 import { Pill } from '../Pill';
 import { PillStrip } from '../PillStrip';
+import { useHasPainted } from '../useHasPainted';
 
 /** The `most` busiest projects and contexts, and every active filter. */
 export function useFilterChoices(list: ListName, most: number) {
@@ -24,11 +26,16 @@ export function FilterPill({ list, name, active }: { list: ListName; name: strin
   return <Pill mono label={clip(name, 30)} chosen={active} {...filterProps(list, name, active)} />;
 }
 
+const isOpenAndNamed = ({ completed, projects, contexts }: TaskLine) =>
+  !completed && projects.length + contexts.length > 0;
+
 /** Active filters come first, so that none is ever out of sight. */
 export function FilterStrip({ list, most }: { list: ListName; most: number }) {
-  const choices = useFilterChoices(list, most);
+  // Counting every name can wait for the first rows. The strip keeps its room meanwhile.
+  const choices = useFilterChoices(list, useHasPainted() ? most : 0);
+  const hasNames = useTaskList(({ arranged }) => most > 0 && arranged.some(isOpenAndNamed));
   const chosen = choices.filter(({ active }) => active);
-  if (!choices.length) return null;
+  if (!choices.length && !hasNames) return null;
   return (
     <PillStrip rewindOn={chosen.length}>
       {chosen.length > 0 && (

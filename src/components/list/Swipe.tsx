@@ -65,11 +65,13 @@ export function Swipe({ task, rowKey, children }: Props) {
   const pan = Gesture.Pan()
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
-    .onStart(({ translationX, velocityX }) => {
-      limit.set((offset.get() || translationX || velocityX) > 0 ? REVEALED : -REVEALED);
-      scheduleOnRN(begin, limit.get());
-    })
+    .onStart(() => limit.set(0))
     .onChange(({ changeX }) => {
+      // One drag works one side: the open one, or the one that it first moves to.
+      if (!limit.get() && changeX) {
+        limit.set(Math.sign(offset.get() || changeX) * REVEALED);
+        scheduleOnRN(begin, limit.get());
+      }
       offset.set(clamp(offset.get() + changeX, Math.min(0, limit.get()), Math.max(0, limit.get())));
     })
     .onEnd(({ velocityX }) => {

@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { startEditing } from '../../data/editing';
 import type { ListName } from '../../data/settings';
@@ -54,8 +54,10 @@ export const TaskLineRow = memo(function TaskLineRow({ line, list, section, inDe
   const settling = useTaskList((state) => state.settling.get(line.id));
   const isNewest = useTaskList((state) => state.newest === line.id);
   const gestures = useGestureParts(false);
-  const task = settling ?? line;
-  const { id, completed, priority } = task;
+  // The ring answers a tick at once, and the words follow.
+  const settled = useDeferredValue(settling);
+  const task = settling && settled?.id === line.id ? settled : line;
+  const { id, completed, priority } = settling ?? line;
 
   const edit = () => startEditing(id, list, section);
   const showDetail = () => startEditing(id, 'detail');

@@ -1,3 +1,4 @@
+import { orderRows } from './orderRows';
 import type { Input } from './types';
 
 // In a browser, a ref to a view is its element.
@@ -58,19 +59,5 @@ export const input: Input = {
     return () => removeEventListener('keydown', listener);
   },
 
-  orderRows(list) {
-    const holder = elementOf(list).querySelector(
-      '[style*="position: absolute"][style*="top:"]',
-    )?.parentElement;
-    const drawn = [...(holder?.children ?? [])] as HTMLElement[];
-    const sorted = [...drawn].sort((one, other) => parseFloat(one.style.top) - parseFloat(other.style.top));
-    if (sorted.every((row, index) => row === drawn[index])) return;
-    // Moving an element takes the focus from it, so the others move around the one that has it.
-    const still = Math.max(
-      0,
-      sorted.findIndex((row) => row.contains(document.activeElement)),
-    );
-    sorted[still]?.before(...sorted.slice(0, still));
-    sorted[still]?.after(...sorted.slice(still + 1));
-  },
+  orderRows: (list) => orderRows(elementOf(list)),
 };
