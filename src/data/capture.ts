@@ -11,6 +11,7 @@ import { isText, storedState } from './storedState';
 import { changeTasks, spokenDay } from './taskActions';
 import { useTaskList } from './taskList';
 import { showToast, useToast } from './toast';
+import { isWriterOpen } from './todoFile';
 
 const FLASH_WITHIN_MS = 1500;
 
@@ -26,7 +27,7 @@ export const focusCapture = (wanted: ListName | null) => useCaptureFocus.setStat
 let flashTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function addCaptured(inherited: Inherited): void {
-  if (!useTaskList.getState().loaded) return;
+  if (!isWriterOpen()) return;
   const { text } = useCapture.getState();
   const raws = capturedLines(text, currentDay(), useSettings.getState().addCreationDate, inherited);
   const [first] = changeTasks(

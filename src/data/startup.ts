@@ -11,10 +11,8 @@ import { queryClient } from './queryClient';
 import { lookUpPermission } from './reminderPermission';
 import { useSettings } from './settings';
 import { useSuggestions } from './suggestionIndex';
-import { useTaskList } from './taskList';
+import { until, useTaskList } from './taskList';
 import { saveNow, workIn } from './todoFile';
-
-const QUICK_READ_MS = 400;
 
 function followAppState(setFocused: (focused: boolean) => void) {
   const subscription = AppState.addEventListener('change', (state) => {
@@ -29,10 +27,7 @@ function followAppState(setFocused: (focused: boolean) => void) {
 
 const openRememberedFolder = reporting(async () => {
   const folder = await folders.recall();
-  if (!folder) return;
-  useTaskList.setState({ folder });
-  // Frame and rows are quicker drawn together, but a slow folder must not hold the frame back.
-  await Promise.race([workIn(folder, 'same'), new Promise((resolve) => setTimeout(resolve, QUICK_READ_MS))]);
+  if (folder) await Promise.race([workIn(folder, 'same'), until((state) => !!state.folder)]);
 });
 
 async function start() {
@@ -41,11 +36,6 @@ async function start() {
   );
   const ready = Promise.all([openRememberedFolder(), prepareFrame(), ...stored]);
 
-  const stopWaiting = useTaskList.subscribe(({ loaded, started }) => {
-    if (!loaded || !started) return;
-    stopWaiting();
-    resumeEditing().catch(() => {});
-  });
   useTaskList.subscribe((now, before) => now.tasks !== before.tasks && followEditedTask());
   focusManager.setEventListener(followAppState);
   queryClient.mount();
@@ -55,6 +45,8 @@ async function start() {
 
   await ready;
   useTaskList.setState({ started: true });
+  await until(({ loaded }) => loaded);
+  await resumeEditing();
 }
 
 let starting: Promise<void> | undefined;

@@ -44,6 +44,16 @@ export const useTaskList = create<TaskList>(() => ({
 
 export const findTask = (id: number) => useTaskList.getState().tasks.find((task) => task.id === id);
 
+export const until = (holds: (state: TaskList) => boolean) =>
+  new Promise<void>((resolve) => {
+    if (holds(useTaskList.getState())) return resolve();
+    const stop = useTaskList.subscribe((state) => {
+      if (!holds(state)) return;
+      stop();
+      resolve();
+    });
+  });
+
 const held = new Set<number>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 

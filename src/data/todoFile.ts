@@ -15,7 +15,13 @@ const AFTER_FAILURE_MS = 2000;
 const AFTER_OUTSIDE_CHANGE_MS = 150;
 const WATCH_AFTER_MS = 500;
 
+const QUICK_READ_MS = 400;
+
+let firstFolder: DeviceFolder | undefined;
 let writer: TodoWriter | undefined;
+
+/** Edits are safe from then on, even before todo.txt has been read. */
+export const isWriterOpen = () => !!writer;
 
 export function todoWriter(): TodoWriter {
   if (!writer) throw new Error('No folder is open');
@@ -25,12 +31,11 @@ export function todoWriter(): TodoWriter {
 const todoQuery = queryOptions({
   queryKey: ['folder', 'todo'],
   async queryFn(): Promise<{ text: string | null; readAt: Date } | null> {
-    const { folder, loaded } = useTaskList.getState();
-    if (!folder) return null;
-    writer ??= await (opening ??= openWriter(folder));
-    await writer.refresh();
+    if (!firstFolder) return null;
+    writer ??= await (opening ??= openWriter(firstFolder));
     publish(writer.state);
-    if (!loaded) useTaskList.setState({ loaded: true });
+    await writer.refresh();
+    useTaskList.setState({ loaded: true });
     if (!useTaskList.getState().saveFailure) saveWithin(hasUnsavedWork(writer.state) ? 0 : AFTER_READ_MS);
     return { text: writer.state.base.text, readAt: new Date() };
   },
@@ -110,9 +115,12 @@ function watch(folder: DeviceFolder) {
 export async function workIn(folder: DeviceFolder, list: 'same' | 'another'): Promise<void> {
   if (list === 'another') useTaskList.setState({ loaded: false });
   await writer?.moveTo(folder, list);
-  useTaskList.setState({ folder, saveFailure: null });
+  if (!writer) firstFolder = folder;
   const reading = reader.refetch();
   if (!reader.hasListeners()) reader.subscribe(() => {});
+  // Frame and rows are quicker drawn together, but a slow folder must not hold the frame back.
+  await Promise.race([reading, new Promise((resolve) => setTimeout(resolve, QUICK_READ_MS))]);
+  useTaskList.setState({ folder, saveFailure: null });
   await reading;
   watch(folder);
 }

@@ -12,5 +12,5 @@ interface Props {
 const UNSQUEEZED = { flexShrink: 0 };
 
 export function Icon({ glyph: Shape, tone = 'second', size = 20, weight = 1.8 }: Props) {
-  return <Shape color={usePalette()[tone]} size={size} strokeWidth={weight} style={UNSQUEEZED} />;
+  return <Shape color={usePalette()[tone]} size={size} strokeWidth={weight} style={UNSQUEEZED} aria-hidden />;
 }

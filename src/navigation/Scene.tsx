@@ -8,7 +8,7 @@ import { LAYOUT } from '../theme/layout';
 export function Veil({ hidden, children }: PropsWithChildren<{ hidden: boolean }>) {
   const inView = useInView() && !hidden;
   return (
-    <View aria-hidden={hidden} style={[LAYOUT.fill, hidden && styles.hidden]}>
+    <View collapsable={false} aria-hidden={hidden} style={[LAYOUT.fill, hidden && styles.hidden]}>
       <InViewContext value={inView}>{children}</InViewContext>
     </View>
   );

@@ -67,5 +67,5 @@ export function startsWithBytes(whole: Bytes, start: Bytes): boolean {
 }
 
 export function sameBytes(one: Bytes | null, other: Bytes | null): boolean {
-  return one && other ? one.length === other.length && startsWithBytes(one, other) : one === other;
+  return one === other || (!!one && one.length === other?.length && startsWithBytes(one, other));
 }

@@ -26,7 +26,7 @@ async function mergeOutside(ledger: Ledger, text: string) {
   }
   const earlier = (from.sent ?? from.base).text;
   if (trial.displaced && earlier) await keep(earlier, 'outside');
-  const external = isDirty() ? await keep(text, 'merge') : null;
+  const external = isDirty() && earlier !== null ? await keep(text, 'merge') : null;
 
   // The user may have edited during those waits.
   const { state } =

@@ -22,6 +22,7 @@ export class TaskFile {
   name: string;
   /** Whether the file had content when it was last seen. */
   hadContent = false;
+  private seen: Bytes | null = null;
   private lastWrite: Promise<unknown> = Promise.resolve();
   /** Spares decoding and encoding while the file stays as it is. */
   private last: { text: string; bytes: Bytes } | null = null;
@@ -34,8 +35,18 @@ export class TaskFile {
     this.name = `${kind}.txt`;
   }
 
-  /** Sync tools leave a file gone, empty or still loading for a moment, so that is only believed after a while. */
+  /** A read that crosses someone's write can give part of it, so new content is read until two reads agree. */
   async read(): Promise<Bytes | null> {
+    for (let reads = 0; reads < RETRIES; reads++) {
+      const bytes = await this.readPatiently();
+      if (sameBytes(bytes, this.seen)) return this.seen;
+      this.seen = bytes;
+    }
+    throw new FileError('failed', this.name);
+  }
+
+  /** Sync tools leave a file gone, empty or still loading for a moment, so that is only believed after a while. */
+  private async readPatiently(): Promise<Bytes | null> {
     for (let retries = RETRIES; ; retries--) {
       try {
         const bytes = await this.readNow();
@@ -72,8 +83,10 @@ export class TaskFile {
     const writing = this.folder.write(this.name, bytes, expected);
     this.lastWrite = writing.catch(() => {});
     const written = await this.inTime(writing);
-    if (written) this.hadContent = bytes.length > 0;
-    return written;
+    if (!written) return false;
+    this.seen = bytes;
+    this.hadContent = bytes.length > 0;
+    return true;
   }
 
   private readNow(): Promise<Bytes | null> {

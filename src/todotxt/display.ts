@@ -51,14 +51,15 @@ function dateFault(value: string): string {
 }
 
 function warningsOf(task: TaskLine, tokens: Token[]): string[] {
+  const valueOf = (key: string) => tokens.find((token) => token.key === key)?.value;
   return SCHEDULE_KEYS.flatMap((key) => {
-    const value = task.tags.get(key);
+    const value = valueOf(key);
     if (value === undefined) return [];
     const tag = `${key}:${clip(value, 24)}`;
     if ((key === 'due' && !task.due) || (key === 't' && !task.start)) return `${tag} ${dateFault(value)}`;
     if (key === 'rec' && !task.rec) return `${tag} is not a repeat. Try rec:2w`;
     if (key === 'rem' && !task.reminder) return `${tag} is not a time. Try rem:09:30`;
-    if (key === 'rem' && !task.tags.has('due')) return `${tag} needs a due date`;
+    if (key === 'rem' && !valueOf('due')) return `${tag} needs a due date`;
     const rival = tokens.some((token) => token.key === key && token.value !== value);
     return rival ? `More than one ${key}: here. ${tag} counts` : [];
   });

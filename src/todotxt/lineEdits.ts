@@ -75,6 +75,6 @@ export const setRecurrence = (raw: string, rec: Recurrence | null) =>
 
 /** A reminder needs a day, so an undated task becomes due when that time next comes. */
 export function setReminder(raw: string, clock: Clock | null, now: Date): string {
-  const dated = clock && !parseLine(raw).tags.has('due') ? setDue(raw, nextDayAt(clock, now)) : raw;
+  const dated = clock && !tagsCalled(raw, 'due').length ? setDue(raw, nextDayAt(clock, now)) : raw;
   return setTag(dated, 'rem', clock);
 }

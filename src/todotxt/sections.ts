@@ -61,7 +61,7 @@ function grouped(tasks: readonly TaskLine[], grouping: Grouping, today: Day): Se
 /** The section at the end of Tasks that holds a task, or an empty string for a task of the main list. */
 export function shelfOf(task: TaskLine, today: Day): string {
   if (task.completed) return COMPLETED;
-  if (task.tags.get('h') === '1') return HIDDEN;
+  if (task.hidden) return HIDDEN;
   return task.start && task.start > today ? STARTS_LATER : '';
 }
 

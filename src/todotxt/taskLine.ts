@@ -15,18 +15,16 @@ export interface TaskLine {
   readonly text: string;
   readonly projects: readonly string[];
   readonly contexts: readonly string[];
-  /** The first value of each key. Keys are in lower case. */
-  readonly tags: ReadonlyMap<string, string>;
   readonly due: Day | null;
   readonly start: Day | null;
   readonly rec: Recurrence | null;
   readonly reminder: Clock | null;
+  readonly hidden: boolean;
 }
 
 export const PRIORITIES = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
 const NO_NAMES: readonly string[] = [];
-const NO_TAGS: ReadonlyMap<string, string> = new Map();
 const PRIORITY = /\([A-Z]\) /y;
 const DATE = /\d{4}-\d\d-\d\d(?: |$)/y;
 export const PRIORITY_WIDTH = '(A) '.length;
@@ -63,11 +61,17 @@ export function parseLine(raw: string, id = newTaskId()): TaskLine {
 
   let projects: string[] | undefined;
   let contexts: string[] | undefined;
-  let tags: Map<string, string> | undefined;
-  for (const { type, key, value } of tokensOf(text)) {
+  let due, start, rec, reminder, hidden;
+  const tokens = tokensOf(text);
+  for (let nth = 0; nth < tokens.length; nth++) {
+    const { type, key, value } = tokens[nth]!;
     if (type === 'project') projects = withName(projects, value);
     else if (type === 'context') contexts = withName(contexts, value);
-    else if (!(tags ??= new Map()).has(key)) tags.set(key, value);
+    else if (key === 'due') due ??= value;
+    else if (key === 't') start ??= value;
+    else if (key === 'rec') rec ??= value;
+    else if (key === 'rem') reminder ??= value;
+    else if (key === 'h') hidden ??= value;
   }
 
   return {
@@ -80,11 +84,11 @@ export function parseLine(raw: string, id = newTaskId()): TaskLine {
     text,
     projects: projects ?? NO_NAMES,
     contexts: contexts ?? NO_NAMES,
-    tags: tags ?? NO_TAGS,
-    due: tags ? readDay(tags.get('due')) : null,
-    start: tags ? readDay(tags.get('t')) : null,
-    rec: tags ? readRecurrence(tags.get('rec')) : null,
-    reminder: tags ? readClock(tags.get('rem')) : null,
+    due: readDay(due),
+    start: readDay(start),
+    rec: readRecurrence(rec),
+    reminder: readClock(reminder),
+    hidden: hidden === '1',
   };
 }
 
@@ -94,6 +98,10 @@ function withName(names: string[] | undefined, name: string): string[] {
   names.push(name);
   return names;
 }
+
+/** The first value of a tag as it is spelled, readable or not. The key is in lower case. */
+export const tagOf = ({ text }: TaskLine, key: string) =>
+  tokensOf(text).find((token) => token.key === key)?.value;
 
 export const parseLines = (raws: readonly string[]) => raws.map((raw) => parseLine(raw));
 

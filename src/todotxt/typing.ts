@@ -3,12 +3,12 @@ import type { Day } from './days';
 import { appendWord, setCreationDate, setTag } from './lineEdits';
 import { nameKey } from './matching';
 import { readTypedDay } from './spelling';
-import { namesOf, parseLine, splitLines } from './taskLine';
+import { namesOf, parseLine, splitLines, tagOf } from './taskLine';
 
 export function expandTypedDays(raw: string, today: Day): string {
-  const { tags } = parseLine(raw);
+  const task = parseLine(raw);
   return ['due', 't'].reduce((line, key) => {
-    const day = readTypedDay(tags.get(key) ?? '', today);
+    const day = readTypedDay(tagOf(task, key) ?? '', today);
     return day ? setTag(line, key, day) : line;
   }, raw);
 }
@@ -25,14 +25,15 @@ export function capturedLines(
   addCreationDate: boolean,
   inherited: Inherited = {},
 ) {
-  return splitLines(typed).map((line) => {
+  const lines = splitLines(typed).filter((line) => !/^\s*\([a-z]\)\s*$/i.test(line));
+  return lines.map((line) => {
     let raw = expandTypedDays(line.trim(), today).replace(/^\([a-z]\) /, (mark) => mark.toUpperCase());
     const task = parseLine(raw);
     if (task.completed) return raw;
     const present = namesOf(task).map(nameKey);
     for (const name of inherited.names ?? [])
       if (!present.includes(nameKey(name))) raw = appendWord(raw, name);
-    if (inherited.dueToday && !task.tags.has('due')) raw = setTag(raw, 'due', today);
+    if (inherited.dueToday && !tagOf(task, 'due')) raw = setTag(raw, 'due', today);
     return addCreationDate && !task.creationDate ? setCreationDate(raw, today) : raw;
   });
 }

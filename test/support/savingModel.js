@@ -8,7 +8,7 @@ import { complete, reopen, setPriority, setTag } from '../../src/todotxt/lineEdi
 import { ManualTiming } from '../stand-ins/manualTiming';
 import { MemoryFolder } from '../stand-ins/memoryFolder';
 import { MemoryStore } from '../stand-ins/memoryStore';
-import { seeded } from './seeded';
+import { seeded } from './seeded.mjs';
 
 const never = () => new Promise(() => {});
 const taskOf = (raw) => /k\d+;/.exec(raw)?.[0];

@@ -52,7 +52,7 @@ export function LineEditor({
 }: Props) {
   const { card, edge, accent } = usePalette();
   const frame = useRef<View>(null);
-  const wantedCaret = useRef<number | null>(null);
+  const wantedCaret = useRef(inRow ? text.length : null);
   const [caret, setCaret] = useState(text.length);
   const [focused, setFocused] = useState(false);
   const [choosingPriority, setChoosingPriority] = useState(false);
@@ -83,10 +83,6 @@ export function LineEditor({
     openSheet({ kind: 'field', field: lineField, raw: meaning[0] ?? '', onEdit }, press, refocus);
   };
 
-  const onFocus = () => {
-    if (inRow && !focused && field.current) input.placeCaret(field.current, text.length);
-    setFocused(true);
-  };
   const onBlur = (event: BlurEvent) => {
     if (useSheets.getState().open?.onClosed || !input.hasLeft(event, frame.current)) return;
     input.afterTap(() => {
@@ -119,7 +115,7 @@ export function LineEditor({
           style={[inRow ? TYPE.rawField : TYPE.field, styles.field, !open && styles.besidePlus]}
           onChangeText={onChangeText}
           onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
-          onFocus={onFocus}
+          onFocus={() => setFocused(true)}
           onSubmit={onSubmit}
           onEscape={onEscape}
         />

@@ -8,6 +8,7 @@ import type { TaskLine } from '../../todotxt/taskLine';
 import { useInView } from '../Screen';
 import { type Action, SectionTitle } from '../SectionTitle';
 import { InlineEditor } from '../editor/InlineEditor';
+import { useHasPainted } from '../useHasPainted';
 import { CardList } from './CardList';
 import { TaskLineRow } from './TaskLineRow';
 import { type ListItem, listItems } from './listItems';
@@ -64,7 +65,9 @@ export function TaskSections({ list, sections, arrangement, searching, newest, a
     if (index >= 0) void scroller.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
     else sayWhereItWent(newest, list, sections.find(({ lines }) => lines.includes(newest))?.title);
   });
-  useEffect(() => showNewest(), [newest?.id]);
+  // A list that has just appeared holds only its first screenful.
+  const painted = useHasPainted();
+  useEffect(() => (painted ? showNewest() : undefined), [painted, newest?.id]);
 
   // The editor grows with its text, and the list shrinks as the keyboard rises. A scroll changes neither.
   const lastFit = useRef('');

@@ -10,7 +10,7 @@ import {
   setReminder,
   setTag,
 } from '../../todotxt/lineEdits';
-import { PRIORITIES, parseLine } from '../../todotxt/taskLine';
+import { PRIORITIES, parseLine, tagOf } from '../../todotxt/taskLine';
 import { Choices } from '../Pill';
 import { ClockPicker } from './ClockPicker';
 import { DayPicker } from './DayPicker';
@@ -45,7 +45,7 @@ export function FieldPicker({ field, raw, onEdit }: Props) {
         <ClockPicker
           value={task.reminder ?? defaultReminder}
           onPick={remindAt}
-          onRemove={task.tags.has('rem') ? () => remindAt(null) : undefined}
+          onRemove={tagOf(task, 'rem') ? () => remindAt(null) : undefined}
         />
       );
     case 'repeat':

@@ -1,7 +1,7 @@
 import { type Bytes, FileError, type FileProblem, MAX_FILE_BYTES, sameBytes } from '../../saving/fileAccess';
 import type { DeviceFolder } from './types';
 
-const POLL_MS = 3000;
+const POLL_MS = 5000;
 const READ_ATTEMPTS = 5;
 
 const isNamed = (error: unknown, ...names: string[]) =>
@@ -46,8 +46,8 @@ async function writeBytes(
 
 function watch(directory: FileSystemDirectoryHandle, onChange: () => void) {
   // Polling goes on beside the observer, which says nothing of network drives and stops with its permission.
-  const timer = setInterval(() => document.hidden || onChange(), POLL_MS);
   const observer = window.FileSystemObserver && new window.FileSystemObserver(onChange);
+  const timer = setInterval(() => document.hidden || onChange(), POLL_MS);
   observer?.observe(directory).catch(() => {});
   return () => {
     clearInterval(timer);

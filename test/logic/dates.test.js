@@ -1,0 +1,176 @@
+/* global setTimeZone */
+import fc from 'fast-check';
+import { dayOf, daysBetween, instantOf, shiftDay } from '../../src/todotxt/days';
+import { clockLabel, relativeLabel } from '../../src/todotxt/labels';
+import { complete, setDue, setReminder } from '../../src/todotxt/lineEdits';
+import { findDatePhrase } from '../../src/todotxt/phrases';
+import { comingDates, copyMadeBy, nextCopy } from '../../src/todotxt/recurrence';
+import { readClock } from '../../src/todotxt/spelling';
+import { parseLine } from '../../src/todotxt/taskLine';
+import { expandTypedDays } from '../../src/todotxt/typing';
+
+const TODAY = '2030-01-14';
+// Santiago changes its clocks at midnight, and Lord Howe by half an hour.
+const ZONES = [
+  'Pacific/Pago_Pago',
+  'America/Santiago',
+  'America/New_York',
+  'Europe/London',
+  'Australia/Lord_Howe',
+  'Pacific/Kiritimati',
+];
+
+const nthDay = (number) => new Date(Date.UTC(2027, 0, 1 + number)).toISOString().slice(0, 10);
+const dayNumber = fc.integer({ min: 0, max: 2500 });
+const holds = (property) => fc.assert(property, { seed: 4, numRuns: 200 });
+
+describe.each(ZONES)('in %s', (zone) => {
+  beforeAll(() => setTimeZone(zone));
+  afterAll(() => setTimeZone('UTC'));
+
+  test('the zone is in force', () => expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(zone));
+
+  test('each day of two years follows the last, through both clock changes and a leap day', () => {
+    for (let number = 0; number < 731; number++) {
+      const day = nthDay(number);
+      expect([shiftDay(day, 1), dayOf(instantOf(day, '00:00')), dayOf(instantOf(day, '23:59'))]).toEqual([
+        nthDay(number + 1),
+        day,
+        day,
+      ]);
+    }
+  });
+
+  test('a repeat moves forward, keeps the gap to its start, and can be recognised later', () =>
+    holds(
+      fc.property(
+        dayNumber,
+        fc.nat(40),
+        fc.integer({ min: 1, max: 999 }),
+        fc.constantFrom(...'dbwmy'),
+        fc.boolean(),
+        (due, gap, count, unit, strict) => {
+          const raw = `(B) Do t:${nthDay(due - gap)} due:${nthDay(due)} rec:${strict ? '+' : ''}${count}${unit}`;
+          const copy = parseLine(nextCopy(parseLine(raw), TODAY));
+          expect(copy.due > (strict ? nthDay(due) : TODAY)).toBe(true);
+          expect(daysBetween(copy.start, copy.due)).toBe(gap);
+          expect(copyMadeBy(parseLine(complete(raw, TODAY)))).toBe(copy.raw);
+        },
+      ),
+    ));
+
+  test.each([
+    ['due:2030-01-10 rec:1w', 'due:2030-01-21 rec:1w'],
+    ['due:2030-01-10 rec:+1w', 'due:2030-01-17 rec:+1w'],
+    ['due:2029-11-01 rec:+1w', 'due:2029-11-08 rec:+1w'],
+    ['due:2030-01-31 rec:+1m', 'due:2030-02-28 rec:+1m'],
+    ['due:2032-02-29 rec:+1y', 'due:2033-02-28 rec:+1y'],
+    ['rec:1w', 'rec:1w due:2030-01-21'],
+    ['rec:+1w', 'rec:+1w due:2030-01-21'],
+    ['t:2030-01-07 due:2030-01-10 rec:1w', 't:2030-01-18 due:2030-01-21 rec:1w'],
+    ['t:2030-01-07 rec:3d', 't:2030-01-17 rec:3d'],
+    ['t:2030-01-07 rec:+3d', 't:2030-01-10 rec:+3d'],
+    ['due:2030-01-11 rec:+1b', 'due:2030-01-14 rec:+1b'],
+    ['Due:2030/1/10 rec:w pri:C', 'Due:2030-01-21 rec:w'],
+    ['rec:1W', 'rec:1W due:2030-01-21'],
+  ])('%s repeats as %s', (tags, next) => {
+    expect(nextCopy(parseLine(`(A) 2029-01-01 Do ${tags}`), TODAY)).toBe(`(A) 2030-01-14 Do ${next}`);
+  });
+
+  test('labels are relative nearby, and dates further off', () => {
+    const days = ['2030-01-11', '2030-01-13', TODAY, '2030-01-15', '2030-01-19', '2030-01-21', '2031-02-12'];
+    expect(days.map((day) => relativeLabel(day, TODAY, { locale: 'en-GB' })).join()).toBe(
+      '3 days ago,Yesterday,Today,Tomorrow,Sat,21 Jan,12 Feb 2031',
+    );
+  });
+
+  test.each([
+    ['Pay rent friday 6pm', 'Pay rent due:2030-01-18 rem:18:00'],
+    ['Pay on monday +Money', 'Pay +Money due:2030-01-21'],
+    ['(A) 2030-01-02 Call tomorrow', '(A) 2030-01-02 Call due:2030-01-15'],
+    ['Renew by 3 March', 'Renew due:2030-03-03'],
+    ['Ferry 9:15am', 'Ferry due:2030-01-15 rem:09:15'],
+    ...[
+      '2030-01-02 Call',
+      'Buy sun cream now',
+      'Plan +friday due:tomorrow',
+      'Read https://example.org/2030-02-01',
+      'Run for 3 days',
+      'Add 1/2 cup',
+    ].map((raw) => [raw, undefined]),
+  ])('the phrase in "%s"', (raw, line) => expect(findDatePhrase(raw, instantOf(TODAY))?.line).toBe(line));
+});
+
+test('formats follow the region', () => {
+  expect(relativeLabel('2030-02-12', TODAY, { locale: 'en-US' })).toBe('Feb 12');
+  expect(clockLabel('18:00', { locale: 'en-US' })).toMatch(/^6:00\sPM$/);
+  expect(clockLabel('18:00', { locale: 'en-US', hour12: false })).toBe('18:00');
+});
+
+test.each([
+  'Due:2030-01-20',
+  'due:2030/01/20',
+  'due:2030-1-20',
+  'due:20.01.2030',
+  'due:20/01/2030',
+  'due:1/20/2030',
+  'due:20-Jan-2030',
+  'due:20300120',
+])('%s is 20 January', (tag) => {
+  expect(parseLine(`Do ${tag}`).due).toBe('2030-01-20');
+});
+
+test.each(['01/02/2030', '2030-02-30', '2030-02-29', '2030-13-01', 'soon', 'fri'])(
+  'due:%s in a file is no date',
+  (value) => {
+    expect(parseLine(`Do due:${value}`).due).toBeNull();
+  },
+);
+
+test('times are read in either clock', () => {
+  expect(['9:05', '6pm', '12am', '12:30PM', '24:00', '9', '13pm'].map(readClock)).toEqual([
+    '09:05',
+    '18:00',
+    '00:00',
+    '12:30',
+    null,
+    null,
+    null,
+  ]);
+});
+
+test.each([
+  ['today', '01-14'],
+  ['Tomorrow', '01-15'],
+  ['fri', '01-18'],
+  ['monday', '01-21'],
+  ['3d', '01-17'],
+  ['2w', '01-28'],
+])('typed %s is written as a date', (typed, day) => {
+  expect(expandTypedDays(`Do t:${typed} due:${typed} x`, TODAY)).toBe(`Do t:2030-${day} due:2030-${day} x`);
+});
+
+test('a start never ends up after a new due date', () => {
+  expect(setDue('Do t:2030-02-01 due:2030-02-05', '2030-01-15')).toBe('Do t:2030-01-15 due:2030-01-15');
+  expect(setDue('Do t:2030-01-01', '2030-01-15')).toBe('Do t:2030-01-01 due:2030-01-15');
+});
+
+test('a reminder dates an undated task at its next occurrence', () => {
+  expect(['18:00', '09:00'].map((clock) => setReminder('Do', clock, instantOf(TODAY)))).toEqual([
+    'Do due:2030-01-14 rem:18:00',
+    'Do due:2030-01-15 rem:09:00',
+  ]);
+});
+
+test('the next three dates are those that ticking would give', () => {
+  expect(comingDates(parseLine('Do due:2030-01-31 rec:+1m'), TODAY)).toEqual([
+    '2030-02-28',
+    '2030-03-28',
+    '2030-04-28',
+  ]);
+  expect(comingDates(parseLine('Do due:2030-01-01 rec:1w'), TODAY)).toEqual([
+    '2030-01-21',
+    '2030-01-28',
+    '2030-02-04',
+  ]);
+});

@@ -1,0 +1,83 @@
+import { displayOf } from '../../src/todotxt/display';
+import { readMarkdown } from '../../src/todotxt/markdown';
+import { parseLine } from '../../src/todotxt/taskLine';
+
+const display = (raw) => displayOf(parseLine(raw));
+
+describe('markdown', () => {
+  test.each([
+    ['**a**', [{ text: 'a', bold: true }]],
+    ['*a* _b_', [{ text: 'a', italic: true }, { text: ' ' }, { text: 'b', italic: true }]],
+    ['***a***', [{ text: 'a', bold: true, italic: true }]],
+    [
+      '**a *b* c**',
+      [
+        { text: 'a ', bold: true },
+        { text: 'b', bold: true, italic: true },
+        { text: ' c', bold: true },
+      ],
+    ],
+    ['`*a*`', [{ text: '*a*', code: true }]],
+    ['[a](https://example.org/b_(c))', [{ text: 'a', href: 'https://example.org/b_(c)' }]],
+    ['[a](tel:123)', [{ text: 'a', href: 'tel:123' }]],
+    [
+      'http://example.org/_a_.',
+      [{ text: 'http://example.org/_a_', href: 'http://example.org/_a_' }, { text: '.' }],
+    ],
+    ['[http://a.example](http://b.example)', [{ text: 'http://a.example', href: 'http://b.example' }]],
+  ])('%s', (text, spans) => expect(readMarkdown(text)).toEqual(spans));
+
+  test.each([
+    'snake_case_name',
+    '2 * 3 * 4',
+    '2*3*4',
+    '<b>x</b>',
+    '**open',
+    '[x](javascript:alert(1))',
+    '[x](file:///a)',
+    '[x](intent://a)',
+    '[x](data:text/html,a)',
+  ])('%s stays as typed', (text) => {
+    expect(readMarkdown(text)).toEqual([{ text }]);
+  });
+});
+
+describe('a row', () => {
+  test('turns the names at the end into chips, and leaves the sentence whole', () => {
+    const { title, chips } = display(
+      '(A) 2030-01-01 Ask @sam due:2030-01-20 about +House keys +Home ref:4 @desk rec:1w',
+    );
+    expect(title).toBe('Ask @sam about +House keys');
+    expect(chips.map(({ text }) => text)).toEqual(['+Home', 'ref:4', '@desk']);
+  });
+
+  test('always has a title', () => {
+    expect(['+House @home', 'due:2030-01-20', '2030-01-01'].map((raw) => display(raw).title)).toEqual([
+      '+House @home',
+      'due:2030-01-20',
+      '2030-01-01',
+    ]);
+  });
+
+  test.each(['*', '[', ':', '*a ', 'a:b ', '[a](http://(', '_a ', 'due:1 '])(
+    'clips a huge line of %j',
+    (piece) => {
+      const { title, chips } = display(piece.repeat(100_000 / piece.length));
+      expect(title.length).toBeLessThan(700);
+      expect(chips.length).toBeLessThan(20);
+    },
+  );
+
+  test.each([
+    ['due:01/02/2030', 'day or month first'],
+    ['due:2030-02-30', 'not a date in the calendar'],
+    ['due:soon', 'due:soon is not a date'],
+    ['t:later', 't:later is not a date'],
+    ['rem:25:00', 'not a time'],
+    ['rem:09:00', 'needs a due date'],
+    ['due:2030-01-01 due:2030-01-02', 'More than one due:'],
+    ...['0d', '-1d', '1000d', '2x', 'friday'].map((value) => [`rec:${value}`, 'not a repeat']),
+  ])('warns of %s', (tag, cause) => {
+    expect(display(`Call ${tag}`).warnings).toEqual([expect.stringContaining(cause)]);
+  });
+});

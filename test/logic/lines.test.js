@@ -1,0 +1,164 @@
+import fc from 'fast-check';
+import { complete, reopen, setDue, setPriority, setTag } from '../../src/todotxt/lineEdits';
+import { parseLine } from '../../src/todotxt/taskLine';
+import { tokensOf } from '../../src/todotxt/tokens';
+import { capturedLines } from '../../src/todotxt/typing';
+import { reworded, wordsToEdit } from '../../src/todotxt/wording';
+
+const TODAY = '2030-01-14';
+const tagsOf = (raw) => Object.fromEntries(tokensOf(raw).map(({ key, value }) => [key, value]));
+
+describe('parsing', () => {
+  test('reads every part of a line', () => {
+    expect(
+      parseLine('(B) 2030-01-02 Call +House @phone due:2030-05-01 t:2030-04-01 rec:+2w rem:09:30'),
+    ).toMatchObject({
+      completed: false,
+      priority: 'B',
+      creationDate: '2030-01-02',
+      projects: ['House'],
+      contexts: ['phone'],
+      due: '2030-05-01',
+      start: '2030-04-01',
+      rec: { count: 2, unit: 'w', strict: true },
+      reminder: '09:30',
+    });
+  });
+
+  test('a sign inside a word starts nothing', () => {
+    expect(parseLine('Mail desk+lost@example.org about C++ @pc + @')).toMatchObject({
+      projects: [],
+      contexts: ['pc'],
+    });
+  });
+
+  test.each([
+    'Ferry 10:30 or 9:15am',
+    'Pack: socks',
+    'https://example.org/a?t=1',
+    'mailto:a@example.org',
+    'std::map',
+    '[me](tel:1)',
+  ])('%s has no tags', (raw) => {
+    expect(tagsOf(raw)).toEqual({});
+  });
+
+  test('tags split at the first colon', () => {
+    expect(tagsOf('rem:09:30 ref:https://example.org/a größe:4')).toEqual({
+      rem: '09:30',
+      ref: 'https://example.org/a',
+      größe: '4',
+    });
+  });
+
+  test('names may be in any script, and any space ends them', () => {
+    expect(parseLine('+Küche\t@庭\u3000+Café☕')).toMatchObject({
+      projects: ['Küche', 'Café☕'],
+      contexts: ['庭'],
+    });
+  });
+
+  test.each(['(b) Call', 'X 2030-01-01 Call', 'xylophone'])('%s is open and has no priority', (raw) => {
+    expect(parseLine(raw)).toMatchObject({ completed: false, priority: null, text: raw });
+  });
+});
+
+describe('completing', () => {
+  test('moves the priority into a tag', () => {
+    expect(complete('(A) 2030-01-02 Call', TODAY)).toBe('x 2030-01-14 2030-01-02 Call pri:A');
+  });
+
+  test.each(['x (C) 2030-01-05 2030-01-02 Call', 'x 2030-01-05 (C) 2030-01-02 Call'])(
+    '%s, as other tools write',
+    (raw) => {
+      expect(parseLine(raw)).toMatchObject({
+        completed: true,
+        completionDate: '2030-01-05',
+        creationDate: '2030-01-02',
+        text: 'Call',
+      });
+      expect(reopen(raw)).toBe('(C) 2030-01-02 Call');
+    },
+  );
+
+  test('an open task never becomes done by losing what stood before an x', () => {
+    const raws = [
+      '(A) x Call',
+      setPriority('(A) x Call', null),
+      setTag('due:2030-01-01 x ray', 'due', null),
+      reopen('x 2030-01-01 x ray'),
+    ];
+    expect(raws.map((raw) => parseLine(raw).completed)).toEqual([false, false, false, false]);
+  });
+});
+
+describe('any line', () => {
+  const word = fc.constantFrom(
+    'Call',
+    '(B)',
+    'x',
+    '+a',
+    '@b',
+    'k:v',
+    'Due:2030/1/2',
+    'rec:w',
+    '10:30',
+    '庭',
+    '**',
+    '\u2028é',
+    '',
+  );
+  const line = fc
+    .tuple(fc.constantFrom('', '(A) '), fc.constantFrom('', '2030-01-02 '), fc.array(word, { maxLength: 8 }))
+    .map(([priority, date, words]) => `${priority}${date}${['Do', ...words].join(' ')}`);
+  const holds = (check) => fc.assert(fc.property(line, check), { seed: 1, numRuns: 500 });
+
+  test('comes back exactly when unticked', () =>
+    holds((raw) => expect(reopen(complete(raw, TODAY))).toBe(raw)));
+
+  test('comes back exactly when a tag is set and removed', () =>
+    holds((raw) => expect(setTag(setTag(raw, 't', TODAY), 't', null)).toBe(raw)));
+
+  test('keeps all but its due date when that is set', () =>
+    holds((raw) => {
+      expect(parseLine(setDue(raw, TODAY)).due).toBe(TODAY);
+      expect(setDue(setDue(raw, TODAY), null)).toBe(setDue(raw, null));
+    }));
+
+  test('keeps its dates and repeat through new words', () =>
+    holds((raw) => {
+      const { priority, creationDate, due, rec } = parseLine(raw);
+      const words = `${wordsToEdit(parseLine(raw))} now`;
+      const after = parseLine(reworded(parseLine(raw), words));
+      expect(after).toMatchObject({ priority, creationDate, due, rec });
+      expect(wordsToEdit(after)).toBe(words);
+    }));
+});
+
+test.each([
+  ['Ring Sam @phone', 'Ring Sam due:2030-01-20 @phone'],
+  ['Call Sam @desk', 'Call Sam due:2030-01-20 @desk'],
+  ['Something else', 'Something else due:2030-01-20'],
+  ['Call Sam @phone due:fri', 'Call Sam @phone due:fri'],
+])('rewording to "%s" leaves the tag in its place', (words, raw) => {
+  expect(reworded(parseLine('Call Sam due:2030-01-20 @phone'), words)).toBe(raw);
+});
+
+describe('capturing', () => {
+  test.each([
+    ['(b) Call', ['(B) 2030-01-14 Call']],
+    ['2030-01-01 Call', ['2030-01-01 Call']],
+    [' One\r\n\r\n(A) Two  \n', ['2030-01-14 One', '(A) 2030-01-14 Two']],
+    ['x 2030-01-03 Done before', ['x 2030-01-03 Done before']],
+    ['  ', []],
+    ['(A) ', []],
+  ])('%j', (typed, raws) => expect(capturedLines(typed, TODAY, true)).toEqual(raws));
+
+  test('takes what the screen gives, unless the line has its own', () => {
+    const inherited = { dueToday: true, names: ['+House'] };
+    expect(capturedLines('Sweep\nMop +house due:tomorrow', TODAY, false, inherited)).toEqual([
+      'Sweep +House due:2030-01-14',
+      'Mop +house due:2030-01-15',
+    ]);
+  });
+});
