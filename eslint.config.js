@@ -43,6 +43,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright wants an object pattern first, even an empty one.
+  { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   {
     files: ['*.js', 'test/**', 'dev/**', 'scripts/**', 'plugins/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

@@ -54,6 +54,17 @@
       [style*='pan-y'] * {
         touch-action: pan-y !important;
       }
+      [role='checkbox'] {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      [role='checkbox']:active {
+        opacity: 0.6;
+      }
+      /* Focus on a sheet that is still rising would scroll its frame out of place. */
+      [aria-modal] [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
       textarea {
         field-sizing: content;
       }

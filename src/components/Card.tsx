@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren, isValidElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { CARD_RADIUS, GUTTER, ROW_INSET } from '../theme/layout';
+import { CARD_RADIUS, FLAT, GUTTER, ROW_INSET } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
 
 interface SliceProps extends ViewProps {
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
   slice: { marginHorizontal: GUTTER, borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
   first: { borderTopWidth: 1, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
-  divider: { height: 1 },
+  divider: { ...FLAT, height: 1 },
   padded: { paddingVertical: 12, paddingHorizontal: 14, gap: 6 },
 });

@@ -1,7 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '../icons/Icon';
 import { type Glyph, TriangleAlertIcon } from '../icons/glyphs';
-import { LAYOUT } from '../theme/layout';
+import { FLAT, LAYOUT } from '../theme/layout';
 import { priorityTones } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
 import type { TokenType } from '../todotxt/tokens';
@@ -66,5 +66,5 @@ export function Warning({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%', paddingHorizontal: 5, borderRadius: 4, overflow: 'hidden' },
-  withIcon: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  withIcon: { ...FLAT, flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../icons/Icon';
 import type { Glyph } from '../icons/glyphs';
-import { LAYOUT, TOUCH } from '../theme/layout';
+import { FLAT, LAYOUT, TOUCH } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
 import { Label } from './Label';
 import { Tap, type TapProps } from './Tap';
@@ -64,6 +64,7 @@ export function Choices<Value>({ label, options, value, onChoose, columns }: Cho
 
 const styles = StyleSheet.create({
   target: {
+    ...FLAT,
     minHeight: TOUCH,
     maxWidth: '100%',
     paddingHorizontal: 3,
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: 8,
   },
   pill: {
+    ...FLAT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { NATIVE_MOTION, playUnlessReduced } from '../device/feedback';
 import { Icon } from '../icons/Icon';
 import { CheckIcon } from '../icons/glyphs';
+import { FLAT } from '../theme/layout';
 import { priorityTones } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
 
@@ -37,6 +38,7 @@ export function SpringingRing(props: Props) {
 
 const styles = StyleSheet.create({
   ring: {
+    ...FLAT,
     width: 20,
     height: 20,
     borderRadius: 10,

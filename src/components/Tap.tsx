@@ -16,18 +16,21 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
   children?: ReactNode;
 }
 
-/** Anything tappable. It shows that it is pressed, and that a mouse is over it. */
-export function Tap({ style, filled, role = 'button', ...props }: TapProps) {
-  // Browsers give the space bar only to real buttons.
-  const onKeyDown = (event: GestureResponderEvent & { key: string }) => {
+/** Browsers give the space bar only to real buttons. */
+export const pressOnSpace = (onPress: TapProps['onPress']) => ({
+  onKeyDown(event: GestureResponderEvent & { key: string }) {
     if (event.key !== ' ' || event.target !== event.currentTarget) return;
     event.preventDefault();
-    props.onPress?.(event);
-  };
+    onPress?.(event);
+  },
+});
+
+/** Anything tappable. It shows that it is pressed, and that a mouse is over it. */
+export function Tap({ style, filled, role = 'button', ...props }: TapProps) {
   return (
     <Pressable
       {...props}
-      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
+      {...(Platform.OS === 'web' && role !== 'button' && pressOnSpace(props.onPress))}
       role={role === 'none' ? undefined : role}
       style={({ pressed, hovered }) => [
         style,

@@ -8,6 +8,7 @@ import { type TaskLine, parseLine } from '../todotxt/taskLine';
 import { editedLines } from '../todotxt/typing';
 import { currentDay } from './calendar';
 import type { ListName } from './settings';
+import { closeSheet } from './sheets';
 import { isShaped, isText, storedState } from './storedState';
 import { changeTasks, completion, deleteTask, editMessage, toggleTask } from './taskActions';
 import { findTask, useTaskList } from './taskList';
@@ -48,6 +49,8 @@ export function typeInDraft(draft: string): void {
 export const editDraft = (edit: LineEdit) => typeInDraft(edit(useEditing.getState().draft));
 
 export function cancelEditing(): void {
+  // A tapped reminder or a link can end an edit under its picker, which would then change another task.
+  closeSheet();
   useEditing.setState({ editing: null });
   if (useKeptDraft.getState().kept) useKeptDraft.setState({ kept: null });
 }
@@ -93,6 +96,7 @@ export const useIsDetailOpen = () => useEditing(({ editing }) => editing?.place 
 
 /** For an address or a tapped reminder. False if the task is no longer as it was. */
 export function showTaskWithKey(key: string): boolean {
+  closeSheet();
   const task = taskWithKey(key, useTaskList.getState().tasks);
   if (task) startEditing(task.id, 'detail');
   else showToast({ message: 'That task has since been changed or removed.', failure: true });

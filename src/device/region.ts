@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { Weekday, getCalendars, getLocales } from 'expo-localization';
 import type { Region } from '../todotxt/labels';
 
@@ -8,4 +9,11 @@ export function readRegion(): Region {
     hour12: uses24hourClock === null ? undefined : !uses24hourClock,
     weekStartsOnMonday: firstWeekday === Weekday.MONDAY,
   };
+}
+
+const zoneAtStart = getCalendars()[0].timeZone;
+
+/** Hermes keeps the zone that it started in. Edits and drafts are stored as they are made, so none is lost. */
+export function followZone(): void {
+  if (getCalendars()[0].timeZone !== zoneAtStart) void reloadAppAsync('The time zone changed');
 }

@@ -10,3 +10,6 @@ export function readRegion(): Region {
     (new Intl.Locale(locale) as WithWeek).getWeekInfo?.().firstDay ?? (locale === 'en-US' ? 7 : 1);
   return { locale, weekStartsOnMonday: firstDay === 1 };
 }
+
+/** A browser's clock follows the zone by itself. */
+export function followZone(): void {}

@@ -14,8 +14,8 @@ export function later<Props extends object>(choose: (screens: typeof LaterScreen
 }
 
 const PRELOADS = [
-  [preloadGestureParts, 100],
-  [preloadScreens, 200],
+  [preloadGestureParts, 500],
+  [preloadScreens, 600],
   [preloadCalendarPart, 2500],
 ] as const;
 

@@ -37,7 +37,7 @@ async function mergeOutside(ledger: Ledger, text: string) {
 /** Reads todo.txt and takes in what changed. `sent` stays set only if the file is that write, cut off. */
 export async function readTodo(ledger: Ledger): Promise<Bytes | null> {
   const { todo } = ledger;
-  const found = await todo.read();
+  const found = await todo.read((bytes) => todo.holds(bytes, ledger.state.base.text));
   const { base, sent } = ledger.state;
   const untouched = () => base.text !== null && sameBytes(found, encode(base.text));
   if (sent && isCutOff(found, todo.bytesOf(sent.text)) && !untouched()) return found;

@@ -36,11 +36,12 @@ export class TaskFile {
   }
 
   /** A read that crosses someone's write can give part of it, so new content is read until two reads agree. */
-  async read(): Promise<Bytes | null> {
+  async read(isExpected?: (bytes: Bytes) => boolean): Promise<Bytes | null> {
     for (let reads = 0; reads < RETRIES; reads++) {
       const bytes = await this.readPatiently();
       if (sameBytes(bytes, this.seen)) return this.seen;
       this.seen = bytes;
+      if (bytes && isExpected?.(bytes)) return bytes;
     }
     throw new FileError('failed', this.name);
   }
@@ -75,6 +76,14 @@ export class TaskFile {
     if (!this.last || !sameBytes(this.last.bytes, bytes))
       this.last = { text: decode(bytes, this.name), bytes };
     return this.last.text;
+  }
+
+  holds(bytes: Bytes, text: string | null): boolean {
+    try {
+      return this.textOf(bytes) === text;
+    } catch {
+      return false;
+    }
   }
 
   /** False if the file no longer holds `expected`. */

@@ -1,5 +1,6 @@
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import type { Face } from './fonts';
+import { FLAT } from './layout';
 
 const onWeb = Platform.OS === 'web';
 
@@ -11,6 +12,7 @@ export function family(face: Face) {
 const scalable = (size: number) => (onWeb ? (`${size / 16}rem` as unknown as number) : size);
 
 const style = (face: Face, size: number, lineHeight: number): TextStyle => ({
+  ...FLAT,
   ...family(face),
   fontSize: scalable(size),
   lineHeight: scalable(lineHeight),

@@ -19,6 +19,9 @@ const SHAPES = {
   fullYear: { ...DATE, weekday: 'short', year: 'numeric' },
   hour: { hour: 'numeric' },
   clock: { timeStyle: 'short' },
+  // With a time style, Hermes on iOS ignores the choice of 12 or 24 hours.
+  clock12: { hour: 'numeric', minute: '2-digit' },
+  clock24: { hour: '2-digit', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const formattersOf = oncePer((_: Region) => new Map<string, Intl.DateTimeFormat>());
@@ -55,7 +58,10 @@ export const dayHeading = (day: Day, today: Day, region: Region) =>
 export const dayInSentence = (day: Day, today: Day, region: Region) =>
   nearWord(day, today)?.toLowerCase() ?? fullDateLabel(day, today, region);
 
-export const clockLabel = (clock: Clock, region: Region) => format(region, 'clock', '2000-01-01', clock);
+export function clockLabel(clock: Clock, region: Region): string {
+  const chosen = region.hour12 ? 'clock12' : 'clock24';
+  return format(region, region.hour12 === undefined ? 'clock' : chosen, '2000-01-01', clock);
+}
 
 export const hourLabel = (clock: Clock, region: Region) => format(region, 'hour', '2000-01-01', clock);
 

@@ -6,6 +6,9 @@ import { parseLine } from './taskLine';
 import { tokensOf, withoutTokens } from './tokens';
 
 const LONGEST_LINE = 500;
+// The parser is slow to start, and most lines can do without it.
+const PROMISING =
+  /\d|day|tom|ton|week|month|year|noon|night|hour|minute|morning|evening|\b(mon|tue|wed|thu|fri|sat|sun)/i;
 // The parser also takes these for dates, but in a task they are mostly just words.
 const DOUBTFUL =
   /^(now|may|march|sat|sun|wed|(the |this )?(second|day|week|month|year|morning|afternoon|evening|night)|for .*)$|\d\/\d/i;
@@ -27,6 +30,7 @@ export function findDatePhrase(raw: string, now: Date): DatePhrase | null {
   for (const { start, end } of tokensOf(raw)) {
     words = words.slice(0, start) + mask(words.slice(start, end)) + words.slice(end);
   }
+  if (!PROMISING.test(words)) return null;
   const found = casual.parse(words, now, { forwardDate: true }).findLast(({ text }) => !DOUBTFUL.test(text));
   if (!found) return null;
 

@@ -1,5 +1,5 @@
 /* global setTimeZone */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dayOf, daysBetween, instantOf, shiftDay } from '../../src/todotxt/days';
 import { clockLabel, relativeLabel } from '../../src/todotxt/labels';
 import { complete, setDue, setReminder } from '../../src/todotxt/lineEdits';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { complete, reopen, setDue, setPriority, setTag } from '../../src/todotxt/lineEdits';
 import { parseLine } from '../../src/todotxt/taskLine';
 import { tokensOf } from '../../src/todotxt/tokens';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { changesBetween, replay } from '../../src/saving/changes';
 import { addition, applyEdits, reversal } from '../../src/saving/edits';
 import { merge } from '../../src/saving/merge';

@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { addCaptured, focusCapture, typeInCapture, useCapture, useCaptureFocus } from '../../data/capture';
 import { type ListName, useSettings } from '../../data/settings';
+import { input } from '../../device/input';
 import { Icon } from '../../icons/Icon';
 import { ArrowUpIcon } from '../../icons/glyphs';
 import { LAYOUT, TOUCH } from '../../theme/layout';
@@ -27,6 +28,8 @@ export function CaptureField({ list }: { list: ListName }) {
     field.current?.focus();
     focusCapture(null);
   }, [focusWanted]);
+
+  useEffect(() => input.onKeyboardPutAway(() => field.current?.blur()), []);
 
   const inherited = { dueToday: list === 'today', names: soleFilters(filters) };
   const add = () => addCaptured(inherited);

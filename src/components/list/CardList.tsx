@@ -37,6 +37,9 @@ const plainTitle = ({ title, lines }: Section<unknown>) => (
   <SectionTitle title={title} count={lines.length} />
 );
 
+// The first screen is measured in batches, and each batch costs a layout.
+const FEW_PASSES = { initialDrawBatchSize: 8 };
+
 // The list must not follow its top row when that is ticked and moves to Completed.
 const STAY_PUT = { disabled: true };
 
@@ -93,6 +96,7 @@ export function CardList<Line extends { id: number }>({
         keyExtractor={keyOf}
         getItemType={typeOf}
         drawDistance={painted ? DRAW_AHEAD : 0}
+        overrideProps={FEW_PASSES}
         maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         // In a browser any scroll would count as a drag, the one to a new task included.

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { Icon } from '../../icons/Icon';
 import { BellIcon, RepeatIcon } from '../../icons/glyphs';
+import { FLAT } from '../../theme/layout';
 import type { Tone } from '../../theme/palette';
 import type { Day } from '../../todotxt/days';
 import { clockLabel, relativeLabel, repeatLabel } from '../../todotxt/labels';
@@ -40,6 +41,6 @@ export function DueLabel({ task }: { task: TaskLine }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 20, maxWidth: '100%' },
+  label: { ...FLAT, flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 20, maxWidth: '100%' },
   words: { flexShrink: 1 },
 });

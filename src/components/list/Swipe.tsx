@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useEffect, useLayoutEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -16,6 +16,9 @@ const SLOP = 12;
 const SNAP = { duration: 160 };
 // How far ahead a flick is taken to carry the row, in seconds.
 const GLIDE = 0.1;
+
+// In a browser even a transform of zero makes every frame dearer.
+const AT_REST = Platform.OS === 'web' ? 'none' : [{ translateX: 0 }];
 
 interface Props extends PropsWithChildren {
   task: TaskLine;
@@ -84,7 +87,9 @@ export function Swipe({ task, rowKey, children }: Props) {
       );
     });
 
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const slide = useAnimatedStyle(() => ({
+    transform: offset.get() ? [{ translateX: offset.get() }] : AT_REST,
+  }));
 
   return (
     <View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { HourglassIcon } from '../../icons/glyphs';
-import { LAYOUT, ROW_INSET, TOUCH } from '../../theme/layout';
+import { FLAT, LAYOUT, ROW_INSET, TOUCH } from '../../theme/layout';
 import { displayOf } from '../../todotxt/display';
 import { relativeLabel } from '../../todotxt/labels';
 import { nameKey } from '../../todotxt/matching';
@@ -48,7 +48,7 @@ export function TaskBody({ task, section, archived }: Props) {
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: 4, paddingVertical: 12, paddingRight: 14 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 10 },
+  titleLine: { ...FLAT, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 10 },
 });
 
 export const ROW = StyleSheet.create({

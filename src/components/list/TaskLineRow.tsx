@@ -11,6 +11,7 @@ import { displayOf } from '../../todotxt/display';
 import type { TaskLine } from '../../todotxt/taskLine';
 import { Ring, SpringingRing } from '../Ring';
 import { Tap } from '../Tap';
+import { TickBox } from '../TickBox';
 import { useGestureParts } from '../laterParts';
 import { ROW, TaskBody } from './TaskBody';
 import { ROW_ACTIONS } from './rowActions';
@@ -71,34 +72,34 @@ export const TaskLineRow = memo(function TaskLineRow({ line, list, section, inDe
     showDetail();
   };
 
-  const TheRing = settling ? SpringingRing : Ring;
+  const TheRing = task === line ? Ring : SpringingRing;
   const row = (
-    <Tap
-      role="none"
-      accessible={false}
-      tabIndex={-1}
-      style={[ROW.row, inDetail && { backgroundColor: `${accentTint}80` }]}
-      onPress={() => unlessSwiping(edit)}
-      onLongPress={() => unlessSwiping(showDetail)}
-      {...(Platform.OS === 'web' && { onContextMenu })}
-    >
+    <View>
       {isNewest && <Flash />}
-      <Tap
-        filled
-        role="checkbox"
-        aria-checked={completed}
-        aria-label={displayOf(task).title}
+      <TickBox
+        checked={completed}
+        aria-label={displayOf(line).title}
         accessibilityActions={READER_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
-        style={ROW.ring}
+        style={[ROW.ring, styles.tick]}
         onPress={() => unlessSwiping(() => toggleTask(id))}
       >
         <TheRing completed={completed} priority={priority} />
+      </TickBox>
+      <Tap
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        style={[ROW.row, styles.words, inDetail && { backgroundColor: `${accentTint}80` }]}
+        onPress={() => unlessSwiping(edit)}
+        onLongPress={() => unlessSwiping(showDetail)}
+        {...(Platform.OS === 'web' && { onContextMenu })}
+      >
+        {/* Browsers have no custom actions. This is the keyboard's way to click the row. */}
+        {Platform.OS === 'web' && <View role="button" aria-label="Edit task" style={styles.keyboardTarget} />}
+        <TaskBody task={task} section={section} />
       </Tap>
-      {/* Browsers have no custom actions. This is the keyboard's way to click the row. */}
-      {Platform.OS === 'web' && <View role="button" aria-label="Edit task" style={styles.keyboardTarget} />}
-      <TaskBody task={task} section={section} />
-    </Tap>
+    </View>
   );
   return gestures ? (
     <gestures.Swipe task={task} rowKey={`${list} ${section} ${id}`}>
@@ -110,6 +111,8 @@ export const TaskLineRow = memo(function TaskLineRow({ line, list, section, inDe
 });
 
 const styles = StyleSheet.create({
+  tick: { position: 'absolute', top: 0, bottom: 0, zIndex: 1, borderRadius: 8 },
+  words: { paddingLeft: ROW.ring.width },
   keyboardTarget: {
     position: 'absolute',
     top: 0,

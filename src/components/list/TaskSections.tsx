@@ -8,10 +8,10 @@ import type { TaskLine } from '../../todotxt/taskLine';
 import { useInView } from '../Screen';
 import { type Action, SectionTitle } from '../SectionTitle';
 import { InlineEditor } from '../editor/InlineEditor';
-import { useHasPainted } from '../useHasPainted';
 import { CardList } from './CardList';
 import { TaskLineRow } from './TaskLineRow';
 import { type ListItem, listItems } from './listItems';
+import { useRowInView } from './useRowInView';
 
 interface Props {
   list: ListName;
@@ -33,15 +33,6 @@ function rowOf(items: Item[], id: number, section?: string): number {
   return exact >= 0 ? exact : items.findIndex(({ line }) => line?.id === id);
 }
 
-/** Scrolls no further than it takes to show the whole row. */
-function bringIntoView(list: FlashListRef<Item> | null, index: number) {
-  const layout = list?.getLayout(index);
-  if (!list || !layout) return;
-  const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-  const below = top + layout.height > list.getWindowSize().height;
-  if (top < 0 || below) void list.scrollToIndex({ index, viewPosition: below ? 1 : 0, animated: false });
-}
-
 export function TaskSections({ list, sections, arrangement, searching, newest, actionFor, empty }: Props) {
   const scroller = useRef<FlashListRef<Item>>(null);
   const inView = useInView();
@@ -59,25 +50,13 @@ export function TaskSections({ list, sections, arrangement, searching, newest, a
     if (editorLeft) finishEditing();
   }, [editorLeft]);
 
-  const showNewest = useEffectEvent(() => {
-    if (!newest || !inView) return;
-    const index = rowOf(items, newest.id);
-    if (index >= 0) void scroller.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-    else sayWhereItWent(newest, list, sections.find(({ lines }) => lines.includes(newest))?.title);
+  const newestIndex = newest && inView ? rowOf(items, newest.id) : -1;
+  const keepRowInView = useRowInView(scroller, editsHere ? editorIndex : newestIndex);
+  const accountForNewest = useEffectEvent(() => {
+    if (!newest || !inView || newestIndex >= 0) return;
+    sayWhereItWent(newest, list, sections.find(({ lines }) => lines.includes(newest))?.title);
   });
-  // A list that has just appeared holds only its first screenful.
-  const painted = useHasPainted();
-  useEffect(() => (painted ? showNewest() : undefined), [painted, newest?.id]);
-
-  // The editor grows with its text, and the list shrinks as the keyboard rises. A scroll changes neither.
-  const lastFit = useRef('');
-  const keepEditorInView = () => {
-    const row = scroller.current?.getLayout(editorIndex);
-    const fit = row ? `${editorIndex} ${row.height} ${scroller.current?.getWindowSize().height}` : '';
-    if (fit === lastFit.current) return;
-    lastFit.current = fit;
-    bringIntoView(scroller.current, editorIndex);
-  };
+  useEffect(() => accountForNewest(), [newest?.id]);
 
   if (!sections.length) return empty;
   return (
@@ -85,7 +64,7 @@ export function TaskSections({ list, sections, arrangement, searching, newest, a
       ref={scroller}
       items={items}
       arrangement={arrangement}
-      onLaidOut={keepEditorInView}
+      onLaidOut={keepRowInView}
       renderTitle={(section) => (
         <SectionTitle
           title={section.title}

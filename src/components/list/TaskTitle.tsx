@@ -61,7 +61,10 @@ const OWN_DIRECTION = Platform.select({ web: { dir: 'auto' } });
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 130, textAlign: 'left' },
   // On phones a view inside text stands on the baseline.
-  badge: { paddingRight: 7, transform: [{ translateY: Platform.OS === 'web' ? -1 : 3 }] },
+  badge: {
+    paddingRight: 7,
+    ...Platform.select({ web: { top: -1 }, default: { transform: [{ translateY: 3 }] } }),
+  },
   struck: { textDecorationLine: 'line-through' },
   bold: family('PlexSansBold'),
   italic: family('PlexSansItalic'),

@@ -1,7 +1,7 @@
 import { type Bytes, FileError, type FileProblem, MAX_FILE_BYTES, sameBytes } from '../../saving/fileAccess';
 import type { DeviceFolder } from './types';
 
-const POLL_MS = 5000;
+const POLL_MS = 2000;
 const READ_ATTEMPTS = 5;
 
 const isNamed = (error: unknown, ...names: string[]) =>

@@ -5,10 +5,12 @@ export { Fragment as Frame } from 'react';
 // The viewport setting in index.html makes the page itself shrink above the keyboard.
 export { View as AboveKeyboard } from 'react-native';
 
-/** The browser fetches each face when it is first drawn, and shows a fallback until then. */
+/** Nothing waits for the fonts, but those that arrive during the first read spare a second layout. */
 export async function prepareFrame(): Promise<void> {
   for (const [family, url] of Object.entries(FONT_FILES)) {
-    document.fonts.add(new FontFace(family, `url(${url})`, { display: 'swap' }));
+    const face = new FontFace(family, `url(${url})`, { display: 'swap' });
+    document.fonts.add(face);
+    if (!family.includes('Italic')) face.load().catch(() => {});
   }
 }
 

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Keyboard, Platform } from 'react-native';
 import type { Input } from './types';
 
 const nothing = () => {};
@@ -10,6 +10,10 @@ export const input: Input = {
   afterTap: (run) => run(),
   placeCaret: (field, index) => field.setSelection(index, index),
   fitToText: nothing,
+  onKeyboardPutAway(listener) {
+    const subscription = Platform.OS === 'android' ? Keyboard.addListener('keyboardDidHide', listener) : null;
+    return () => subscription?.remove();
+  },
   onKeys: () => nothing,
   orderRows: nothing,
 };

@@ -46,6 +46,8 @@ export const input: Input = {
     element.style.height = `${element.scrollHeight}px`;
   },
 
+  onKeyboardPutAway: () => () => {},
+
   onKeys(actions) {
     const listener = (event: KeyboardEvent) => {
       const action = actions[event.key];

@@ -1,6 +1,6 @@
 import type { BlurEvent, TextInput, View } from 'react-native';
 
-/** What a mouse, a hardware keyboard and a page need, and a phone does by itself. */
+/** Where focus, keys and pointers differ between a phone and a browser. */
 export interface Input {
   hasMouse(): boolean;
   /** Props for a view whose buttons must not take the focus from its text field. */
@@ -11,6 +11,8 @@ export interface Input {
   afterTap(run: () => void): void;
   placeCaret(field: TextInput, index: number): void;
   fitToText(field: TextInput): void;
+  /** Android's Back hides the keyboard and leaves the field focused. Returns the way to stop. */
+  onKeyboardPutAway(listener: () => void): () => void;
   /** Keys pressed outside any field. Returns the way to stop. */
   onKeys(actions: Record<string, () => void>): () => void;
   /** Makes the reading and tab order of recycled rows match what is drawn. */

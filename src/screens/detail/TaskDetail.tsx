@@ -6,7 +6,7 @@ import { Label } from '../../components/Label';
 import { Ring } from '../../components/Ring';
 import { Screen, ScreenActions, ScreenScroll, TitleBar } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Tap } from '../../components/Tap';
+import { TickBox } from '../../components/TickBox';
 import { ROW } from '../../components/list/TaskBody';
 import { useCalendar } from '../../data/calendar';
 import { finishEditing, useEditing } from '../../data/editing';
@@ -47,16 +47,14 @@ export function TaskDetail({ kind }: { kind: 'page' | 'pane' }) {
       <ScreenScroll>
         <View style={styles.cards}>
           <CardSlice first last style={ROW.row}>
-            <Tap
-              filled
-              role="checkbox"
-              aria-checked={completed}
+            <TickBox
+              checked={completed}
               aria-label={title || 'Completed'}
               onPress={toggle}
               style={[ROW.ring, styles.ring]}
             >
               <Ring completed={completed} priority={task.priority} />
-            </Tap>
+            </TickBox>
             <WordsField task={task} />
           </CardSlice>
           <FieldCards task={task} />

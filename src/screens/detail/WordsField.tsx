@@ -65,5 +65,6 @@ export function WordsField({ task }: { task: TaskLine }) {
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   words: { maxHeight: 320, paddingTop: 15, paddingBottom: 15, paddingLeft: 0, paddingRight: 14 },
-  unseen: { color: 'transparent' },
+  // Android takes 'transparent' for no colour, and draws black.
+  unseen: { color: '#FFFFFF00' },
 });

@@ -30,7 +30,10 @@ export function useSections(list: ListName, query: string) {
   const today = useCalendar((calendar) => calendar.today);
   const pinned = useEditing(({ editing }) => (editing?.place === list ? editing.task : null));
   const newestId = useTaskList((state) => state.newest);
-  const tasks = pinning(useWhileInView(useTaskList((state) => state.arranged)), pinned);
+  const arranged = useWhileInView(useTaskList((state) => state.arranged));
+  // After an add, the field is ready for the next task first, and the list follows.
+  const trailing = useDeferredValue(arranged);
+  const tasks = pinning(newestId === null ? arranged : trailing, pinned);
   const options = useSettings(
     useShallow(({ sortKey, sortDir, groupBy, activeFilters }) => ({
       sortKey,

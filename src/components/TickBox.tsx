@@ -1,0 +1,15 @@
+import { Platform, View, type ViewProps } from 'react-native';
+import { Tap, pressOnSpace } from './Tap';
+
+interface Props extends ViewProps {
+  checked: boolean;
+  onPress(): void;
+}
+
+export function TickBox({ checked, onPress, ...props }: Props) {
+  if (Platform.OS !== 'web')
+    return <Tap {...props} filled role="checkbox" aria-checked={checked} onPress={onPress} />;
+  // A browser's Pressable renders four times on the way to one click. index.html shows the press instead.
+  const handlers = { onClick: () => onPress(), ...pressOnSpace(() => onPress()) };
+  return <View {...props} {...handlers} role="checkbox" aria-checked={checked} />;
+}

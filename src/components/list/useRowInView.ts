@@ -1,0 +1,39 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useEffect, useRef } from 'react';
+import { TOAST_ROOM } from '../ToastBar';
+
+const MOST_JUMPS = 6;
+const SLACK = 2;
+
+/**
+ * Brings one row into view, and again whenever it or the list changes size, as an editor grows or the keyboard
+ * rises. Answers what to call after each layout. The list's own `scrollToIndex` draws five screens on its way;
+ * this jumps to the row's estimated place and corrects from there.
+ */
+export function useRowInView<Item>(
+  scroller: RefObject<FlashListRef<Item> | null>,
+  index: number,
+): () => void {
+  const effort = useRef<{ sizes: string; jumpsLeft: number; offset?: number }>({ sizes: '', jumpsLeft: 0 });
+
+  const step = () => {
+    const list = scroller.current;
+    const row = list?.getLayout(index);
+    const room = row && list?.getWindowSize().height;
+    const sizes = `${index} ${row?.height} ${room}`;
+    if (effort.current.sizes !== sizes) effort.current = { sizes, jumpsLeft: MOST_JUMPS };
+    if (!list || !row || !room || !effort.current.jumpsLeft) return;
+
+    const top = row.y + list.getFirstItemOffset();
+    const now = list.getAbsoluteLastScrollOffset();
+    const offset = Math.min(top, Math.max(now, top + row.height + TOAST_ROOM - room));
+    if (Math.abs(offset - now) < SLACK) effort.current.jumpsLeft = 0;
+    else if (offset !== effort.current.offset) {
+      effort.current = { sizes, offset, jumpsLeft: effort.current.jumpsLeft - 1 };
+      list.scrollToOffset({ offset, animated: false });
+    }
+  };
+
+  useEffect(step);
+  return step;
+}
