@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '../icons/Icon';
 import { type Glyph, XIcon } from '../icons/glyphs';
+import { textWidth } from '../theme/type';
 import { usePalette } from '../theme/usePalette';
 import { IconButton, TextButton } from './Button';
 import { Label } from './Label';
@@ -45,6 +46,6 @@ export function Banner({ tone, icon, text, action, onDismiss, style }: BannerPro
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingRight: 6 },
   message: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: 4 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingVertical: 10, paddingLeft: 8 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(130), paddingVertical: 10, paddingLeft: 8 },
   dismiss: { marginRight: -6 },
 });

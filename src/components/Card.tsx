@@ -48,9 +48,21 @@ export function RowCard({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  slice: { marginHorizontal: GUTTER, borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
+  slice: {
+    marginHorizontal: GUTTER,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    paddingBottom: 1,
+    overflow: 'hidden',
+  },
   first: { borderTopWidth: 1, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
+  // The edge takes the padding's place, because the list does not notice a change of one pixel.
+  last: {
+    paddingBottom: 0,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
+  },
   divider: { ...FLAT, height: 1 },
   padded: { paddingVertical: 12, paddingHorizontal: 14, gap: 6 },
 });

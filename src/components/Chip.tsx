@@ -65,6 +65,6 @@ export function Warning({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '100%', paddingHorizontal: 5, borderRadius: 4, overflow: 'hidden' },
+  chip: { flexShrink: 0, maxWidth: '100%', paddingHorizontal: 5, borderRadius: 4, overflow: 'hidden' },
   withIcon: { ...FLAT, flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -4,6 +4,7 @@ import { Icon } from '../icons/Icon';
 import type { Glyph } from '../icons/glyphs';
 import { LAYOUT } from '../theme/layout';
 import type { Tone } from '../theme/palette';
+import { textWidth } from '../theme/type';
 import { Label } from './Label';
 import { Tap, type TapProps } from './Tap';
 
@@ -25,7 +26,7 @@ export function FieldRow({ icon, label, note, value, valueTone = 'second', child
         <Icon glyph={icon} />
       </View>
       <View style={styles.line}>
-        <View style={styles.words}>
+        <View style={[styles.words, !!note && styles.noted]}>
           <Label>{label}</Label>
           {!!note && (
             <Label kind="chip" tone="quiet">
@@ -65,5 +66,6 @@ const styles = StyleSheet.create({
     columnGap: 4,
   },
   words: { flexShrink: 1, minHeight: HEIGHT, paddingVertical: 4, justifyContent: 'center' },
+  noted: { flexGrow: 1, flexBasis: textWidth(120), paddingVertical: 7 },
   value: { paddingVertical: 4 },
 });

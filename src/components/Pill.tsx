@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     gap: 5,
     minHeight: 33,
     minWidth: TOUCH - 6,
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     borderWidth: 1,
     borderRadius: 8,
   },

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: 900, alignSelf: 'center' },
   page: { maxWidth: 680 },
   scrolled: { paddingBottom: TOAST_ROOM },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 12, paddingTop: 4 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 12, paddingTop: 8 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -27,7 +27,7 @@ export function SectionTitle({ title, count, tone = 'quiet', folded, onFold, act
   const isName = /^[+@]/.test(title);
   const content = (
     <>
-      <Label kind={isName ? 'due' : 'section'} tone={tone} numberOfLines={1} style={LAYOUT.shrink}>
+      <Label kind={isName ? 'due' : 'section'} tone={tone} numberOfLines={2} style={LAYOUT.shrink}>
         {title}
       </Label>
       {count !== undefined && <Label kind="section" tone="quiet" style={styles.count}>{`· ${count}`}</Label>}

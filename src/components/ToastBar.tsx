@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: GUTTER,
     right: GUTTER,
-    bottom: 4,
+    bottom: 0,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -11,7 +11,7 @@ import { isText, storedState } from './storedState';
 import { changeTasks, spokenDay } from './taskActions';
 import { useTaskList } from './taskList';
 import { showToast, useToast } from './toast';
-import { isWriterOpen } from './todoFile';
+import { isWriterOpen } from './writer';
 
 const FLASH_WITHIN_MS = 1500;
 

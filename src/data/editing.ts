@@ -13,7 +13,7 @@ import { isShaped, isText, storedState } from './storedState';
 import { changeTasks, completion, deleteTask, editMessage, toggleTask } from './taskActions';
 import { findTask, useTaskList } from './taskList';
 import { showToast } from './toast';
-import { todoWriter } from './todoFile';
+import { todoWriter } from './writer';
 
 export interface Editing {
   place: ListName | 'detail';
@@ -71,7 +71,7 @@ export function finishEditing(then?: 'toggle' | 'delete'): void {
   cancelEditing();
   const { task } = editing;
   if (then === 'delete') return deleteTask(task.id);
-  if (draft === task.raw) return then && toggleTask(task.id);
+  if (draft === task.raw && (!then || findTask(task.id))) return then && toggleTask(task.id);
 
   // Suggestions leave a space to type after. One that the line came with stays.
   const typed = /\s$/.test(task.raw) ? draft : draft.trimEnd();
@@ -82,6 +82,11 @@ export function finishEditing(then?: 'toggle' | 'delete'): void {
   if (edited.completed) return land(task, [reopen(raw), ...others], 'Reopened');
   const { done, copies, message } = completion(edited);
   land(task, [done, ...others, ...copies], message);
+}
+
+/** Before another action on a task, so that its open draft cannot overwrite that later. */
+export function finishEditingOf(id: number): void {
+  if (useEditing.getState().editing?.task.id === id) finishEditing();
 }
 
 export function startEditing(id: number, place: Editing['place'], section?: string): void {

@@ -6,10 +6,12 @@ import { createTodo, holdsTodo, copyArchiveInto } from '../saving/newFolder';
 import { plural } from '../todotxt/labels';
 import { rawsOf } from '../todotxt/taskLine';
 import { reporting } from './problems';
+import { readAgain } from './queryClient';
 import { addLines, linesLacking } from './recoveryActions';
 import { ask } from './sheets';
 import { useTaskList } from './taskList';
-import { readAgain, saveNow, todoWriter, workIn } from './todoFile';
+import { saveNow, workIn } from './todoFile';
+import { todoWriter } from './writer';
 
 async function settleIn(folder: DeviceFolder, list: 'same' | 'another') {
   await folder.remember();

@@ -6,12 +6,12 @@ import { decode, linesOf } from '../saving/fileText';
 import { isConflictCopy } from '../saving/taskFile';
 import { listVersions, versionNamed } from '../saving/versions';
 import { archivedLines } from '../todotxt/archiveDays';
-import { queryClient } from './queryClient';
+import { FOLDER_READS, queryClient } from './queryClient';
 import { useSettings } from './settings';
 import { useTaskList } from './taskList';
-import { todoWriter } from './todoFile';
+import { todoWriter } from './writer';
 
-const DONE_KEY = ['folder', 'done'];
+const DONE_KEY = [FOLDER_READS, 'done'];
 
 async function readArchive() {
   const { name, bytes } = await todoWriter().read('done');
@@ -26,7 +26,7 @@ export function useArchive(inView: boolean) {
 }
 
 export const useVersions = () =>
-  useQuery({ queryKey: ['folder', 'versions'], queryFn: () => listVersions(privateStore) }, queryClient);
+  useQuery({ queryKey: [FOLDER_READS, 'versions'], queryFn: () => listVersions(privateStore) }, queryClient);
 
 async function readOtherVersion(name: string): Promise<string[]> {
   const bytes = isConflictCopy(name) ? await useTaskList.getState().folder?.read(name) : null;
@@ -45,7 +45,7 @@ export function useConflictCopy(): string | undefined {
   const dismissed = useSettings((settings) => settings.dismissed);
   const { data } = useQuery(
     {
-      queryKey: ['folder', 'copies'],
+      queryKey: [FOLDER_READS, 'copies'],
       queryFn: async () => (await folder?.list())?.filter(isConflictCopy) ?? [],
       enabled: !!folder,
       structuralSharing: true,

@@ -19,7 +19,7 @@ const WORDS: Record<FileProblem, (file: string) => [cause: string, advice: strin
   ],
   notUtf8: (file) => [
     `${file} is not UTF-8 text`,
-    'Save it with that encoding in a text editor. It has not been changed.',
+    'It has another encoding, or holds zero bytes. Save it again from a text editor. It has not been changed.',
   ],
   failed: (file) => [`${file} could not be read or written`, 'The storage may be full or read-only.'],
 };

@@ -7,3 +7,9 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+/** Begins the key of every read that a change in the folder can outdate. */
+export const FOLDER_READS = 'folder';
+
+export const readAgain = () =>
+  queryClient.invalidateQueries({ queryKey: [FOLDER_READS] }, { cancelRefetch: false });

@@ -10,8 +10,8 @@ import { plural } from '../todotxt/labels';
 import { rawsOf } from '../todotxt/taskLine';
 import { reporting } from './problems';
 import { useTaskList } from './taskList';
-import { todoWriter } from './todoFile';
 import { change } from './undoable';
+import { todoWriter } from './writer';
 
 export const linesLacking = (raws: readonly string[]) => subtract(raws, rawsOf(useTaskList.getState().tasks));
 

@@ -7,13 +7,15 @@ import { copyMadeBy, nextCopy } from '../todotxt/recurrence';
 import { type TaskLine, parseLine } from '../todotxt/taskLine';
 import { currentDay, useCalendar } from './calendar';
 import { reporting } from './problems';
+import { readAgain } from './queryClient';
 import { askIfFirstDate } from './reminderPermission';
 import { useSettings } from './settings';
 import { learnTypedNames } from './suggestionIndex';
 import { findTask, holdRow, releaseRows, useTaskList } from './taskList';
 import { showToast } from './toast';
-import { readAgain, saveNow, todoWriter } from './todoFile';
+import { saveNow } from './todoFile';
 import { change } from './undoable';
+import { todoWriter } from './writer';
 
 const AUTO_ARCHIVE_AFTER_MS = 500;
 

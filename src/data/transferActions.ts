@@ -6,9 +6,9 @@ import { snapshotOf } from '../saving/writerState';
 import { createNewFile } from './folderActions';
 import { reporting } from './problems';
 import { addLines, linesLacking } from './recoveryActions';
-import { useTaskList } from './taskList';
 import { showToast } from './toast';
-import { saveNow, todoWriter } from './todoFile';
+import { saveNow } from './todoFile';
+import { isWriterOpen, todoWriter } from './writer';
 
 export const exportFile = reporting(async (kind: FileKind) => {
   await saveNow();
@@ -25,7 +25,8 @@ export const importFile = reporting(async () => {
   if (!file) return;
   if (file.size > MAX_FILE_BYTES) throw new FileError('tooLarge', file.name);
   const raws = linesOf(decode(await file.read(), file.name));
-  if (!useTaskList.getState().folder) await createNewFile();
+  if (!isWriterOpen()) await createNewFile();
+  if (!isWriterOpen()) return;
   const lacking = linesLacking(raws);
   if (lacking.length) addLines(lacking);
   else

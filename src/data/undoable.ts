@@ -3,7 +3,8 @@ import { MAX_FILE_BYTES } from '../saving/fileAccess';
 import { encode } from '../saving/fileText';
 import { releaseRows } from './taskList';
 import { showToast } from './toast';
-import { saveWithin, todoWriter } from './todoFile';
+import { saveWithin } from './todoFile';
+import { todoWriter } from './writer';
 
 // A character takes at most three bytes, so most edits are cleared without encoding anything.
 function outgrowsFile(edits: readonly Edit[]): boolean {
@@ -25,10 +26,11 @@ function apply(edits: readonly Edit[]): Effect[] {
 function undo(effects: readonly Effect[]) {
   releaseRows();
   const { edits, changedSince } = todoWriter().reversalOf(effects);
+  // All or nothing: half an undo could take a next copy away and leave its task done.
+  if (changedSince)
+    return showToast({ message: 'Not undone, because it has since changed elsewhere.', failure: true });
   apply(edits);
-  showToast(
-    changedSince ? { message: 'Not undone where it has changed elsewhere since.', failure: true } : null,
-  );
+  showToast(null);
 }
 
 /** Every change that the user makes goes through here: it shows at once, is saved soon, and can be undone. */

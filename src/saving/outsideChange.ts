@@ -11,17 +11,22 @@ import { type WriterState, joinNotices } from './writerState';
 
 const ONE_DAY_MS = 24 * 60 * 60 * 1000;
 
+// So that a huge import does not weigh on every edit for a day.
+const MOST_NOTED = 1000;
+
 const isRecent = (time: number | undefined, now: Date) =>
   time !== undefined && now.getTime() - time < ONE_DAY_MS;
 
 /** Notes the tasks that were added, follows them when they are reworded, and forgets the old ones. */
 export function noteAdded(addedAt: WriterState['addedAt'], effects: readonly Effect[], now: Date) {
-  const noted = effects.flatMap(({ before, after }): [string, number][] => {
+  const noted = effects.slice(-MOST_NOTED).flatMap(({ before, after }): [string, number][] => {
     const time = before ? addedAt[gistOf(before)] : now.getTime();
     return after && time && addedAt[gistOf(after)] !== time ? [[gistOf(after), time]] : [];
   });
   if (!noted.length) return addedAt;
-  return Object.fromEntries([...Object.entries(addedAt), ...noted].filter(([, time]) => isRecent(time, now)));
+  return Object.fromEntries(
+    [...Object.entries(addedAt), ...noted].filter(([, time]) => isRecent(time, now)).slice(-MOST_NOTED),
+  );
 }
 
 /**

@@ -18,8 +18,8 @@ function AllClear() {
     today,
   );
   const text = next?.due
-    ? `Enjoy the room. Next up is “${clip(displayOf(next).title, 80)}”, due ${dayInSentence(next.due, today, region)}.`
-    : 'Nothing is due, now or later. Enjoy the room.';
+    ? `Enjoy your day. Next up is “${clip(displayOf(next).title, 80)}”, due ${dayInSentence(next.due, today, region)}.`
+    : 'Nothing is due, now or later. Enjoy your day.';
   return <EmptyState icon={SunIcon} tone="done" title="All clear for today" text={text} />;
 }
 

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
 import type { Face } from './fonts';
 import { FLAT } from './layout';
 
@@ -10,6 +10,9 @@ export function family(face: Face) {
 
 // Phones scale text by themselves. A browser's text size setting reaches only sizes given in rem.
 const scalable = (size: number) => (onWeb ? (`${size / 16}rem` as unknown as number) : size);
+
+/** A width that grows with the user's text size. */
+export const textWidth = (size: number) => scalable(size * (onWeb ? 1 : PixelRatio.getFontScale()));
 
 const style = (face: Face, size: number, lineHeight: number): TextStyle => ({
   ...FLAT,

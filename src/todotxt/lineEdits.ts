@@ -1,7 +1,7 @@
 /** Each edit changes one token of a raw line and leaves every other byte alone. */
 import { type Clock, type Day, nextDayAt } from './days';
 import { type Recurrence, spellRecurrence } from './spelling';
-import { DATE_WIDTH, PRIORITY_WIDTH, parseLine, priorityAt } from './taskLine';
+import { DATE_WIDTH, PRIORITY_WIDTH, isCompleted, parseLine, priorityAt } from './taskLine';
 import { tokensOf, withoutTokens } from './tokens';
 
 export type LineEdit = (raw: string) => string;
@@ -9,7 +9,7 @@ export type LineEdit = (raw: string) => string;
 const tagsCalled = (raw: string, key: string) => tokensOf(raw).filter((token) => token.key === key);
 
 /** Open words such as "x ray" would read as done once nothing stands before them. */
-const keptOpen = (raw: string) => (raw.startsWith('x ') ? ` ${raw}` : raw);
+const keptOpen = (raw: string) => (isCompleted(raw) ? ` ${raw}` : raw);
 
 export function appendWord(raw: string, word: string): string {
   const end = raw.trimEnd().length;
@@ -24,11 +24,11 @@ export function setTag(raw: string, key: string, value: string | null): string {
   return raw.slice(0, tag.end - tag.value.length) + value + raw.slice(tag.end);
 }
 
-const keepingState = (before: string, after: string) => (before.startsWith('x ') ? after : keptOpen(after));
+const keepingState = (before: string, after: string) => (isCompleted(before) ? after : keptOpen(after));
 
 export function setText(raw: string, text: string): string {
   const head = raw.slice(0, raw.length - parseLine(raw).text.length);
-  return keepingState(raw, head === '' || head.endsWith(' ') ? head + text : `${head} ${text}`);
+  return keepingState(raw, head.replace(/\S$/, '$& ') + text);
 }
 
 export function setPriority(raw: string, priority: string | null): string {
@@ -62,7 +62,7 @@ export function reopen(raw: string): string {
 }
 
 /** The priority that a line has, or will have again when it is unticked. */
-export const priorityWhenOpen = (raw: string) => priorityAt(raw.startsWith('x ') ? reopen(raw) : raw, 0);
+export const priorityWhenOpen = (raw: string) => priorityAt(isCompleted(raw) ? reopen(raw) : raw, 0);
 
 export function setDue(raw: string, day: Day | null): string {
   const { start } = parseLine(raw);

@@ -63,7 +63,7 @@ const TAG_CHOICES = [
 
 /** Whole words that could finish the one at the caret. */
 export function suggest(text: string, caret: number, index: SuggestionIndex): string[] {
-  const typed = fold(text.slice(wordStart(text, caret), caret));
+  const typed = fold(wordBeforeCaret({ text, caret }));
   if (/^(due|t|rec):/.test(typed))
     return TAG_CHOICES.filter((tag) => tag.startsWith(typed)).slice(0, MOST_SHOWN);
   if (!/^[+@]/.test(typed)) return [];
@@ -78,6 +78,8 @@ export interface Typed {
   text: string;
   caret: number;
 }
+
+export const wordBeforeCaret = ({ text, caret }: Typed) => text.slice(wordStart(text, caret), caret);
 
 export function finishWord({ text, caret }: Typed, word: string): Typed {
   const before = `${text.slice(0, wordStart(text, caret))}${word} `;

@@ -25,10 +25,14 @@ export interface TaskLine {
 export const PRIORITIES = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
 const NO_NAMES: readonly string[] = [];
-const PRIORITY = /\([A-Z]\) /y;
-const DATE = /\d{4}-\d\d-\d\d(?: |$)/y;
+// Any space ends a mark, since pasted text often has no-break ones.
+const COMPLETED = /^x\s/;
+const PRIORITY = /\([A-Z]\)\s/y;
+const DATE = /\d{4}-\d\d-\d\d(?:\s|$)/y;
 export const PRIORITY_WIDTH = '(A) '.length;
 export const DATE_WIDTH = 'YYYY-MM-DD '.length;
+
+export const isCompleted = (raw: string) => raw[0] === 'x' && COMPLETED.test(raw);
 
 export function priorityAt(raw: string, index: number): string | null {
   PRIORITY.lastIndex = index;
@@ -44,13 +48,13 @@ const pastPriority = (raw: string, index: number) =>
   priorityAt(raw, index) ? index + PRIORITY_WIDTH : index;
 
 export const completionDateOf = (raw: string) =>
-  raw.startsWith('x ') ? dateAt(raw, pastPriority(raw, 2)) : null;
+  isCompleted(raw) ? dateAt(raw, pastPriority(raw, 2)) : null;
 
 let lastId = 0;
 export const newTaskId = () => ++lastId;
 
 export function parseLine(raw: string, id = newTaskId()): TaskLine {
-  const completed = raw.startsWith('x ');
+  const completed = isCompleted(raw);
   const priority = priorityAt(raw, 0);
   const completionDate = completionDateOf(raw);
   // Some tools leave the priority in a done line, before or after the completion date.

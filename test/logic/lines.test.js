@@ -25,6 +25,14 @@ describe('parsing', () => {
     });
   });
 
+  test('no-break spaces read as spaces', () => {
+    expect(parseLine('(B)\u00a02030-01-02\u00a0Call')).toMatchObject({
+      priority: 'B',
+      creationDate: '2030-01-02',
+      text: 'Call',
+    });
+  });
+
   test('a sign inside a word starts nothing', () => {
     expect(parseLine('Mail desk+lost@example.org about C++ @pc + @')).toMatchObject({
       projects: [],

@@ -5,15 +5,22 @@ import { learnNamesIn, useSuggestions } from '../../data/suggestionIndex';
 import { useTaskList } from '../../data/taskList';
 import { input } from '../../device/input';
 import { Icon } from '../../icons/Icon';
-import { AtSignIcon, CalendarIcon, FlagIcon, PlusIcon, RepeatIcon } from '../../icons/glyphs';
+import { PlusIcon } from '../../icons/glyphs';
 import { CARD_RADIUS, GUTTER, LAYOUT, ROW_INSET } from '../../theme/layout';
 import { TYPE } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
 import type { LineEdit } from '../../todotxt/lineEdits';
-import { type Typed, beginWord, editTyped, finishWord, suggest } from '../../todotxt/suggestions';
-import { IconButton } from '../Button';
-import { LinePreview } from './LinePreview';
+import {
+  type Typed,
+  beginWord,
+  editTyped,
+  finishWord,
+  suggest,
+  wordBeforeCaret,
+} from '../../todotxt/suggestions';
+import { EditorTools } from './EditorTools';
 import { GrowingField } from './GrowingField';
+import { LinePreview } from './LinePreview';
 import { PhraseOffer, PriorityOffers, WordOffers } from './Offers';
 
 // A closing sheet holds the focus for a moment longer.
@@ -121,41 +128,15 @@ export function LineEditor({
         />
         {open ? (
           <>
-            <LinePreview raws={meaning} patient={words.length > 0} />
+            <LinePreview raws={meaning} unfinished={words.length ? wordBeforeCaret(typed) : ''} />
             {inRow && offers}
-            <View style={styles.tools}>
-              <IconButton
-                tone="second"
-                label="Due date"
-                icon={CalendarIcon}
-                onPress={(press) => pick('due', press)}
-              />
-              <IconButton
-                tone="second"
-                label="Priority"
-                icon={FlagIcon}
-                onPress={() => setChoosingPriority(!choosingPriority)}
-              />
-              <IconButton
-                tone="second"
-                label="Repeat"
-                icon={RepeatIcon}
-                onPress={(press) => pick('repeat', press)}
-              />
-              <IconButton
-                tone="second"
-                label="Project"
-                icon={PlusIcon}
-                onPress={() => replace(beginWord(typed, '+'))}
-              />
-              <IconButton
-                tone="second"
-                label="Context"
-                icon={AtSignIcon}
-                onPress={() => replace(beginWord(typed, '@'))}
-              />
-              <View style={[LAYOUT.row, styles.ending]}>{children}</View>
-            </View>
+            <EditorTools
+              onPick={pick}
+              onPriority={() => setChoosingPriority(!choosingPriority)}
+              onSign={(sign) => replace(beginWord(typed, sign))}
+            >
+              {children}
+            </EditorTools>
           </>
         ) : (
           <View style={[styles.plus, LAYOUT.untouchable]}>
@@ -171,10 +152,8 @@ const styles = StyleSheet.create({
   box: { borderRadius: CARD_RADIUS - 1 },
   open: { borderWidth: 2 },
   resting: { borderWidth: 1 },
-  standing: { marginHorizontal: GUTTER, marginTop: 4, marginBottom: 8 },
+  standing: { marginHorizontal: GUTTER, marginTop: 6, marginBottom: 8 },
   field: { paddingLeft: 14, paddingRight: 14 },
   besidePlus: { paddingLeft: ROW_INSET },
   plus: { position: 'absolute', left: 14, top: 0, bottom: 0, justifyContent: 'center' },
-  tools: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 2 },
-  ending: { flexGrow: 1, justifyContent: 'flex-end' },
 });

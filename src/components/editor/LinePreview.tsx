@@ -19,12 +19,12 @@ const MOST_NAMES = 8;
 interface Props {
   /** The lines as they would be saved. */
   raws: string[];
-  /** Holds back warnings while a word is still being typed. */
-  patient: boolean;
+  /** A word that is still being typed, which is too early to show or to warn of. */
+  unfinished: string;
 }
 
 /** What the typed text means. */
-export function LinePreview({ raws, patient }: Props) {
+export function LinePreview({ raws, unfinished }: Props) {
   const { today, region } = useCalendar();
   const task = parseLine(raws.length === 1 ? (raws[0] ?? '') : '', 0);
   const { completed, priority, due, reminder, start, rec } = task;
@@ -37,9 +37,10 @@ export function LinePreview({ raws, patient }: Props) {
     start && <IconChip key="t" icon={HourglassIcon} text={`Starts ${dayHeading(start, today, region)}`} />,
     rec && <IconChip key="rec" icon={RepeatIcon} text={repeatLabel(rec)} />,
     ...[...new Set(namesOf(task))]
+      .filter((name) => name !== unfinished)
       .slice(0, MOST_NAMES)
       .map((name) => <Chip key={name} text={name} type={name[0] === '+' ? 'project' : 'context'} />),
-    ...(patient ? [] : displayOf(task).warnings).map((text) => <Warning key={text} text={text} />),
+    ...(unfinished ? [] : displayOf(task).warnings).map((text) => <Warning key={text} text={text} />),
   ].filter(Boolean);
 
   return chips.length ? <View style={[LAYOUT.chips, styles.preview]}>{chips}</View> : null;

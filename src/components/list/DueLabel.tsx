@@ -4,10 +4,13 @@ import { Icon } from '../../icons/Icon';
 import { BellIcon, RepeatIcon } from '../../icons/glyphs';
 import { FLAT } from '../../theme/layout';
 import type { Tone } from '../../theme/palette';
-import type { Day } from '../../todotxt/days';
+import { type Day, daysBetween } from '../../todotxt/days';
 import { clockLabel, relativeLabel, repeatLabel } from '../../todotxt/labels';
 import type { TaskLine } from '../../todotxt/taskLine';
 import { Label } from '../Label';
+
+// Further off, the bell says enough, and the title needs the room.
+const CLOCK_SHOWN_DAYS = 7;
 
 export function dueTone({ due, completed }: TaskLine, today: Day): Tone {
   if (completed || !due || due > today) return 'quiet';
@@ -33,7 +36,7 @@ export function DueLabel({ task }: { task: TaskLine }) {
       {!!clock && <Icon glyph={BellIcon} tone={tone} size={13} />}
       {!!day && (
         <Label kind="due" tone={tone} style={styles.words}>
-          {clock ? `${day} ${clock}` : day}
+          {clock && daysBetween(today, due) < CLOCK_SHOWN_DAYS && due >= today ? `${day} ${clock}` : day}
         </Label>
       )}
     </View>

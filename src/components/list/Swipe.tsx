@@ -8,7 +8,7 @@ import { usePalette } from '../../theme/usePalette';
 import type { TaskLine } from '../../todotxt/taskLine';
 import { Label } from '../Label';
 import { Tap } from '../Tap';
-import { ROW_ACTIONS } from './rowActions';
+import { ROW_ACTIONS, runRowAction } from './rowActions';
 import { closeSwipedRow, noteDrag, useSwipedRow } from './swipedRow';
 
 const REVEALED = 144;
@@ -29,18 +29,18 @@ function Actions({ task, side }: { task: TaskLine; side: 'left' | 'right' }) {
   const palette = usePalette();
   return (
     <View style={[styles.actions, { [side]: 0 }]}>
-      {ROW_ACTIONS[side].map(({ label, icon, fill, run }) => (
+      {ROW_ACTIONS[side].map(({ label, icon, fill }) => (
         <Tap
           key={label}
           filled
           style={[styles.action, { backgroundColor: palette[fill] }]}
           onPress={(press) => {
-            run(task, press);
+            runRowAction(label, task, press);
             closeSwipedRow();
           }}
         >
           <Icon glyph={icon} tone="onFill" size={18} />
-          <Label kind="tab" tone="onFill" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Label kind="tab" tone="onFill" numberOfLines={1} allowFontScaling={false} style={styles.label}>
             {label}
           </Label>
         </Tap>
@@ -103,5 +103,7 @@ export function Swipe({ task, rowKey, children }: Props) {
 
 const styles = StyleSheet.create({
   actions: { position: 'absolute', top: 0, bottom: 0, width: REVEALED, flexDirection: 'row' },
+  // The buttons have a fixed width, so their words keep one size.
+  label: { fontSize: 11, lineHeight: 14 },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

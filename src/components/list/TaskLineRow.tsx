@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { startEditing } from '../../data/editing';
+import { finishEditingOf, startEditing } from '../../data/editing';
 import type { ListName } from '../../data/settings';
 import { toggleTask } from '../../data/taskActions';
 import { useTaskList } from '../../data/taskList';
@@ -14,7 +14,7 @@ import { Tap } from '../Tap';
 import { TickBox } from '../TickBox';
 import { useGestureParts } from '../laterParts';
 import { ROW, TaskBody } from './TaskBody';
-import { ROW_ACTIONS } from './rowActions';
+import { ALL_ROW_ACTIONS, runRowAction } from './rowActions';
 import { unlessSwiping } from './swipedRow';
 
 interface Props {
@@ -25,8 +25,7 @@ interface Props {
   inDetail: boolean;
 }
 
-const SWIPE_ACTIONS = [...ROW_ACTIONS.left, ...ROW_ACTIONS.right];
-const READER_ACTIONS = ['Edit', 'Details', ...SWIPE_ACTIONS.map(({ label }) => label)].map((name) => ({
+const READER_ACTIONS = ['Edit', 'Details', ...ALL_ROW_ACTIONS.map(({ label }) => label)].map((name) => ({
   name,
   label: name,
 }));
@@ -62,10 +61,14 @@ export const TaskLineRow = memo(function TaskLineRow({ line, list, section, inDe
 
   const edit = () => startEditing(id, list, section);
   const showDetail = () => startEditing(id, 'detail');
+  const toggle = () => {
+    finishEditingOf(id);
+    toggleTask(id);
+  };
   const act = (name: string) => {
     if (name === 'Edit') edit();
     else if (name === 'Details') showDetail();
-    else SWIPE_ACTIONS.find(({ label }) => label === name)?.run(task);
+    else runRowAction(name, task);
   };
   const onContextMenu = (event: { preventDefault(): void }) => {
     event.preventDefault();
@@ -82,7 +85,7 @@ export const TaskLineRow = memo(function TaskLineRow({ line, list, section, inDe
         accessibilityActions={READER_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
         style={[ROW.ring, styles.tick]}
-        onPress={() => unlessSwiping(() => toggleTask(id))}
+        onPress={() => unlessSwiping(toggle)}
       >
         <TheRing completed={completed} priority={priority} />
       </TickBox>

@@ -1,6 +1,6 @@
 import { type GestureResponderEvent, Platform, StyleSheet, Text } from 'react-native';
 import { confirmLink } from '../../data/links';
-import { TYPE, family } from '../../theme/type';
+import { TYPE, family, textWidth } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
 import { type TitleSpan, displayOf } from '../../todotxt/display';
 import type { TaskLine } from '../../todotxt/taskLine';
@@ -59,7 +59,7 @@ export function TaskTitle({ task, archived }: { task: TaskLine; archived?: boole
 const OWN_DIRECTION = Platform.select({ web: { dir: 'auto' } });
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 130, textAlign: 'left' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120), textAlign: 'left' },
   // On phones a view inside text stands on the baseline.
   badge: {
     paddingRight: 7,
@@ -69,6 +69,13 @@ const styles = StyleSheet.create({
   bold: family('PlexSansBold'),
   italic: family('PlexSansItalic'),
   boldItalic: family('PlexSansBoldItalic'),
-  mono: { ...family('PlexMono'), fontSize: TYPE.data.fontSize, paddingHorizontal: 3, borderRadius: 4 },
+  mono: {
+    ...family('PlexMono'),
+    fontSize: TYPE.data.fontSize,
+    paddingHorizontal: 3,
+    borderRadius: 4,
+    // A second font would otherwise make its line a pixel taller.
+    ...Platform.select({ web: { lineHeight: 0 } }),
+  },
   link: { textDecorationLine: 'underline' },
 });

@@ -1,5 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 import { currentDay } from '../../data/calendar';
+import { finishEditingOf } from '../../data/editing';
 import { type LineField, openSheet } from '../../data/sheets';
 import { deleteTask, editTask } from '../../data/taskActions';
 import { CalendarIcon, FlagIcon, type Glyph, SunriseIcon, TrashIcon } from '../../icons/glyphs';
@@ -33,3 +34,10 @@ export const ROW_ACTIONS: Record<'left' | 'right', RowAction[]> = {
     { label: 'Delete', icon: TrashIcon, fill: 'danger', run: ({ id }) => deleteTask(id) },
   ],
 };
+
+export const ALL_ROW_ACTIONS = [...ROW_ACTIONS.left, ...ROW_ACTIONS.right];
+
+export function runRowAction(name: string, task: TaskLine, press?: GestureResponderEvent): void {
+  finishEditingOf(task.id);
+  ALL_ROW_ACTIONS.find(({ label }) => label === name)?.run(task, press);
+}

@@ -9,12 +9,14 @@ const WIDTH = 372;
 const within = (wanted: number, size: number, room: number) =>
   Math.max(GUTTER, Math.min(wanted, room - size - GUTTER));
 
-/** Below its anchor if it fits, else above, and always inside the window. */
-export function AnchoredPanel({ anchor, children }: PropsWithChildren<{ anchor: Anchor }>) {
+/** Below its anchor if it fits, else above, and always inside the window. Without one, in the middle. */
+export function AnchoredPanel({ anchor: given, children }: PropsWithChildren<{ anchor: Anchor | null }>) {
   const { card, edge } = usePalette();
   const room = useWindowDimensions();
   const [height, setHeight] = useState(0);
   const width = Math.min(WIDTH, room.width - 2 * GUTTER);
+  const [left, top] = [(room.width - width) / 2, (room.height - height) / 2];
+  const anchor = given ?? { left, right: left, top, bottom: top };
   const above = anchor.bottom + height + GUTTER > room.height && anchor.top > height + GUTTER;
   const place = {
     width,

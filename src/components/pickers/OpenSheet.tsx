@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { type Anchor, type LineField, type Sheet, closeSheet } from '../../data/sheets';
+import { useIsWide } from '../../theme/layout';
 import { Label } from '../Label';
 import { AnchoredPanel } from './AnchoredPanel';
 import { Answers } from './Answers';
@@ -32,6 +33,7 @@ function contentOf(sheet: Sheet): [title: string, body: ReactElement] {
 }
 
 export function OpenSheet({ sheet, anchor }: { sheet: Sheet; anchor: Anchor | null }) {
+  const wide = useIsWide();
   const [title, body] = contentOf(sheet);
   const content = (
     <>
@@ -57,7 +59,7 @@ export function OpenSheet({ sheet, anchor }: { sheet: Sheet; anchor: Anchor | nu
           onPress={closeSheet}
           style={[StyleSheet.absoluteFill, anchor ? styles.faint : styles.dim]}
         />
-        {anchor ? (
+        {anchor || wide ? (
           <AnchoredPanel anchor={anchor}>{content}</AnchoredPanel>
         ) : (
           <RisingSheet>{content}</RisingSheet>

@@ -1,0 +1,27 @@
+import type { DeviceFolder } from '../device/folders/types';
+import { FOLDER_READS, queryClient, readAgain } from './queryClient';
+
+const BEGIN_AFTER_MS = 500;
+const CALM_MS = 150;
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+let stop: (() => void) | undefined;
+
+function readWhenCalm() {
+  clearTimeout(timer);
+  // A read that is under way may have missed this change.
+  timer = setTimeout(
+    () => (queryClient.isFetching({ queryKey: [FOLDER_READS, 'todo'] }) ? readWhenCalm() : readAgain()),
+    CALM_MS,
+  );
+}
+
+/** Watches this folder in place of the last, once the launch is over. */
+export function watchFolder(folder: DeviceFolder): void {
+  stop?.();
+  clearTimeout(timer);
+  timer = setTimeout(() => {
+    stop = folder.watch(readWhenCalm);
+    readWhenCalm();
+  }, BEGIN_AFTER_MS);
+}
