@@ -5,6 +5,7 @@ import { plural } from '../todotxt/labels';
 import { shelfOf } from '../todotxt/sections';
 import type { TaskLine } from '../todotxt/taskLine';
 import { type Inherited, capturedLines } from '../todotxt/typing';
+import { hasWords } from '../todotxt/wording';
 import { currentDay } from './calendar';
 import { type ListName, useSettings } from './settings';
 import { isText, storedState } from './storedState';
@@ -30,6 +31,8 @@ export function addCaptured(inherited: Inherited): void {
   if (!isWriterOpen()) return;
   const { text } = useCapture.getState();
   const raws = capturedLines(text, currentDay(), useSettings.getState().addCreationDate, inherited);
+  if (raws.length && !raws.some(hasWords))
+    return showToast({ message: 'Say what is to be done, too.', failure: true });
   const [first] = changeTasks(
     raws.map(addition),
     raws.length > 1 ? `Added ${plural(raws.length, 'task')}` : 'Added',

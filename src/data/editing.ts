@@ -1,16 +1,17 @@
 /** The one task that is being edited, in its row or in Task detail. Leaving either saves it. */
 import { create } from 'zustand';
 import { privateStore } from '../device/privateStore';
-import { addition } from '../saving/edits';
+import { type Edit, addition } from '../saving/edits';
 import { type LineEdit, reopen } from '../todotxt/lineEdits';
 import { taskWithKey } from '../todotxt/taskKeys';
 import { type TaskLine, parseLine } from '../todotxt/taskLine';
 import { editedLines } from '../todotxt/typing';
+import { hasWords } from '../todotxt/wording';
 import { currentDay } from './calendar';
 import type { ListName } from './settings';
 import { closeSheet } from './sheets';
 import { isShaped, isText, storedState } from './storedState';
-import { changeTasks, completion, deleteTask, editMessage, toggleTask } from './taskActions';
+import { changeTasks, completion, deleteTask, editMessage, removalOfCopy, toggleTask } from './taskActions';
 import { findTask, useTaskList } from './taskList';
 import { showToast } from './toast';
 import { todoWriter } from './writer';
@@ -56,9 +57,9 @@ export function cancelEditing(): void {
 }
 
 /** Puts lines in place of the edited task. If it changed elsewhere meanwhile, that is a conflict like any other. */
-function land(task: TaskLine, [raw, ...others]: string[], message: string) {
+function land(task: TaskLine, [raw, ...others]: string[], message: string, alongside: Edit[] = []) {
   const theirs = findTask(task.id)?.raw ?? task.raw;
-  changeTasks([{ id: task.id, raw: raw ?? null }, ...others.map(addition)], message);
+  changeTasks([{ id: task.id, raw: raw ?? null }, ...others.map(addition), ...alongside], message);
   if (!raw || theirs === task.raw || theirs === raw) return;
   todoWriter().changeNotices({
     conflicts: [...useTaskList.getState().notices.conflicts, { ours: raw, theirs }],
@@ -76,17 +77,18 @@ export function finishEditing(then?: 'toggle' | 'delete'): void {
   // Suggestions leave a space to type after. One that the line came with stays.
   const typed = /\s$/.test(task.raw) ? draft : draft.trimEnd();
   const [raw, ...others] = editedLines(typed, currentDay());
-  if (!raw || (!others.length && !parseLine(raw).text.trim())) return deleteTask(task.id);
+  if (!raw || (!others.length && !hasWords(raw) && hasWords(task.raw))) return deleteTask(task.id);
   const edited = parseLine(raw);
   if (!then) return land(task, [raw, ...others], editMessage(task, raw));
-  if (edited.completed) return land(task, [reopen(raw), ...others], 'Reopened');
+  if (edited.completed) return land(task, [reopen(raw), ...others], 'Reopened', removalOfCopy(task));
   const { done, copies, message } = completion(edited);
   land(task, [done, ...others, ...copies], message);
 }
 
-/** Before another action on a task, so that its open draft cannot overwrite that later. */
-export function finishEditingOf(id: number): void {
-  if (useEditing.getState().editing?.task.id === id) finishEditing();
+/** Any other action in a list ends an inline edit first, and so does one on the task whose detail is open. */
+export function finishEditingFirst(actingOn?: number): void {
+  const { editing } = useEditing.getState();
+  if (editing?.place !== 'detail' || editing.task.id === actingOn) finishEditing();
 }
 
 export function startEditing(id: number, place: Editing['place'], section?: string): void {

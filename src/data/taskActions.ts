@@ -64,14 +64,19 @@ export function completion(task: TaskLine) {
   };
 }
 
+/** Reopening a task takes back the copy that completing it made, if nobody has touched that. */
+export function removalOfCopy(done: TaskLine): Edit[] {
+  const untouched = copyMadeBy(done);
+  const copy = useTaskList.getState().tasks.findLast(({ raw }) => raw === untouched);
+  return copy ? [{ id: copy.id, raw: null }] : [];
+}
+
 export function toggleTask(id: number): void {
   const task = findTask(id);
   if (!task) return;
   holdRow(id);
   if (task.completed) {
-    const untouched = copyMadeBy(task);
-    const copy = useTaskList.getState().tasks.findLast(({ raw }) => raw === untouched);
-    change([{ id, raw: reopen(task.raw) }, ...(copy ? [{ id: copy.id, raw: null }] : [])], 'Reopened');
+    change([{ id, raw: reopen(task.raw) }, ...removalOfCopy(task)], 'Reopened');
   } else {
     const { done, copies, message } = completion(task);
     archiveIfWanted(change([{ id, raw: done }, ...copies.map(addition)], message));

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { useScheme } from '../components/Themed';
+import { closeSheet } from '../data/sheets';
 import { useTaskList } from '../data/taskList';
 import type { StackRoutes } from '../screens/routes';
 import { usePalette } from '../theme/usePalette';
@@ -32,7 +33,7 @@ export function Pages() {
   const hasFolder = useTaskList((state) => !!state.folder);
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } };
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={TITLE}>
+    <NavigationContainer linking={linking} theme={theme} documentTitle={TITLE} onStateChange={closeSheet}>
       <Stack.Navigator screenOptions={OPTIONS} screenLayout={sceneLayout}>
         {hasFolder ? (
           <>

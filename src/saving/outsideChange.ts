@@ -59,7 +59,19 @@ function worthOffering(state: WriterState, removed: TaskLine[], archived: readon
   return lost.filter((line) => isRecent(state.addedAt[gistOf(line)], now));
 }
 
-export interface Outside {
+/** Lines that they edited while we archived them. These stay in the list, so they have to leave done.txt again. */
+function revived({ archiving, leavingDone, base }: WriterState, fresh: readonly TaskLine[]): string[] {
+  if (!archiving.length) return [];
+  const edits = new Map(fresh.map((line) => [line.id, line]));
+  const wasEdited = (line: TaskLine) => {
+    const edit = edits.get(line.id);
+    // The mere start of a line is what a cut-off write leaves, and no reason to give up the whole one.
+    return edit && gistOf(edit) === gistOf(line) && !line.raw.startsWith(edit.raw);
+  };
+  return rawsOf(base.lines.filter(wasEdited)).filter(takerOf(subtract(archiving, leavingDone)));
+}
+
+interface Outside {
   text: string;
   raws: readonly string[];
   /** The last lines of done.txt. */
@@ -81,14 +93,7 @@ export function takeIn(state: WriterState, { text, raws, archived }: Outside, no
     notices = { ...notices, vanished: subtract(notices.vanished, rawsOf(theirs.fresh)) };
   if (conflicts.length || vanished.length) notices = joinNotices(notices, { conflicts, vanished });
 
-  // A line that they edited while we archived it stays in the list, so it has to leave done.txt again.
-  const isArchiving = takerOf(subtract(state.archiving, state.leavingDone));
-  const gists = new Map(state.archiving.length ? theirs.fresh.map((line) => [line.id, gistOf(line)]) : []);
-  const revived = gists.size
-    ? state.base.lines.filter((line) => gists.has(line.id) && gists.get(line.id) === gistOf(line))
-    : [];
-  const leavingDone = state.leavingDone.concat(rawsOf(revived).filter(isArchiving));
-
+  const leavingDone = state.leavingDone.concat(revived(state, theirs.fresh));
   const base = { text, format: formatOf(text, state.base.format), lines: theirs.lines };
   return {
     state: { ...state, base, sent: null, lines, notices, leavingDone },

@@ -36,7 +36,7 @@ export interface WriterState {
   notices: Notices;
 }
 
-export const NO_NOTICES: Notices = { external: null, conflicts: [], vanished: [] };
+const NO_NOTICES: Notices = { external: null, conflicts: [], vanished: [] };
 const NO_LINES: readonly TaskLine[] = [];
 
 export const FRESH_STATE: WriterState = {

@@ -1,6 +1,6 @@
 /** Finds a date written in English words. This brings in a large parser, so it is loaded late. */
 import { casual } from 'chrono-node/en';
-import { type Clock, type Day, clockOf, dayOf, nextWeekday } from './days';
+import { type Clock, type Day, dayOf, makeClock, nextDayAt, nextWeekday } from './days';
 import { setDue, setTag } from './lineEdits';
 import { parseLine } from './taskLine';
 import { tokensOf, withoutTokens } from './tokens';
@@ -9,6 +9,8 @@ const LONGEST_LINE = 500;
 // The parser is slow to start, and most lines can do without it.
 const PROMISING =
   /\d|day|tom|ton|week|month|year|noon|night|hour|minute|morning|evening|\b(mon|tue|wed|thu|fri|sat|sun)/i;
+// Addresses, code, "today's" and "every monday".
+const NOT_A_DUE_DATE = /\S+:\/\/\S+|`[^`]*`|\w+['’]s\b|\b(every|each) \w+/gi;
 // The parser also takes these for dates, but in a task they are mostly just words.
 const DOUBTFUL =
   /^(now|may|march|sat|sun|wed|(the |this )?(second|day|week|month|year|morning|afternoon|evening|night)|for .*)$|\d\/\d/i;
@@ -26,7 +28,7 @@ export function findDatePhrase(raw: string, now: Date): DatePhrase | null {
   if (task.completed) return null;
 
   const mask = (text: string) => '#'.repeat(text.length);
-  let words = task.text.padStart(raw.length).replace(/\S+:\/\/\S+|`[^`]*`/g, mask);
+  let words = task.text.padStart(raw.length).replace(NOT_A_DUE_DATE, mask);
   for (const { start, end } of tokensOf(raw)) {
     words = words.slice(0, start) + mask(words.slice(start, end)) + words.slice(end);
   }
@@ -35,8 +37,15 @@ export function findDatePhrase(raw: string, now: Date): DatePhrase | null {
   if (!found) return null;
 
   const { start, index, text } = found;
-  const clock = start.isCertain('hour') ? clockOf(start.date()) : null;
-  let day = dayOf(start.date());
+  const date = start.date();
+  // "At 3" means the afternoon, where "03:00" does not.
+  const afternoon =
+    !start.isCertain('meridiem') && date.getHours() >= 1 && date.getHours() <= 6 && !/\b0\d:/.test(text);
+  const clock = start.isCertain('hour')
+    ? makeClock(date.getHours() + (afternoon ? 12 : 0), date.getMinutes())
+    : null;
+  const namesDay = start.isCertain('day') || start.isCertain('weekday');
+  let day = clock && !namesDay ? nextDayAt(clock, now) : dayOf(date);
   // As with due:fri, a weekday never means today.
   if (day === dayOf(now) && start.isCertain('weekday') && !start.isCertain('day')) {
     day = nextWeekday(day, now.getDay());

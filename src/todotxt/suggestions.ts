@@ -81,9 +81,13 @@ export interface Typed {
 
 export const wordBeforeCaret = ({ text, caret }: Typed) => text.slice(wordStart(text, caret), caret);
 
-export function finishWord({ text, caret }: Typed, word: string): Typed {
+/** Letters after the caret stay as a word of their own, unless they belong to a tag or to a name on offer. */
+export function finishWord({ text, caret }: Typed, word: string, offered: string[]): Typed {
+  const end = wordEnd(text, caret);
+  const whole = fold(wordBeforeCaret({ text, caret: end }));
+  const replacesWhole = !/^[+@]/.test(word) || offered.some((name) => fold(name).startsWith(whole));
   const before = `${text.slice(0, wordStart(text, caret))}${word} `;
-  return { text: before + text.slice(wordEnd(text, caret)).replace(/^ /, ''), caret: before.length };
+  return { text: before + text.slice(replacesWhole ? end : caret).replace(/^ /, ''), caret: before.length };
 }
 
 /** Begins a new word with `sign` at the caret, or after the word that the caret is in. */

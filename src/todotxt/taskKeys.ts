@@ -2,7 +2,7 @@
 import type { TaskLine } from './taskLine';
 
 /** Two 32-bit lanes, so that lines of even a very large file do not collide. */
-export function hashOf(text: string): string {
+function hashOf(text: string): string {
   let low = 0x811c9dc5;
   let high = text.length;
   for (let index = 0; index < text.length; index++) {

@@ -1,12 +1,14 @@
 /** The text field of Task detail holds a line's text without the tags that have controls of their own. */
 import { hasOwnControl } from './display';
 import { appendWord, setText } from './lineEdits';
-import type { TaskLine } from './taskLine';
+import { type TaskLine, parseLine } from './taskLine';
 import { tokensOf, withoutTokens } from './tokens';
 
 const controlledTags = (task: TaskLine) => tokensOf(task.text).filter((token) => hasOwnControl(token, task));
 
 export const wordsToEdit = (task: TaskLine) => withoutTokens(task.text, controlledTags(task));
+
+export const hasWords = (raw: string) => wordsToEdit(parseLine(raw)).trim() !== '';
 
 /** The line with other words. Each tag keeps its place if the words before it, or those after it, still stand. */
 export function reworded(task: TaskLine, words: string): string {

@@ -36,10 +36,11 @@ test('typed dates expand by every route', async ({ launch }) => {
   await app.tapRow('One');
   await app.enter('Edit task line', 'One due:fri');
   await app.holdRow('Two');
-  await app.enter('Task text', 'Two due:2w');
+  await app.role('textbox', 'Task text').press('End');
+  await app.page.keyboard.type(' due:tomorrow\n');
   await app.add('Three t:3d');
   await expectFile(app.folder).toBe(
-    'One due:2030-01-18\nTwo due:2030-01-28\n2030-01-14 Three t:2030-01-17\n',
+    'One due:2030-01-18\nTwo due:2030-01-15\n2030-01-14 Three t:2030-01-17\n',
   );
   await expect(app.text('Added under Starts later')).toBeVisible();
 });
@@ -124,4 +125,12 @@ test('Complete and Delete in Task detail keep its changes and return to the list
     'x 2030-01-14 Water rec:1d pri:C\n(C) 2030-01-14 Water rec:1d due:2030-01-15\n',
   );
   await expectTitles(app).toEqual(['Water', 'Water']);
+});
+
+test('reopening with changes takes the untouched copy back too', async ({ launch }) => {
+  const app = await launch('x 2030-01-14 Water t:2030-01-14 rec:1w\n2030-01-14 Water t:2030-01-21 rec:1w\n');
+  await app.holdRow('Water');
+  await app.choose('Priority', 'B');
+  await app.press('Reopen');
+  await expectFile(app.folder).toBe('(B) Water t:2030-01-14 rec:1w\n');
 });

@@ -1,5 +1,7 @@
 import { expect, expectFile, expectTitles, test } from '../support/browserTest.mjs';
 
+const numbered = (count) => Array.from({ length: count }, (_, number) => `Task ${number}\n`).join('');
+
 test('Return adds and keeps the focus, and buttons spare the symbol keyboard', async ({ launch }) => {
   const app = await launch('Ring @phone\n');
   await app.role('textbox', 'Add a task').tap();
@@ -80,7 +82,7 @@ test('a link opens only after a dialog that shows its whole address', async ({ l
 });
 
 test('a long list draws few rows, and scrolls to a new task', async ({ launch }) => {
-  const app = await launch(Array.from({ length: 10_000 }, (_, number) => `Task ${number}\n`).join(''));
+  const app = await launch(numbered(10_000));
   await app.add('Newest');
   await expect(app.box('Newest')).toBeInViewport();
   await app.add('(A) Urgent');
@@ -88,4 +90,34 @@ test('a long list draws few rows, and scrolls to a new task', async ({ launch })
   await app.press('Settings');
   await app.press('Back');
   expect(await app.page.locator('[role=checkbox]').count()).toBeLessThan(80);
+});
+
+test('an editor that was scrolled away is saved when the add field is used', async ({ launch }) => {
+  const app = await launch(numbered(80));
+  await app.tapRow('Task 2');
+  await app.page.keyboard.type(' half');
+  await app.swipesReady();
+  await app.page.mouse.wheel(0, 2500);
+  await expect(app.role('textbox', 'Edit task line')).not.toBeInViewport();
+  await app.role('textbox', 'Add a task').tap();
+  await app.page.keyboard.type('Fresh\n', { delay: 60 });
+  await expectFile(app.folder).toBe(`${numbered(80).replace('Task 2', 'Task 2 half')}2030-01-14 Fresh\n`);
+});
+
+test('Undo takes back a tick that was made while another row was being edited', async ({ launch }) => {
+  const app = await launch('One\nTwo\n');
+  await app.tapRow('One');
+  await app.page.keyboard.type(' more');
+  await app.box('Two').tap();
+  await expectFile(app.folder).toBe('One more\nx 2030-01-14 Two\n');
+  await app.press('Undo');
+  await expectFile(app.folder).toBe('One more\nTwo\n');
+});
+
+test('lifting the finger after a long press clicks nothing', async ({ launch }) => {
+  const app = await launch(numbered(8));
+  await app.page.evaluate(() => addEventListener('click', () => (window.clicked = true), true));
+  await app.holdRow('Task 4');
+  await app.page.waitForTimeout(400);
+  expect(await app.page.evaluate(() => window.clicked)).toBeUndefined();
 });

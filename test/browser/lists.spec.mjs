@@ -128,3 +128,11 @@ test('a mouse can swipe without opening the editor', async ({ launch }) => {
   await app.press('Delete');
   await expectFile(app.folder).toBe('');
 });
+
+test('ticking the row whose detail is open keeps both the changes and the tick', async ({ launch }) => {
+  const app = await launch('Paint\n', DESKTOP);
+  await app.tapRow('Paint', { button: 'right' });
+  await app.choose('Priority', 'B');
+  await app.box('Paint').first().click();
+  await expectFile(app.folder).toBe('x 2030-01-14 Paint pri:B\n');
+});

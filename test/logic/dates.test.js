@@ -89,6 +89,9 @@ describe.each(ZONES)('in %s', (zone) => {
     ['Pay on monday +Money', 'Pay +Money due:2030-01-21'],
     ['(A) 2030-01-02 Call tomorrow', '(A) 2030-01-02 Call due:2030-01-15'],
     ['Renew by 3 March', 'Renew due:2030-03-03'],
+    ['Call at 5', 'Call due:2030-01-14 rem:17:00'],
+    ['Fly tomorrow 05:30', 'Fly due:2030-01-15 rem:05:30'],
+    ['Leave in 14 hours', 'Leave due:2030-01-15 rem:02:00'],
     ['Ferry 9:15am', 'Ferry due:2030-01-15 rem:09:15'],
     ...[
       '2030-01-02 Call',
@@ -97,6 +100,8 @@ describe.each(ZONES)('in %s', (zone) => {
       'Read https://example.org/2030-02-01',
       'Run for 3 days',
       'Add 1/2 cup',
+      "Read today's paper",
+      'Gym every monday',
     ].map((raw) => [raw, undefined]),
   ])('the phrase in "%s"', (raw, line) => expect(findDatePhrase(raw, instantOf(TODAY))?.line).toBe(line));
 });

@@ -156,7 +156,9 @@ describe('suggestions', () => {
   });
 
   test('finish or begin the word at the caret', () => {
-    expect(finishWord({ text: 'Fix +hoxx now', caret: 7 }, '+House')).toEqual({
+    const offered = ['+House', '+Home'];
+    expect(finishWord({ text: 'Fix +door', caret: 5 }, '+House', offered).text).toBe('Fix +House door');
+    expect(finishWord({ text: 'Fix +Home now', caret: 7 }, '+House', offered)).toEqual({
       text: 'Fix +House now',
       caret: 11,
     });

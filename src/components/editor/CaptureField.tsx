@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { addCaptured, focusCapture, typeInCapture, useCapture, useCaptureFocus } from '../../data/capture';
+import { finishEditingFirst } from '../../data/editing';
 import { type ListName, useSettings } from '../../data/settings';
 import { input } from '../../device/input';
 import { Icon } from '../../icons/Icon';
@@ -41,6 +42,7 @@ export function CaptureField({ list }: { list: ListName }) {
       text={text}
       meaning={capturedLines(text, today, false, inherited)}
       onChangeText={typeInCapture}
+      onEnter={finishEditingFirst}
       onSubmit={add}
       onEscape={() => field.current?.blur()}
     >

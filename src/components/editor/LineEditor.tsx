@@ -38,6 +38,7 @@ interface Props {
   onChangeText(text: string): void;
   onSubmit(): void;
   onEscape(): void;
+  onEnter?(): void;
   onLeave?(): void;
   /** Buttons at the end of the tool row. */
   children: ReactNode;
@@ -54,6 +55,7 @@ export function LineEditor({
   onChangeText,
   onSubmit,
   onEscape,
+  onEnter,
   onLeave,
   children,
 }: Props) {
@@ -104,7 +106,7 @@ export function LineEditor({
   let offers = open && <PhraseOffer text={text} onEdit={onEdit} />;
   if (choosingPriority) offers = <PriorityOffers text={text} onEdit={onEdit} />;
   else if (words.length)
-    offers = <WordOffers words={words} onChoose={(word) => replace(finishWord(typed, word))} />;
+    offers = <WordOffers words={words} onChoose={(word) => replace(finishWord(typed, word, words))} />;
 
   const outline = { backgroundColor: card, borderColor: open ? accent : edge };
   return (
@@ -122,7 +124,10 @@ export function LineEditor({
           style={[inRow ? TYPE.rawField : TYPE.field, styles.field, !open && styles.besidePlus]}
           onChangeText={onChangeText}
           onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
-          onFocus={() => setFocused(true)}
+          onFocus={() => {
+            setFocused(true);
+            onEnter?.();
+          }}
           onSubmit={onSubmit}
           onEscape={onEscape}
         />

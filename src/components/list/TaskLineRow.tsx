@@ -1,10 +1,11 @@
 import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { finishEditingOf, startEditing } from '../../data/editing';
+import { finishEditingFirst, startEditing } from '../../data/editing';
 import type { ListName } from '../../data/settings';
 import { toggleTask } from '../../data/taskActions';
 import { useTaskList } from '../../data/taskList';
 import { NATIVE_MOTION, playUnlessReduced } from '../../device/feedback';
+import { input } from '../../device/input';
 import { LAYOUT } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
 import { displayOf } from '../../todotxt/display';
@@ -62,7 +63,7 @@ export const TaskLineRow = memo(function TaskLineRow({ line, list, section, inDe
   const edit = () => startEditing(id, list, section);
   const showDetail = () => startEditing(id, 'detail');
   const toggle = () => {
-    finishEditingOf(id);
+    finishEditingFirst(id);
     toggleTask(id);
   };
   const act = (name: string) => {
@@ -95,7 +96,10 @@ export const TaskLineRow = memo(function TaskLineRow({ line, list, section, inDe
         tabIndex={-1}
         style={[ROW.row, styles.words, inDetail && { backgroundColor: `${accentTint}80` }]}
         onPress={() => unlessSwiping(edit)}
-        onLongPress={() => unlessSwiping(showDetail)}
+        onLongPress={() => {
+          input.ignoreRelease();
+          unlessSwiping(showDetail);
+        }}
         {...(Platform.OS === 'web' && { onContextMenu })}
       >
         {/* Browsers have no custom actions. This is the keyboard's way to click the row. */}

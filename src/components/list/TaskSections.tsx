@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { sayWhereItWent } from '../../data/capture';
-import { finishEditing, useEditing } from '../../data/editing';
+import { finishEditing, finishEditingFirst, useEditing } from '../../data/editing';
 import { type ListName, flipSection, useSettings } from '../../data/settings';
 import { OVERDUE, type Section, startsFolded } from '../../todotxt/sections';
 import type { TaskLine } from '../../todotxt/taskLine';
@@ -32,6 +32,15 @@ function rowOf(items: Item[], id: number, section?: string): number {
   const exact = items.findIndex((item) => item.line?.id === id && item.section.key === section);
   return exact >= 0 ? exact : items.findIndex(({ line }) => line?.id === id);
 }
+
+const afterEditing = (action: Action | undefined) =>
+  action && {
+    ...action,
+    onPress() {
+      finishEditingFirst();
+      action.onPress();
+    },
+  };
 
 export function TaskSections({ list, sections, arrangement, searching, newest, actionFor, empty }: Props) {
   const scroller = useRef<FlashListRef<Item>>(null);
@@ -72,7 +81,7 @@ export function TaskSections({ list, sections, arrangement, searching, newest, a
           tone={section.key === OVERDUE ? 'danger' : undefined}
           folded={isFolded(section.key)}
           onFold={searching ? undefined : () => flipSection(`${list} ${section.key}`)}
-          action={actionFor(section)}
+          action={afterEditing(actionFor(section))}
         />
       )}
       renderLine={(line, { section }) => {

@@ -1,6 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 import { currentDay } from '../../data/calendar';
-import { finishEditingOf } from '../../data/editing';
+import { finishEditingFirst } from '../../data/editing';
 import { type LineField, openSheet } from '../../data/sheets';
 import { deleteTask, editTask } from '../../data/taskActions';
 import { CalendarIcon, FlagIcon, type Glyph, SunriseIcon, TrashIcon } from '../../icons/glyphs';
@@ -38,6 +38,6 @@ export const ROW_ACTIONS: Record<'left' | 'right', RowAction[]> = {
 export const ALL_ROW_ACTIONS = [...ROW_ACTIONS.left, ...ROW_ACTIONS.right];
 
 export function runRowAction(name: string, task: TaskLine, press?: GestureResponderEvent): void {
-  finishEditingOf(task.id);
+  finishEditingFirst(task.id);
   ALL_ROW_ACTIONS.find(({ label }) => label === name)?.run(task, press);
 }

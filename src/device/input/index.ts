@@ -8,6 +8,7 @@ export const input: Input = {
   keepsFieldFocus: {},
   hasLeft: () => AppState.currentState === 'active',
   afterTap: (run) => run(),
+  ignoreRelease: nothing,
   placeCaret: (field, index) => field.setSelection(index, index),
   fitToText: nothing,
   onKeyboardPutAway(listener) {

@@ -9,6 +9,8 @@ export interface Input {
   hasLeft(event: BlurEvent, editor: View | null): boolean;
   /** Waits out a tap in progress, which would miss if the layout moved under it. */
   afterTap(run: () => void): void;
+  /** After a long press, lifting the finger must not click whatever is under it by then. */
+  ignoreRelease(): void;
   placeCaret(field: TextInput, index: number): void;
   fitToText(field: TextInput): void;
   /** Android's Back hides the keyboard and leaves the field focused. Returns the way to stop. */

@@ -55,7 +55,7 @@ export function TaskDetail({ kind }: { kind: 'page' | 'pane' }) {
             >
               <Ring completed={completed} priority={task.priority} />
             </TickBox>
-            <WordsField task={task} />
+            <WordsField task={parseLine(draft, 0)} />
           </CardSlice>
           <FieldCards task={task} />
         </View>
