@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: CARD_RADIUS,
   },
   divider: { ...FLAT, height: 1 },
-  padded: { paddingVertical: 12, paddingHorizontal: 14, gap: 6 },
+  padded: { paddingTop: 12, paddingBottom: 12, paddingHorizontal: 14, gap: 6 },
 });

@@ -15,7 +15,8 @@ export const isCutOff = (found: Bytes | null, meant: Bytes) =>
 export const nameAmong = (names: string[], kind: FileKind) =>
   names.find((name) => name.toLowerCase() === `${kind}.txt`);
 
-export const isConflictCopy = (name: string) => /^todo\b.*conflict.*\.txt$/i.test(name.replace('_', ' '));
+export const isConflictCopy = (name: string) =>
+  /^todo\b[^/]*conflict[^/]*\.txt$/i.test(name.replace('_', ' '));
 
 /** todo.txt or done.txt, in whatever letter case the folder has it, with a time limit on each call. */
 export class TaskFile {

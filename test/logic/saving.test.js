@@ -197,7 +197,9 @@ describe('outside changes', () => {
       'todo_conflict-2030.txt',
     ];
     expect(
-      [...copies, 'todo.txt', 'done.sync-conflict-1.txt', 'todo.txt.bak'].filter(isConflictCopy),
+      [...copies, 'todo.txt', 'done.sync-conflict-1.txt', 'todo.txt.bak', 'todo/../../conflict.txt'].filter(
+        isConflictCopy,
+      ),
     ).toEqual(copies);
   });
 });

@@ -3,7 +3,7 @@ import type { BlurEvent, TextInput, View } from 'react-native';
 /** Where focus, keys and pointers differ between a phone and a browser. */
 export interface Input {
   hasMouse(): boolean;
-  /** Props for a view whose buttons must not take the focus from its text field. */
+  /** Props for a view in which a press leaves the focus, and so the keyboard, where it is. */
   keepsFieldFocus: object;
   /** False when the focus only moved within `editor`, or the user switched to another window. */
   hasLeft(event: BlurEvent, editor: View | null): boolean;
