@@ -33,5 +33,9 @@ export function formatOf(text: string, earlier: TextFormat): TextFormat {
 
 export const linesOf = (text: string) => splitLines(text.startsWith(BOM) ? text.slice(1) : text);
 
-export const textOf = (raws: readonly string[], { bom, lineEnd }: TextFormat) =>
-  raws.length ? (bom ? BOM : '') + raws.join(lineEnd) + lineEnd : '';
+export function textOf(raws: readonly string[], { bom, lineEnd }: TextFormat): string {
+  // One join, because adding to the joined text would copy all of it again.
+  const parts = raws.concat('');
+  if (bom && raws.length) parts[0] = BOM + parts[0];
+  return parts.join(lineEnd);
+}

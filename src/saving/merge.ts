@@ -56,19 +56,25 @@ function weave(theirs: readonly TaskLine[], ours: readonly TaskLine[], verdicts:
   const before = new Map<number, TaskLine[]>();
   let waiting: TaskLine[] = [];
   for (const line of ours) {
-    if (verdicts.joining.has(line)) waiting.push(line);
-    else if (waiting.length && !verdicts.absent.has(line.id)) {
+    if (verdicts.absent.has(line.id)) {
+      if (verdicts.joining.has(line)) waiting.push(line);
+    } else if (waiting.length) {
       before.set(line.id, waiting);
       waiting = [];
     }
   }
-  const lines: TaskLine[] = [];
+  // Sized at once, since growing a very long array costs more than the rest of this.
+  const lines = new Array<TaskLine>(theirs.length + verdicts.joining.size);
+  let length = 0;
+  const put = (line: TaskLine) => (lines[length++] = line);
   for (const line of theirs) {
-    for (const joining of before.get(line.id) ?? []) lines.push(joining);
+    if (before.size) before.get(line.id)?.forEach(put);
     const replacement = verdicts.replacing.get(line.id);
-    if (replacement !== null) lines.push(replacement ?? line);
+    if (replacement !== null) put(replacement ?? line);
   }
-  return lines.concat(waiting);
+  waiting.forEach(put);
+  lines.length = length;
+  return lines;
 }
 
 interface Verdicts {
