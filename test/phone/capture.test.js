@@ -49,10 +49,10 @@ test('a screen reader can edit, prioritise, date and delete, and undo', async ()
 
 test('a keystroke re-renders no row', async () => {
   await app.openWith('Rake\nWeed\n');
-  await app.rowAction('Rake', 'Edit');
   const rowRenders = jest.spyOn(require('../../src/components/laterParts'), 'useGestureParts');
-  await app.type('Edit task line', 'Rake leaves');
   await app.type('Add a task', 'Prune');
+  await app.rowAction('Rake', 'Edit');
+  await app.type('Edit task line', 'Rake leaves');
   expect(rowRenders).not.toHaveBeenCalled();
   await app.tick('Weed');
   expect(rowRenders).toHaveBeenCalled();
