@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
@@ -7,6 +7,7 @@ import { Reading } from '../components/Reading';
 import { Ring } from '../components/Ring';
 import { Screen, useInView } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
+import { useAfterPaint } from '../components/afterPaint';
 import { CardList } from '../components/list/CardList';
 import { ROW, TaskBody } from '../components/list/TaskBody';
 import { listItems } from '../components/list/listItems';
@@ -61,7 +62,7 @@ export function ArchiveScreen() {
   const { data, error } = useArchive(useInView());
   const tasks = useTaskList((state) => state.arranged);
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const query = useAfterPaint(typed.trim());
   const waiting = tasks.filter(({ completed }) => completed).length;
   const found = data && search(data.lines, query);
 

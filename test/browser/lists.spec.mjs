@@ -91,6 +91,7 @@ test('a wide window has a rail and a detail pane', async ({ launch }) => {
   await app.tapRow('Paint', { button: 'right' });
   await app.press(/^Due/);
   await app.press(/^Tomorrow/);
+  await expect(app.text('Paint +House due:2030-01-15')).toBeVisible();
   await expect(app.role('textbox', 'Add a task')).toBeVisible();
   await app.page.setViewportSize({ width: 500, height: 800 });
   await expect(app.role('textbox', 'Add a task')).toBeHidden();

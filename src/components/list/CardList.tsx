@@ -7,7 +7,7 @@ import type { Section } from '../../todotxt/sections';
 import { CardSlice } from '../Card';
 import { SectionTitle } from '../SectionTitle';
 import { TOAST_ROOM } from '../ToastBar';
-import { useHasPainted } from '../useHasPainted';
+import { useHasPainted } from '../afterPaint';
 import type { ListItem } from './listItems';
 import { closeSwipedRow } from './swipedRow';
 

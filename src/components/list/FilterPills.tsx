@@ -6,7 +6,7 @@ import { filterChoices } from '../../todotxt/matching';
 import type { TaskLine } from '../../todotxt/taskLine';
 import { Pill } from '../Pill';
 import { PillStrip } from '../PillStrip';
-import { useHasPainted } from '../useHasPainted';
+import { useHasPainted } from '../afterPaint';
 
 /** The `most` busiest projects and contexts, and every active filter. */
 export function useFilterChoices(list: ListName, most: number) {

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import type { Anchor } from '../../data/sheets';
 import { CARD_RADIUS, GUTTER } from '../../theme/layout';
@@ -14,6 +14,10 @@ export function AnchoredPanel({ anchor: given, children }: PropsWithChildren<{ a
   const { card, edge } = usePalette();
   const room = useWindowDimensions();
   const [height, setHeight] = useState(0);
+  const panel = useRef<View>(null);
+  // Measured before it is first drawn, so that it never moves under a click.
+  useLayoutEffect(() => setHeight(panel.current?.getBoundingClientRect().height ?? 0), []);
+
   const width = Math.min(WIDTH, room.width - 2 * GUTTER);
   const [left, top] = [(room.width - width) / 2, (room.height - height) / 2];
   const anchor = given ?? { left, right: left, top, bottom: top };
@@ -23,10 +27,10 @@ export function AnchoredPanel({ anchor: given, children }: PropsWithChildren<{ a
     maxHeight: room.height - 2 * GUTTER,
     left: within(anchor.left < room.width / 2 ? anchor.left : anchor.right - width, width, room.width),
     top: within(above ? anchor.top - height : anchor.bottom, height, room.height),
-    opacity: height ? 1 : 0,
   };
   return (
     <View
+      ref={panel}
       style={[styles.panel, place, { backgroundColor: card, borderColor: edge }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >

@@ -1,7 +1,8 @@
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Reading } from '../../components/Reading';
 import { Screen, useInView } from '../../components/Screen';
 import type { Action } from '../../components/SectionTitle';
+import { useAfterPaint } from '../../components/afterPaint';
 import { CaptureField } from '../../components/editor/CaptureField';
 import { FilterStrip } from '../../components/list/FilterPills';
 import { TaskSections } from '../../components/list/TaskSections';
@@ -55,7 +56,7 @@ export function ListScreen({ list, title, note, empty, actionFor }: Props) {
   const wide = useIsWide();
   const loaded = useTaskList((state) => state.loaded);
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const query = useAfterPaint(typed.trim());
 
   useEffect(() => (inView ? input.onKeys({ n: () => focusCapture(list) }) : undefined), [inView, list]);
 

@@ -1,6 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useInView } from '../../components/Screen';
+import { useAfterPaint } from '../../components/afterPaint';
 import { useCalendar } from '../../data/calendar';
 import { useEditing } from '../../data/editing';
 import { type ListName, useSettings } from '../../data/settings';
@@ -32,7 +33,7 @@ export function useSections(list: ListName, query: string) {
   const newestId = useTaskList((state) => state.newest);
   const arranged = useWhileInView(useTaskList((state) => state.arranged));
   // After an add, the field is ready for the next task first, and the list follows.
-  const trailing = useDeferredValue(arranged);
+  const trailing = useAfterPaint(arranged);
   const tasks = pinning(newestId === null ? arranged : trailing, pinned);
   const options = useSettings(
     useShallow(({ sortKey, sortDir, groupBy, activeFilters }) => ({
@@ -42,7 +43,7 @@ export function useSections(list: ListName, query: string) {
       filters: activeFilters[list],
     })),
   );
-  const view = useDeferredValue(useWhileInView(options));
+  const view = useAfterPaint(useWhileInView(options));
 
   const found = search(filterByNames(tasks, view.filters), query);
   return {
