@@ -23,8 +23,7 @@ export const dismissMerge = () => todoWriter().changeNotices({ external: null, c
 export const dismissVanished = () => todoWriter().changeNotices({ vanished: [] });
 
 export function bringBackVanished(): void {
-  addLines(useTaskList.getState().notices.vanished);
-  dismissVanished();
+  if (addLines(useTaskList.getState().notices.vanished).length) dismissVanished();
 }
 
 export function resolveConflict(conflict: Conflict, keep: 'ours' | 'theirs' | 'both'): void {
@@ -32,7 +31,8 @@ export function resolveConflict(conflict: Conflict, keep: 'ours' | 'theirs' | 'b
   // A line that was edited again since is no longer ours to replace.
   const ours = keep === 'theirs' && tasks.find(({ raw }) => raw === conflict.ours);
   const edit: Edit = ours ? { id: ours.id, raw: conflict.theirs } : addition(conflict.theirs);
-  if (keep !== 'ours') change([edit], ours ? 'Using their line' : 'Kept both lines');
+  const refused = keep !== 'ours' && !change([edit], ours ? 'Using their line' : 'Kept both lines').length;
+  if (refused) return;
   todoWriter().changeNotices({ conflicts: notices.conflicts.filter((other) => other !== conflict) });
 }
 
