@@ -1,5 +1,5 @@
 import type { DeviceFolder } from '../device/folders/types';
-import { FOLDER_READS, queryClient, readAgain } from './queryClient';
+import { TODO_KEY, queryClient, readAgain } from './queryClient';
 
 const BEGIN_AFTER_MS = 500;
 const CALM_MS = 150;
@@ -11,7 +11,7 @@ function readWhenCalm() {
   clearTimeout(timer);
   // A read that is under way may have missed this change.
   timer = setTimeout(
-    () => (queryClient.isFetching({ queryKey: [FOLDER_READS, 'todo'] }) ? readWhenCalm() : readAgain()),
+    () => (queryClient.isFetching({ queryKey: TODO_KEY }) ? readWhenCalm() : readAgain()),
     CALM_MS,
   );
 }

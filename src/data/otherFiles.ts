@@ -6,12 +6,10 @@ import { decode, linesOf } from '../saving/fileText';
 import { isConflictCopy } from '../saving/taskFile';
 import { listVersions, versionNamed } from '../saving/versions';
 import { archivedLines } from '../todotxt/archiveDays';
-import { FOLDER_READS, queryClient } from './queryClient';
+import { DONE_KEY, FOLDER_READS, queryClient } from './queryClient';
 import { useSettings } from './settings';
 import { useTaskList } from './taskList';
 import { todoWriter } from './writer';
-
-const DONE_KEY = [FOLDER_READS, 'done'];
 
 async function readArchive() {
   const { name, bytes } = await todoWriter().read('done');

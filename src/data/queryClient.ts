@@ -11,5 +11,8 @@ export const queryClient = new QueryClient({
 /** Begins the key of every read that a change in the folder can outdate. */
 export const FOLDER_READS = 'folder';
 
+export const DONE_KEY = [FOLDER_READS, 'done'];
+export const TODO_KEY = [FOLDER_READS, 'todo'];
+
 export const readAgain = () =>
   queryClient.invalidateQueries({ queryKey: [FOLDER_READS] }, { cancelRefetch: false });

@@ -4,7 +4,7 @@ import type { DeviceFolder } from '../device/folders/types';
 import { hasUnsavedWork } from '../saving/writerState';
 import { watchFolder } from './folderWatch';
 import { asFileError } from './problems';
-import { FOLDER_READS, queryClient, readAgain } from './queryClient';
+import { DONE_KEY, TODO_KEY, queryClient, readAgain } from './queryClient';
 import { useTaskList } from './taskList';
 import { isWriterOpen, pointWriterAt, todoWriter } from './writer';
 
@@ -14,7 +14,7 @@ const AFTER_FAILURE_MS = 2000;
 const QUICK_READ_MS = 400;
 
 const todoQuery = queryOptions({
-  queryKey: [FOLDER_READS, 'todo'],
+  queryKey: TODO_KEY,
   async queryFn() {
     const writer = todoWriter();
     await writer.refresh();
@@ -40,7 +40,7 @@ const saver = new MutationObserver(queryClient, {
   },
   onSuccess(wrote) {
     useTaskList.setState(wrote ? { saveFailure: null, savedAt: new Date() } : { saveFailure: null });
-    if (wrote) void queryClient.invalidateQueries({ queryKey: [FOLDER_READS, 'done'] });
+    if (wrote) void queryClient.invalidateQueries({ queryKey: DONE_KEY });
   },
   onError(error) {
     useTaskList.setState({ saveFailure: asFileError(error) });
