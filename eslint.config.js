@@ -8,11 +8,14 @@ const LAYERS = [
   'screens',
   'components',
   'data',
+  'ui',
+  'lists',
   'device',
   'icons',
   'theme',
   'saving',
   'todotxt',
+  'lib',
 ];
 const upwardImports = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,

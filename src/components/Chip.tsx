@@ -4,8 +4,8 @@ import { type Glyph, TriangleAlertIcon } from '../icons/glyphs';
 import { FLAT, LAYOUT } from '../theme/layout';
 import { priorityTones } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
-import type { TokenType } from '../todotxt/tokens';
-import { Label } from './Label';
+import type { TokenType } from '../todotxt/line/tokens';
+import { Label } from '../ui/Label';
 
 export const TOKEN_TONES = {
   project: { text: 'accent', tint: 'accentTint' },

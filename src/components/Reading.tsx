@@ -4,7 +4,7 @@ import { explain } from '../data/problems';
 import { TriangleAlertIcon } from '../icons/glyphs';
 import { LAYOUT } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
-import { EmptyState } from './EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 
 const SLOW_MS = 400;
 

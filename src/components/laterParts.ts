@@ -1,5 +1,5 @@
 import { input } from '../device/input';
-import { loadLater } from './loadLater';
+import { loadLater } from '../ui/lazyModule';
 
 export const [useGestureParts, preloadGestureParts] = loadLater(async () => {
   const parts = await import('./gestureParts');
@@ -10,4 +10,4 @@ export const [useGestureParts, preloadGestureParts] = loadLater(async () => {
 
 export const [useCalendarPart, preloadCalendarPart] = loadLater(() => import('./pickers/MonthCalendar'));
 
-export const [usePhrases] = loadLater(() => import('../todotxt/phrases'));
+export const [usePhrases] = loadLater(() => import('../todotxt/dates/phrases'));

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { followZone, readRegion } from '../device/region';
-import { type Clock, type Day, dayOf, instantOf, shiftDay } from '../todotxt/days';
-import type { Region } from '../todotxt/labels';
+import { type Clock, type Day, dayOf, instantOf, shiftDay } from '../todotxt/dates/days';
+import type { Region } from '../todotxt/display/labels';
 
 // Nothing announces a change of zone or of the clock, so it is looked for this often.
 const LOOK_EVERY_MS = 15_000;

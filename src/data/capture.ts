@@ -1,17 +1,17 @@
 /** The add field: its half-typed text, and turning that into tasks. */
 import { create } from 'zustand';
-import { addition } from '../saving/edits';
-import { plural } from '../todotxt/labels';
-import { shelfOf } from '../todotxt/sections';
-import type { TaskLine } from '../todotxt/taskLine';
-import { type Inherited, capturedLines } from '../todotxt/typing';
-import { hasWords } from '../todotxt/wording';
+import { addition } from '../todotxt/commands/edits';
+import { plural } from '../todotxt/display/labels';
+import type { TaskLine } from '../todotxt/line/taskLine';
+import { type Inherited, capturedLines } from '../todotxt/line/typing';
+import { hasWords } from '../todotxt/line/words';
+import { shelfOf } from '../todotxt/views/sections';
+import { showToast, useToast } from '../ui/toast';
 import { currentDay } from './calendar';
 import { type ListName, useSettings } from './settings';
 import { isText, storedState } from './storedState';
 import { changeTasks, spokenDay } from './taskActions';
 import { useTaskList } from './taskList';
-import { showToast, useToast } from './toast';
 import { isWriterOpen } from './writer';
 
 const FLASH_WITHIN_MS = 1500;

@@ -1,19 +1,19 @@
 /** The one task that is being edited, in its row or in Task detail. Leaving either saves it. */
 import { create } from 'zustand';
 import { privateStore } from '../device/privateStore';
-import { type Edit, addition } from '../saving/edits';
-import { type LineEdit, reopen } from '../todotxt/lineEdits';
-import { taskWithKey } from '../todotxt/taskKeys';
-import { type TaskLine, parseLine } from '../todotxt/taskLine';
-import { editedLines } from '../todotxt/typing';
-import { hasWords } from '../todotxt/wording';
+import { type Edit, addition } from '../todotxt/commands/edits';
+import { type LineEdit, reopen } from '../todotxt/line/lineEdits';
+import { taskWithKey } from '../todotxt/line/taskKeys';
+import { type TaskLine, parseLine } from '../todotxt/line/taskLine';
+import { editedLines } from '../todotxt/line/typing';
+import { hasWords } from '../todotxt/line/words';
+import { showToast } from '../ui/toast';
 import { currentDay } from './calendar';
 import type { ListName } from './settings';
 import { closeSheet } from './sheets';
 import { isShaped, isText, storedState } from './storedState';
 import { changeTasks, completion, deleteTask, editMessage, removalOfCopy, toggleTask } from './taskActions';
 import { findTask, useTaskList } from './taskList';
-import { showToast } from './toast';
 import { todoWriter } from './writer';
 
 export interface Editing {

@@ -1,10 +1,10 @@
 /** Choosing, finding and changing the folder. No file is ever overwritten or removed here. */
 import { folders } from '../device/folders';
 import type { DeviceFolder } from '../device/folders/types';
-import { encode } from '../saving/fileText';
-import { createTodo, holdsTodo, copyArchiveInto } from '../saving/newFolder';
-import { plural } from '../todotxt/labels';
-import { rawsOf } from '../todotxt/taskLine';
+import { encode } from '../saving/files/fileText';
+import { copyArchiveInto, createTodo, holdsTodo } from '../saving/files/newFolder';
+import { plural } from '../todotxt/display/labels';
+import { rawsOf } from '../todotxt/line/taskLine';
 import { reporting } from './problems';
 import { readAgain } from './queryClient';
 import { addLines, linesLacking } from './recoveryActions';

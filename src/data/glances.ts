@@ -2,8 +2,8 @@
 import { AppState } from 'react-native';
 import { reminders } from '../device/reminders';
 import { widgets } from '../device/widgets';
-import { outlookOf } from '../todotxt/outlook';
-import { planReminders, reconcileReminders } from '../todotxt/reminderPlan';
+import { outlookOf } from '../todotxt/views/outlook';
+import { planReminders, reconcileReminders } from '../todotxt/views/reminderPlan';
 import { useCalendar } from './calendar';
 import { useReminderPermission } from './reminderPermission';
 import { useSettings } from './settings';

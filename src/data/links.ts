@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
+import { showToast } from '../ui/toast';
 import { ask } from './sheets';
-import { showToast } from './toast';
 
 // In a browser, expo-linking would replace the app's own page.
 const open = (address: string) => (Platform.OS === 'web' ? Linking.openURL(address) : openURL(address));

@@ -1,11 +1,11 @@
 /** Reads of everything but todo.txt. Launch waits for none of them. */
 import { useQuery } from '@tanstack/react-query';
 import { privateStore } from '../device/privateStore';
-import { FileError, sameBytes } from '../saving/fileAccess';
-import { decode, linesOf } from '../saving/fileText';
-import { isConflictCopy } from '../saving/taskFile';
-import { listVersions, versionNamed } from '../saving/versions';
-import { archivedLines } from '../todotxt/archiveDays';
+import { FileError, sameBytes } from '../saving/files/fileAccess';
+import { decode, linesOf } from '../saving/files/fileText';
+import { isConflictCopy } from '../saving/files/taskFile';
+import { listVersions, versionNamed } from '../saving/journal/versions';
+import { archivedLines } from '../todotxt/views/archiveDays';
 import { DONE_KEY, FOLDER_READS, queryClient } from './queryClient';
 import { useSettings } from './settings';
 import { useTaskList } from './taskList';

@@ -1,5 +1,5 @@
-import { FileError, type FileProblem, MAX_FILE_BYTES } from '../saving/fileAccess';
-import { showToast } from './toast';
+import { FileError, type FileProblem, MAX_FILE_BYTES } from '../saving/files/fileAccess';
+import { showToast } from '../ui/toast';
 
 const WORDS: Record<FileProblem, (file: string) => [cause: string, advice: string]> = {
   missing: (file) => [`${file} is missing`, 'It, or its folder, was moved, renamed or deleted.'],

@@ -1,13 +1,13 @@
 /** Ways to get lines back: from a conflict, an outside change, another file or an earlier version. */
 import { privateStore } from '../device/privateStore';
-import { type Edit, addition } from '../saving/edits';
-import { editsToReach } from '../saving/restoring';
-import type { Conflict } from '../saving/merge';
-import { keepVersion } from '../saving/versions';
+import { subtract } from '../lib/collections';
+import { keepVersion } from '../saving/journal/versions';
+import type { Conflict } from '../saving/merge/merge';
+import { editsToReach } from '../saving/merge/restoring';
 import { snapshotOf } from '../saving/writerState';
-import { subtract } from '../todotxt/collections';
-import { plural } from '../todotxt/labels';
-import { rawsOf } from '../todotxt/taskLine';
+import { type Edit, addition } from '../todotxt/commands/edits';
+import { plural } from '../todotxt/display/labels';
+import { rawsOf } from '../todotxt/line/taskLine';
 import { reporting } from './problems';
 import { useTaskList } from './taskList';
 import { change } from './undoable';

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { reminders } from '../device/reminders';
-import type { Effect } from '../saving/edits';
-import type { ReminderPermission } from '../todotxt/reminderScheduler';
+import type { Effect } from '../todotxt/commands/edits';
+import type { ReminderPermission } from '../todotxt/views/reminderScheduler';
 import { dismiss, useSettings } from './settings';
 
 export const REMINDER_OFFER = 'reminder offer';

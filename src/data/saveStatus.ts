@@ -1,5 +1,5 @@
-import { clockOf } from '../todotxt/days';
-import { clockLabel } from '../todotxt/labels';
+import { clockOf } from '../todotxt/dates/days';
+import { clockLabel } from '../todotxt/display/labels';
 import { useCalendar } from './calendar';
 import { useTaskList } from './taskList';
 

@@ -1,10 +1,10 @@
+import { toggled } from '../lib/collections';
 import { COLOR_MODES, type ColorMode, THEME_NAMES, type ThemeName } from '../theme/palette';
-import { toggled } from '../todotxt/collections';
-import type { Clock } from '../todotxt/days';
-import { sameName } from '../todotxt/matching';
-import { GROUPINGS, type Grouping } from '../todotxt/sections';
-import { SORT_DIRECTIONS, SORT_KEYS, type SortOrder } from '../todotxt/sorting';
-import { readClock } from '../todotxt/spelling';
+import type { Clock } from '../todotxt/dates/days';
+import { readClock } from '../todotxt/dates/spelling';
+import { sameName } from '../todotxt/views/matching';
+import { GROUPINGS, type Grouping } from '../todotxt/views/sections';
+import { SORT_DIRECTIONS, SORT_KEYS, type SortOrder } from '../todotxt/views/sorting';
 import { isFlag, isListOf, isOneOf, isShaped, isText, storedState } from './storedState';
 
 const BADGE_SOURCES = ['today', 'overdue', 'off'] as const;

@@ -1,7 +1,7 @@
 import { type GestureResponderEvent, Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { input } from '../device/input';
-import type { LineEdit } from '../todotxt/lineEdits';
+import type { LineEdit } from '../todotxt/line/lineEdits';
 import type { ListName } from './settings';
 
 export type LineField = 'priority' | 'due' | 'start' | 'reminder' | 'repeat';

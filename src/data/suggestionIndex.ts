@@ -1,7 +1,7 @@
-import type { Effect } from '../saving/edits';
-import { subtract } from '../todotxt/collections';
-import { type SuggestionIndex, learnFromFile, learnFromTyping } from '../todotxt/suggestions';
-import { type TaskLine, namesOf } from '../todotxt/taskLine';
+import { subtract } from '../lib/collections';
+import type { Effect } from '../todotxt/commands/edits';
+import { type TaskLine, namesOf } from '../todotxt/line/taskLine';
+import { type SuggestionIndex, learnFromFile, learnFromTyping } from '../todotxt/views/suggestions';
 import { isListOf, isShaped, isText, storedState } from './storedState';
 
 export const useSuggestions = storedState<{ index: SuggestionIndex }>(

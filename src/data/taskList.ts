@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import type { DeviceFolder } from '../device/folders/types';
-import type { FileError } from '../saving/fileAccess';
+import type { FileError } from '../saving/files/fileAccess';
 import { FRESH_STATE, type Notices, type WriterState } from '../saving/writerState';
-import type { TaskLine } from '../todotxt/taskLine';
+import type { TaskLine } from '../todotxt/line/taskLine';
 
 const SETTLE_MS = 450;
 

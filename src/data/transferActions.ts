@@ -1,12 +1,12 @@
 import { sharing } from '../device/sharing';
-import { FileError, MAX_FILE_BYTES } from '../saving/fileAccess';
-import { decode, encode, linesOf } from '../saving/fileText';
-import type { FileKind } from '../saving/taskFile';
+import { FileError, MAX_FILE_BYTES } from '../saving/files/fileAccess';
+import { decode, encode, linesOf } from '../saving/files/fileText';
+import type { FileKind } from '../saving/files/taskFile';
 import { snapshotOf } from '../saving/writerState';
+import { showToast } from '../ui/toast';
 import { createNewFile } from './folderActions';
 import { reporting } from './problems';
 import { addLines, linesLacking } from './recoveryActions';
-import { showToast } from './toast';
 import { saveNow } from './todoFile';
 import { isWriterOpen, todoWriter } from './writer';
 

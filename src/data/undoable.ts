@@ -1,8 +1,8 @@
-import type { Edit, Effect } from '../saving/edits';
-import { MAX_FILE_BYTES } from '../saving/fileAccess';
-import { encode } from '../saving/fileText';
+import { MAX_FILE_BYTES } from '../saving/files/fileAccess';
+import { encode } from '../saving/files/fileText';
+import type { Edit, Effect } from '../todotxt/commands/edits';
+import { showToast } from '../ui/toast';
 import { releaseRows } from './taskList';
-import { showToast } from './toast';
 import { saveWithin } from './todoFile';
 import { todoWriter } from './writer';
 

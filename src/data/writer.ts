@@ -1,6 +1,6 @@
 import type { DeviceFolder } from '../device/folders/types';
 import { privateStore } from '../device/privateStore';
-import { realTiming } from '../saving/timing';
+import { realTiming } from '../lib/timing';
 import { TodoWriter } from '../saving/todoWriter';
 import { publish } from './taskList';
 

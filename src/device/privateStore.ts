@@ -1,6 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 import { device } from '../../modules/plaindue-device';
-import type { PrivateStore } from '../saving/fileAccess';
+import type { PrivateStore } from '../saving/files/fileAccess';
 import { writeWholeFile } from './writeWholeFile';
 
 // A move deletes its target first, so one temporary name could not tell a finished file from a cut-off

@@ -1,5 +1,5 @@
 import { get, keys, promisifyRequest } from 'idb-keyval';
-import type { PrivateStore } from '../saving/fileAccess';
+import type { PrivateStore } from '../saving/files/fileAccess';
 import { database } from './browserDatabase';
 
 // A page that closes takes its unfinished transactions with it. So as it goes, it leaves their texts in

@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import { Weekday, getCalendars, getLocales } from 'expo-localization';
-import type { Region } from '../todotxt/labels';
+import type { Region } from '../todotxt/display/labels';
 
 export function readRegion(): Region {
   const [{ uses24hourClock, firstWeekday }] = getCalendars();

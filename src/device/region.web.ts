@@ -1,4 +1,4 @@
-import type { Region } from '../todotxt/labels';
+import type { Region } from '../todotxt/display/labels';
 
 type WithWeek = Intl.Locale & { getWeekInfo?(): { firstDay: number } };
 

@@ -9,11 +9,11 @@ import { TodayScreen } from '../screens/TodayScreen';
 import type { PageProps, TabRoutes } from '../screens/routes';
 import { LAYOUT, useIsWide } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
-import { keyOfTask } from '../todotxt/taskKeys';
+import { keyOfTask } from '../todotxt/line/taskKeys';
 import { Rail } from './Rail';
 import { sceneLayout } from './Scene';
 import { TabBar } from './TabBar';
-import { later } from './later';
+import { later } from './lazyScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const ArchiveScreen = later((screens) => screens.ArchiveScreen);

@@ -8,7 +8,7 @@ import type { StackRoutes } from '../screens/routes';
 import { usePalette } from '../theme/usePalette';
 import { Home } from './Home';
 import { sceneLayout } from './Scene';
-import { later } from './later';
+import { later } from './lazyScreen';
 import { linking } from './links';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

@@ -1,9 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Label } from '../components/Label';
-import { SectionTitle } from '../components/SectionTitle';
-import { Tap, type TapProps } from '../components/Tap';
 import { filterProps, useFilterChoices } from '../components/list/FilterPills';
 import { useCalendar } from '../data/calendar';
 import { useSaveStatus } from '../data/saveStatus';
@@ -14,8 +11,11 @@ import { Mark } from '../icons/Mark';
 import { type Glyph, SettingsIcon } from '../icons/glyphs';
 import { CONTROL_RADIUS, LAYOUT, TOUCH } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
-import { NAME_TYPES } from '../todotxt/matching';
-import { countActive, isForToday } from '../todotxt/sections';
+import { NAME_TYPES } from '../todotxt/views/matching';
+import { countActive, isForToday } from '../todotxt/views/sections';
+import { Label } from '../ui/Label';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Tap, type TapProps } from '../ui/Tap';
 import { tabsOf } from './tabs';
 
 const WIDTH = 250;

@@ -6,7 +6,7 @@ import { useReadFailure } from '../data/todoFile';
 import { revealApp } from '../device/frame';
 import { Pages } from './Pages';
 import { Veil } from './Scene';
-import { later, usePreloading } from './later';
+import { later, usePreloading } from './lazyScreen';
 
 const BlockedScreen = later((screens) => screens.BlockedScreen);
 

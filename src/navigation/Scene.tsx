@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { InViewContext, useInView } from '../components/Screen';
 import { LAYOUT } from '../theme/layout';
+import { InViewContext, useInView } from '../ui/Screen';
 
 /** Hides what is out of view from the eye, the keyboard and assistive tools. It keeps its size, which lists need. */
 export function Veil({ hidden, children }: PropsWithChildren<{ hidden: boolean }>) {

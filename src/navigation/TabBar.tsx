@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { Label } from '../components/Label';
-import { Tap } from '../components/Tap';
 import { Icon } from '../icons/Icon';
 import { usePalette } from '../theme/usePalette';
+import { Label } from '../ui/Label';
+import { Tap } from '../ui/Tap';
 import { tabsOf } from './tabs';
 
 export function TabBar(props: BottomTabBarProps) {

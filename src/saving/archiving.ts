@@ -1,8 +1,8 @@
 /** Moves lines between the two files. A line reaches its new file before it leaves the old one. */
-import { subtract, takerOf } from '../todotxt/collections';
-import { rawsOf } from '../todotxt/taskLine';
+import { subtract, takerOf } from '../lib/collections';
+import { rawsOf } from '../todotxt/line/taskLine';
 import { advance } from './doneMove';
-import { FileError } from './fileAccess';
+import { FileError } from './files/fileAccess';
 import type { Ledger } from './ledger';
 import { FRESH_STATE } from './writerState';
 import { WRITE_ATTEMPTS, saveTodo } from './writing';

@@ -1,8 +1,8 @@
 /** The done.txt half of archiving, and of taking a line back out. */
-import { subtract, takerOf } from '../todotxt/collections';
-import { sameBytes } from './fileAccess';
-import { decode, encode, formatOf, linesOf, textOf } from './fileText';
-import { type TaskFile, isCutOff } from './taskFile';
+import { subtract, takerOf } from '../lib/collections';
+import { sameBytes } from './files/fileAccess';
+import { decode, encode, formatOf, linesOf, textOf } from './files/fileText';
+import { type TaskFile, isCutOff } from './files/taskFile';
 
 export interface DoneMove {
   /** The text of done.txt when the move began. It tells our lines from equal ones archived earlier. */

@@ -1,7 +1,7 @@
-import type { Folder, PrivateStore } from './fileAccess';
-import type { Journal } from './journal';
-import { TaskFile } from './taskFile';
-import type { Timing } from './timing';
+import type { Timing } from '../lib/timing';
+import type { Folder, PrivateStore } from './files/fileAccess';
+import { TaskFile } from './files/taskFile';
+import type { Journal } from './journal/journal';
 import type { WriterState } from './writerState';
 
 export interface Surroundings {

@@ -1,10 +1,10 @@
-import { type TaskLine, parseLines } from '../todotxt/taskLine';
-import { type Bytes, FileError, sameBytes } from './fileAccess';
-import { encode, linesOf } from './fileText';
+import { type TaskLine, parseLines } from '../todotxt/line/taskLine';
+import { takeIn } from './externalChange';
+import { type Bytes, FileError, sameBytes } from './files/fileAccess';
+import { encode, linesOf } from './files/fileText';
+import { isCutOff } from './files/taskFile';
+import { type VersionReason, keepVersion } from './journal/versions';
 import type { Ledger } from './ledger';
-import { takeIn } from './outsideChange';
-import { isCutOff } from './taskFile';
-import { type VersionReason, keepVersion } from './versions';
 import { joinNotices } from './writerState';
 
 const ARCHIVE_LOOK_BACK = 500;

@@ -1,14 +1,14 @@
-import { subtract, takerOf } from '../todotxt/collections';
+import { subtract, takerOf } from '../lib/collections';
+import { type Edit, type Effect, applyEdits, reversal } from '../todotxt/commands/edits';
 import { archiveCompleted, saveBoth } from './archiving';
-import { changesBetween, onTheirOwn } from './changes';
-import { type Edit, type Effect, applyEdits, reversal } from './edits';
-import type { Bytes, Folder } from './fileAccess';
-import { Journal } from './journal';
+import { noteAdded } from './externalChange';
+import type { Bytes, Folder } from './files/fileAccess';
+import type { FileKind } from './files/taskFile';
+import { Journal } from './journal/journal';
+import { keepDailyVersion } from './journal/versions';
 import { Ledger, type Surroundings } from './ledger';
-import { noteAdded } from './outsideChange';
+import { changesBetween, onTheirOwn } from './merge/changes';
 import { readTodo } from './reading';
-import type { FileKind } from './taskFile';
-import { keepDailyVersion } from './versions';
 import { FRESH_STATE, type Notices, type WriterState, hasUnsavedWork, joinNotices } from './writerState';
 
 /**

@@ -1,7 +1,7 @@
-import { type TaskLine, rawsOf } from '../todotxt/taskLine';
+import { type TaskLine, rawsOf } from '../todotxt/line/taskLine';
 import type { DoneMove } from './doneMove';
-import { PLAIN_FORMAT, type TextFormat, textOf } from './fileText';
-import type { Conflict } from './merge';
+import { PLAIN_FORMAT, type TextFormat, textOf } from './files/fileText';
+import type { Conflict } from './merge/merge';
 
 /** The text of todo.txt at one moment, and its lines. */
 export interface Snapshot {

@@ -1,6 +1,6 @@
-import { changesBetween } from './changes';
-import { FileError } from './fileAccess';
+import { FileError } from './files/fileAccess';
 import type { Ledger } from './ledger';
+import { changesBetween } from './merge/changes';
 import { readTodo } from './reading';
 import { snapshotOf } from './writerState';
 

@@ -1,15 +1,15 @@
-import { Button, TextButton } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
-import { Label } from '../components/Label';
-import { Screen } from '../components/Screen';
 import { createNewFile, openFolder, reconnect } from '../data/folderActions';
 import { asFileError, explain } from '../data/problems';
 import { useTaskList } from '../data/taskList';
 import { folders } from '../device/folders';
 import { FolderXIcon } from '../icons/glyphs';
-import { changesBetween } from '../saving/changes';
+import { changesBetween } from '../saving/merge/changes';
 import { LAYOUT } from '../theme/layout';
-import { plural } from '../todotxt/labels';
+import { plural } from '../todotxt/display/labels';
+import { Button, TextButton } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Label } from '../ui/Label';
+import { Screen } from '../ui/Screen';
 
 /** Covers everything while todo.txt cannot be read. */
 export function BlockedScreen({ error }: { error: unknown }) {

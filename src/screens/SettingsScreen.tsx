@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import { StyleSheet } from 'react-native';
-import { RowCard } from '../components/Card';
-import { Label } from '../components/Label';
-import { Screen, ScreenScroll, TitleBar } from '../components/Screen';
-import { SectionTitle } from '../components/SectionTitle';
 import { ArchiveIcon, CalendarPlusIcon } from '../icons/glyphs';
+import { RowCard } from '../ui/Card';
+import { Label } from '../ui/Label';
+import { Screen, ScreenScroll, TitleBar } from '../ui/Screen';
+import { SectionTitle } from '../ui/SectionTitle';
 import type { PageProps } from './routes';
 import { AppearanceCard } from './settings/AppearanceCard';
 import { FilesCard } from './settings/FilesCard';

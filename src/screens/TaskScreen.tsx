@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Reading } from '../components/Reading';
-import { Screen } from '../components/Screen';
 import { finishEditing, showTaskWithKey, useIsDetailOpen } from '../data/editing';
 import { useTaskList } from '../data/taskList';
 import { isWide, useIsWide } from '../theme/layout';
+import { Screen } from '../ui/Screen';
 import { TaskDetail } from './detail/TaskDetail';
 import type { PageProps } from './routes';
 

@@ -1,13 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
 import { useCalendar } from '../data/calendar';
 import { focusCapture } from '../data/capture';
 import { archiveNow } from '../data/taskActions';
 import { useTaskList } from '../data/taskList';
 import { ListTodoIcon } from '../icons/glyphs';
-import { COMPLETED, type Section, countActive } from '../todotxt/sections';
+import { COMPLETED, type Section, countActive } from '../todotxt/views/sections';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { ListScreen } from './list/ListScreen';
 import type { TabRoutes } from './routes';
 

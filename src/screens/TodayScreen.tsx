@@ -1,11 +1,11 @@
-import { EmptyState } from '../components/EmptyState';
 import { useCalendar } from '../data/calendar';
 import { moveToToday } from '../data/taskActions';
 import { useTaskList } from '../data/taskList';
 import { SunIcon } from '../icons/glyphs';
-import { clip, displayOf } from '../todotxt/display';
-import { dayInSentence, fullDateLabel } from '../todotxt/labels';
-import { OVERDUE, type Section, nextDue } from '../todotxt/sections';
+import { clip, displayOf } from '../todotxt/display/display';
+import { dayInSentence, fullDateLabel } from '../todotxt/display/labels';
+import { OVERDUE, type Section, nextDue } from '../todotxt/views/sections';
+import { EmptyState } from '../ui/EmptyState';
 import { ListScreen } from './list/ListScreen';
 
 const actionFor = ({ key, lines }: Section) =>

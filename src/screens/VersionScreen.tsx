@@ -1,10 +1,10 @@
-import { Button } from '../components/Button';
 import { Reading } from '../components/Reading';
-import { Screen, ScreenActions, TitleBar } from '../components/Screen';
 import { useOtherVersion } from '../data/otherFiles';
 import { restoreVersion } from '../data/recoveryActions';
-import { versionNamed } from '../saving/versions';
+import { versionNamed } from '../saving/journal/versions';
 import { LAYOUT } from '../theme/layout';
+import { Button } from '../ui/Button';
+import { Screen, ScreenActions, TitleBar } from '../ui/Screen';
 import type { PageProps } from './routes';
 import { Comparison } from './versions/Comparison';
 import { Intro } from './versions/Intro';

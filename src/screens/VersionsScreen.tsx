@@ -1,13 +1,13 @@
-import { EmptyState } from '../components/EmptyState';
-import { FieldRow } from '../components/FieldRow';
 import { Reading } from '../components/Reading';
-import { Screen, TitleBar } from '../components/Screen';
 import { CardList } from '../components/list/CardList';
 import { listItems } from '../components/list/listItems';
 import { useVersions } from '../data/otherFiles';
 import { HistoryIcon } from '../icons/glyphs';
-import { DAYS_KEPT } from '../saving/versions';
-import { plural } from '../todotxt/labels';
+import { DAYS_KEPT } from '../saving/journal/versions';
+import { plural } from '../todotxt/display/labels';
+import { EmptyState } from '../ui/EmptyState';
+import { FieldRow } from '../ui/FieldRow';
+import { Screen, TitleBar } from '../ui/Screen';
 import type { PageProps } from './routes';
 import { Intro } from './versions/Intro';
 import { REASONS, useMomentOf } from './versions/versionWords';

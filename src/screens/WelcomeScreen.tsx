@@ -1,8 +1,4 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../components/Button';
-import { Card } from '../components/Card';
-import { Label } from '../components/Label';
-import { Screen } from '../components/Screen';
 import { useCalendar } from '../data/calendar';
 import { createNewFile, openFolder } from '../data/folderActions';
 import { importFile } from '../data/transferActions';
@@ -12,6 +8,10 @@ import { Mark } from '../icons/Mark';
 import { ShieldCheckIcon } from '../icons/glyphs';
 import { LAYOUT } from '../theme/layout';
 import type { Tone } from '../theme/palette';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Label } from '../ui/Label';
+import { Screen } from '../ui/Screen';
 
 const Token = ({ tone, children }: { tone: Tone; children: string }) => (
   <Label kind="data" tone={tone}>

@@ -1,13 +1,13 @@
 /* global setTimeZone */
 import * as fc from 'fast-check';
-import { dayOf, daysBetween, instantOf, shiftDay } from '../../src/todotxt/days';
-import { clockLabel, relativeLabel } from '../../src/todotxt/labels';
-import { complete, setDue, setReminder } from '../../src/todotxt/lineEdits';
-import { findDatePhrase } from '../../src/todotxt/phrases';
-import { comingDates, copyMadeBy, nextCopy } from '../../src/todotxt/recurrence';
-import { readClock } from '../../src/todotxt/spelling';
-import { parseLine } from '../../src/todotxt/taskLine';
-import { expandTypedDays } from '../../src/todotxt/typing';
+import { dayOf, daysBetween, instantOf, shiftDay } from '../../src/todotxt/dates/days';
+import { clockLabel, relativeLabel } from '../../src/todotxt/display/labels';
+import { complete, setDue, setReminder } from '../../src/todotxt/line/lineEdits';
+import { findDatePhrase } from '../../src/todotxt/dates/phrases';
+import { comingDates, copyMadeBy, nextCopy } from '../../src/todotxt/dates/recurrence';
+import { readClock } from '../../src/todotxt/dates/spelling';
+import { parseLine } from '../../src/todotxt/line/taskLine';
+import { expandTypedDays } from '../../src/todotxt/line/typing';
 
 const TODAY = '2030-01-14';
 // Santiago changes its clocks at midnight, and Lord Howe by half an hour.

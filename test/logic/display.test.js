@@ -1,6 +1,6 @@
-import { displayOf } from '../../src/todotxt/display';
-import { readMarkdown } from '../../src/todotxt/markdown';
-import { parseLine } from '../../src/todotxt/taskLine';
+import { displayOf } from '../../src/todotxt/display/display';
+import { readMarkdown } from '../../src/todotxt/display/markdown';
+import { parseLine } from '../../src/todotxt/line/taskLine';
 
 const display = (raw) => displayOf(parseLine(raw));
 

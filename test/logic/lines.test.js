@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { complete, reopen, setDue, setPriority, setTag } from '../../src/todotxt/lineEdits';
-import { parseLine } from '../../src/todotxt/taskLine';
-import { tokensOf } from '../../src/todotxt/tokens';
-import { capturedLines } from '../../src/todotxt/typing';
-import { reworded, wordsToEdit } from '../../src/todotxt/wording';
+import { complete, reopen, setDue, setPriority, setTag } from '../../src/todotxt/line/lineEdits';
+import { parseLine } from '../../src/todotxt/line/taskLine';
+import { tokensOf } from '../../src/todotxt/line/tokens';
+import { capturedLines } from '../../src/todotxt/line/typing';
+import { reworded, wordsToEdit } from '../../src/todotxt/line/words';
 
 const TODAY = '2030-01-14';
 const tagsOf = (raw) => Object.fromEntries(tokensOf(raw).map(({ key, value }) => [key, value]));

@@ -1,15 +1,15 @@
-import { archiveSections, archivedLines } from '../../src/todotxt/archiveDays';
-import { filterByNames, filterChoices, search, soleFilters } from '../../src/todotxt/matching';
-import { taskSections, todaySections } from '../../src/todotxt/sections';
-import { sortTasks } from '../../src/todotxt/sorting';
+import { archiveSections, archivedLines } from '../../src/todotxt/views/archiveDays';
+import { filterByNames, filterChoices, search, soleFilters } from '../../src/todotxt/views/matching';
+import { taskSections, todaySections } from '../../src/todotxt/views/sections';
+import { sortTasks } from '../../src/todotxt/views/sorting';
 import {
   beginWord,
   finishWord,
   learnFromFile,
   learnFromTyping,
   suggest,
-} from '../../src/todotxt/suggestions';
-import { parseLines } from '../../src/todotxt/taskLine';
+} from '../../src/todotxt/views/suggestions';
+import { parseLines } from '../../src/todotxt/line/taskLine';
 
 const TODAY = '2030-01-14';
 const BY_PRIORITY = { sortKey: 'priority', sortDir: 'asc' };

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { changesBetween, replay } from '../../src/saving/changes';
-import { addition, applyEdits, reversal } from '../../src/saving/edits';
-import { merge } from '../../src/saving/merge';
-import { editsToReach } from '../../src/saving/restoring';
-import { parseLines, rawsOf } from '../../src/todotxt/taskLine';
+import { changesBetween, replay } from '../../src/saving/merge/changes';
+import { addition, applyEdits, reversal } from '../../src/todotxt/commands/edits';
+import { merge } from '../../src/saving/merge/merge';
+import { editsToReach } from '../../src/saving/merge/restoring';
+import { parseLines, rawsOf } from '../../src/todotxt/line/taskLine';
 
 /** `ours` maps a line's index to its new text or null, and `add` to new lines. */
 function merged(baseRaws, { add = [], ...ours }, theirs, archived = []) {

@@ -1,12 +1,12 @@
 /* global setTimeZone */
 import { lifelikeLines } from '../../dev/lifelike.mjs';
-import { dayOf, instantOf } from '../../src/todotxt/days';
-import { displayOf } from '../../src/todotxt/display';
-import { outlookOf } from '../../src/todotxt/outlook';
-import { planReminders, reconcileReminders } from '../../src/todotxt/reminderPlan';
-import { todaySections } from '../../src/todotxt/sections';
-import { taskWithKey } from '../../src/todotxt/taskKeys';
-import { parseLines } from '../../src/todotxt/taskLine';
+import { dayOf, instantOf } from '../../src/todotxt/dates/days';
+import { displayOf } from '../../src/todotxt/display/display';
+import { outlookOf } from '../../src/todotxt/views/outlook';
+import { planReminders, reconcileReminders } from '../../src/todotxt/views/reminderPlan';
+import { todaySections } from '../../src/todotxt/views/sections';
+import { taskWithKey } from '../../src/todotxt/line/taskKeys';
+import { parseLines } from '../../src/todotxt/line/taskLine';
 import { RecordingScheduler } from '../stand-ins/recordingScheduler';
 
 const ORDER = { sortKey: 'priority', sortDir: 'asc' };

@@ -1,5 +1,5 @@
-import { createTodo } from '../../src/saving/newFolder';
-import { isConflictCopy } from '../../src/saving/taskFile';
+import { createTodo } from '../../src/saving/files/newFolder';
+import { isConflictCopy } from '../../src/saving/files/taskFile';
 import { MemoryFolder } from '../stand-ins/memoryFolder';
 import { Desk } from '../support/desk';
 

@@ -1,4 +1,4 @@
-import { listVersions, versionsToDrop } from '../../src/saving/versions';
+import { listVersions, versionsToDrop } from '../../src/saving/journal/versions';
 import { Desk } from '../support/desk';
 
 const DAY = 86_400_000;

@@ -1,4 +1,4 @@
-import { FileError, MAX_FILE_BYTES, sameBytes } from '../../src/saving/fileAccess';
+import { FileError, MAX_FILE_BYTES, sameBytes } from '../../src/saving/files/fileAccess';
 
 /** A folder in memory, with switches to fail, slow or tear a write and to change a file from outside. */
 export class MemoryFolder {

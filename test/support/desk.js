@@ -1,6 +1,6 @@
-import { addition } from '../../src/saving/edits';
+import { addition } from '../../src/todotxt/commands/edits';
 import { TodoWriter } from '../../src/saving/todoWriter';
-import { rawsOf } from '../../src/todotxt/taskLine';
+import { rawsOf } from '../../src/todotxt/line/taskLine';
 import { ManualTiming } from '../stand-ins/manualTiming';
 import { MemoryFolder } from '../stand-ins/memoryFolder';
 import { MemoryStore } from '../stand-ins/memoryStore';

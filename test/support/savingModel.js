@@ -1,10 +1,10 @@
 // One seeded life of a todo.txt: a user, an outside writer, bad writes and crashes, then an audit.
 // Every task has a unique word (k7;). The user stamps each edit u:N; and the outside writer o:N;.
-import { addition } from '../../src/saving/edits';
-import { FileError, sameBytes } from '../../src/saving/fileAccess';
-import { linesOf } from '../../src/saving/fileText';
+import { addition } from '../../src/todotxt/commands/edits';
+import { FileError, sameBytes } from '../../src/saving/files/fileAccess';
+import { linesOf } from '../../src/saving/files/fileText';
 import { TodoWriter } from '../../src/saving/todoWriter';
-import { complete, reopen, setPriority, setTag } from '../../src/todotxt/lineEdits';
+import { complete, reopen, setPriority, setTag } from '../../src/todotxt/line/lineEdits';
 import { ManualTiming } from '../stand-ins/manualTiming';
 import { MemoryFolder } from '../stand-ins/memoryFolder';
 import { MemoryStore } from '../stand-ins/memoryStore';

@@ -6,9 +6,9 @@ import { DiskFolder } from '../support/browserApp.mjs';
 import { expect, expectFile, expectTitles, test } from '../support/browserTest.mjs';
 import { seeded } from '../support/seeded.mjs';
 
-const { dayOf, shiftDay } = requireSource('../../src/todotxt/days.ts', import.meta.url);
-const { nextCopy } = requireSource('../../src/todotxt/recurrence.ts', import.meta.url);
-const { parseLine, splitLines } = requireSource('../../src/todotxt/taskLine.ts', import.meta.url);
+const { dayOf, shiftDay } = requireSource('../../src/todotxt/dates/days.ts', import.meta.url);
+const { nextCopy } = requireSource('../../src/todotxt/dates/recurrence.ts', import.meta.url);
+const { parseLine, splitLines } = requireSource('../../src/todotxt/line/taskLine.ts', import.meta.url);
 
 const REAL_TIME = { now: null, timezoneId: undefined };
 const today = dayOf(new Date());

@@ -9,10 +9,10 @@ import { Icon } from '../../icons/Icon';
 import { ArrowUpIcon } from '../../icons/glyphs';
 import { LAYOUT, TOUCH } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
-import { soleFilters } from '../../todotxt/matching';
-import { capturedLines } from '../../todotxt/typing';
-import { useInView } from '../Screen';
-import { Tap } from '../Tap';
+import { capturedLines } from '../../todotxt/line/typing';
+import { soleFilters } from '../../todotxt/views/matching';
+import { useInView } from '../../ui/Screen';
+import { Tap } from '../../ui/Tap';
 import { LineEditor } from './LineEditor';
 
 export function CaptureField({ list }: { list: ListName }) {

@@ -3,7 +3,7 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import type { LineField } from '../../data/sheets';
 import { AtSignIcon, CalendarIcon, FlagIcon, PlusIcon, RepeatIcon } from '../../icons/glyphs';
 import { LAYOUT, TOUCH } from '../../theme/layout';
-import { IconButton } from '../Button';
+import { IconButton } from '../../ui/Button';
 
 interface Props extends PropsWithChildren {
   onPick(field: LineField, press: GestureResponderEvent): void;

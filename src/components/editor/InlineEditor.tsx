@@ -3,8 +3,8 @@ import type { TextInput } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { cancelEditing, finishEditing, startEditing, typeInDraft, useEditing } from '../../data/editing';
 import { EllipsisIcon } from '../../icons/glyphs';
-import { editedLines } from '../../todotxt/typing';
-import { IconButton, TextButton } from '../Button';
+import { editedLines } from '../../todotxt/line/typing';
+import { IconButton, TextButton } from '../../ui/Button';
 import { LineEditor } from './LineEditor';
 
 const finish = () => finishEditing();

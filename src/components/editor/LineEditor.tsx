@@ -9,7 +9,7 @@ import { PlusIcon } from '../../icons/glyphs';
 import { CARD_RADIUS, GUTTER, LAYOUT, ROW_INSET } from '../../theme/layout';
 import { TYPE } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
-import type { LineEdit } from '../../todotxt/lineEdits';
+import type { LineEdit } from '../../todotxt/line/lineEdits';
 import {
   type Typed,
   beginWord,
@@ -17,7 +17,7 @@ import {
   finishWord,
   suggest,
   wordBeforeCaret,
-} from '../../todotxt/suggestions';
+} from '../../todotxt/views/suggestions';
 import { EditorTools } from './EditorTools';
 import { GrowingField } from './GrowingField';
 import { LinePreview } from './LinePreview';

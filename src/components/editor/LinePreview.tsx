@@ -9,9 +9,9 @@ import {
   RepeatIcon,
 } from '../../icons/glyphs';
 import { LAYOUT } from '../../theme/layout';
-import { displayOf } from '../../todotxt/display';
-import { clockLabel, dayHeading, plural, repeatLabel } from '../../todotxt/labels';
-import { namesOf, parseLine } from '../../todotxt/taskLine';
+import { displayOf } from '../../todotxt/display/display';
+import { clockLabel, dayHeading, plural, repeatLabel } from '../../todotxt/display/labels';
+import { namesOf, parseLine } from '../../todotxt/line/taskLine';
 import { Chip, IconChip, PriorityBadge, Warning } from '../Chip';
 
 const MOST_NAMES = 8;

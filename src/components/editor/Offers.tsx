@@ -1,11 +1,11 @@
 import { useDeferredValue } from 'react';
 import { useCalendar } from '../../data/calendar';
 import { CalendarIcon } from '../../icons/glyphs';
-import { clockLabel, fullDateLabel } from '../../todotxt/labels';
-import { type LineEdit, priorityWhenOpen, setPriority } from '../../todotxt/lineEdits';
-import { PRIORITIES } from '../../todotxt/taskLine';
-import { Pill } from '../Pill';
-import { PillStrip } from '../PillStrip';
+import { clockLabel, fullDateLabel } from '../../todotxt/display/labels';
+import { type LineEdit, priorityWhenOpen, setPriority } from '../../todotxt/line/lineEdits';
+import { PRIORITIES } from '../../todotxt/line/taskLine';
+import { Pill } from '../../ui/Pill';
+import { PillStrip } from '../../ui/PillStrip';
 import { usePhrases } from '../laterParts';
 
 interface Props {

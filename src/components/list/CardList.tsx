@@ -3,11 +3,11 @@ import { type ReactElement, type RefObject, useLayoutEffect, useRef } from 'reac
 import { Platform, StyleSheet, View } from 'react-native';
 import { input } from '../../device/input';
 import { LAYOUT } from '../../theme/layout';
-import type { Section } from '../../todotxt/sections';
-import { CardSlice } from '../Card';
-import { SectionTitle } from '../SectionTitle';
-import { TOAST_ROOM } from '../ToastBar';
-import { useHasPainted } from '../afterPaint';
+import type { Section } from '../../todotxt/views/sections';
+import { CardSlice } from '../../ui/Card';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { TOAST_ROOM } from '../../ui/ToastBar';
+import { useHasPainted } from '../../ui/afterPaint';
 import type { ListItem } from './listItems';
 import { closeSwipedRow } from './swipedRow';
 

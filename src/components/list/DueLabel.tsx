@@ -4,10 +4,10 @@ import { Icon } from '../../icons/Icon';
 import { BellIcon, RepeatIcon } from '../../icons/glyphs';
 import { FLAT } from '../../theme/layout';
 import type { Tone } from '../../theme/palette';
-import { type Day, daysBetween } from '../../todotxt/days';
-import { clockLabel, relativeLabel, repeatLabel } from '../../todotxt/labels';
-import type { TaskLine } from '../../todotxt/taskLine';
-import { Label } from '../Label';
+import { type Day, daysBetween } from '../../todotxt/dates/days';
+import { clockLabel, relativeLabel, repeatLabel } from '../../todotxt/display/labels';
+import type { TaskLine } from '../../todotxt/line/taskLine';
+import { Label } from '../../ui/Label';
 
 // Further off, the bell says enough, and the title needs the room.
 const CLOCK_SHOWN_DAYS = 7;

@@ -1,12 +1,12 @@
 import { type ListName, setFilters, toggleFilter, useSettings } from '../../data/settings';
 import { useTaskList } from '../../data/taskList';
 import { XIcon } from '../../icons/glyphs';
-import { clip } from '../../todotxt/display';
-import { filterChoices } from '../../todotxt/matching';
-import type { TaskLine } from '../../todotxt/taskLine';
-import { Pill } from '../Pill';
-import { PillStrip } from '../PillStrip';
-import { useHasPainted } from '../afterPaint';
+import { clip } from '../../todotxt/display/display';
+import type { TaskLine } from '../../todotxt/line/taskLine';
+import { filterChoices } from '../../todotxt/views/matching';
+import { Pill } from '../../ui/Pill';
+import { PillStrip } from '../../ui/PillStrip';
+import { useHasPainted } from '../../ui/afterPaint';
 
 /** The `most` busiest projects and contexts, and every active filter. */
 export function useFilterChoices(list: ListName, most: number) {

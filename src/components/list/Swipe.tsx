@@ -5,9 +5,9 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../icons/Icon';
 import { usePalette } from '../../theme/usePalette';
-import type { TaskLine } from '../../todotxt/taskLine';
-import { Label } from '../Label';
-import { Tap } from '../Tap';
+import type { TaskLine } from '../../todotxt/line/taskLine';
+import { Label } from '../../ui/Label';
+import { Tap } from '../../ui/Tap';
 import { ROW_ACTIONS, runRowAction } from './rowActions';
 import { closeSwipedRow, noteDrag, useSwipedRow } from './swipedRow';
 

@@ -2,10 +2,10 @@ import { type GestureResponderEvent, Platform, StyleSheet, Text } from 'react-na
 import { confirmLink } from '../../data/links';
 import { TYPE, family, textWidth } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
-import { type TitleSpan, displayOf } from '../../todotxt/display';
-import type { TaskLine } from '../../todotxt/taskLine';
+import { type TitleSpan, displayOf } from '../../todotxt/display/display';
+import type { TaskLine } from '../../todotxt/line/taskLine';
+import { Label } from '../../ui/Label';
 import { PriorityBadge, TOKEN_TONES } from '../Chip';
-import { Label } from '../Label';
 
 function linkProps(href: string) {
   const onPress = (event?: GestureResponderEvent) => {

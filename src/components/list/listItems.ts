@@ -1,4 +1,4 @@
-import type { Section } from '../../todotxt/sections';
+import type { Section } from '../../todotxt/views/sections';
 
 /** A section's title, or one of its lines. */
 export interface ListItem<Line> {

@@ -5,9 +5,9 @@ import { type LineField, openSheet } from '../../data/sheets';
 import { deleteTask, editTask } from '../../data/taskActions';
 import { CalendarIcon, FlagIcon, type Glyph, SunriseIcon, TrashIcon } from '../../icons/glyphs';
 import type { Tone } from '../../theme/palette';
-import { shiftDay } from '../../todotxt/days';
-import { setDue } from '../../todotxt/lineEdits';
-import type { TaskLine } from '../../todotxt/taskLine';
+import { shiftDay } from '../../todotxt/dates/days';
+import { setDue } from '../../todotxt/line/lineEdits';
+import type { TaskLine } from '../../todotxt/line/taskLine';
 
 /** What a swipe reveals, and a screen reader offers. */
 export interface RowAction {

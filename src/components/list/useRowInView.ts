@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useRef } from 'react';
-import { TOAST_ROOM } from '../ToastBar';
+import { TOAST_ROOM } from '../../ui/ToastBar';
 
 const MOST_JUMPS = 6;
 const SLACK = 2;

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { type Question, closeSheet } from '../../data/sheets';
 import { CONTROL_RADIUS } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
-import { Button } from '../Button';
-import { Label } from '../Label';
+import { Button } from '../../ui/Button';
+import { Label } from '../../ui/Label';
 
 export function Answers({ message, quote, answers, decline }: Question) {
   const { chip } = usePalette();

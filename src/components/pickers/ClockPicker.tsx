@@ -3,12 +3,12 @@ import { useCalendar } from '../../data/calendar';
 import { changeSettings, useSettings } from '../../data/settings';
 import { closeSheet } from '../../data/sheets';
 import { LAYOUT } from '../../theme/layout';
-import { type Clock, makeClock } from '../../todotxt/days';
-import { clockLabel, hourLabel } from '../../todotxt/labels';
-import { Button } from '../Button';
-import { Choices } from '../Pill';
-import { ScreenActions } from '../Screen';
-import { PickerGroup } from './PickerGroup';
+import { type Clock, makeClock } from '../../todotxt/dates/days';
+import { clockLabel, hourLabel } from '../../todotxt/display/labels';
+import { Button } from '../../ui/Button';
+import { PickerGroup } from '../../ui/PickerGroup';
+import { Choices } from '../../ui/Pill';
+import { ScreenActions } from '../../ui/Screen';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const MINUTES = Array.from({ length: 12 }, (_, step) => [step * 5, makeClock(0, step * 5).slice(2)] as const);

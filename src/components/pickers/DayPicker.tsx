@@ -4,9 +4,9 @@ import { useCalendar } from '../../data/calendar';
 import { CalendarArrowUpIcon, CalendarOffIcon, SofaIcon, SunIcon, SunriseIcon } from '../../icons/glyphs';
 import { ROW_INSET } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
-import { type Day, nextWeekday, shiftDay, weekdayOf } from '../../todotxt/days';
-import { fullDateLabel } from '../../todotxt/labels';
-import { FieldRow } from '../FieldRow';
+import { type Day, nextWeekday, shiftDay, weekdayOf } from '../../todotxt/dates/days';
+import { fullDateLabel } from '../../todotxt/display/labels';
+import { FieldRow } from '../../ui/FieldRow';
 import { useCalendarPart } from '../laterParts';
 
 const MONDAY = 1;

@@ -1,6 +1,6 @@
 import { useSettings } from '../../data/settings';
 import { type LineField, closeSheet } from '../../data/sheets';
-import type { Clock } from '../../todotxt/days';
+import type { Clock } from '../../todotxt/dates/days';
 import {
   type LineEdit,
   priorityWhenOpen,
@@ -9,12 +9,12 @@ import {
   setRecurrence,
   setReminder,
   setTag,
-} from '../../todotxt/lineEdits';
-import { PRIORITIES, parseLine, tagOf } from '../../todotxt/taskLine';
-import { Choices } from '../Pill';
+} from '../../todotxt/line/lineEdits';
+import { PRIORITIES, parseLine, tagOf } from '../../todotxt/line/taskLine';
+import { PickerGroup } from '../../ui/PickerGroup';
+import { Choices } from '../../ui/Pill';
 import { ClockPicker } from './ClockPicker';
 import { DayPicker } from './DayPicker';
-import { PickerGroup } from './PickerGroup';
 import { RepeatPicker } from './RepeatPicker';
 
 const PRIORITY_OPTIONS = [...PRIORITIES, null].map((priority) => [priority, priority ?? 'None'] as const);

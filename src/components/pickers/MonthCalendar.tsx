@@ -1,6 +1,7 @@
 import { MD3LightTheme, PaperProvider, configureFonts } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { useCalendar } from '../../data/calendar';
+import { Icon } from '../../icons/Icon';
 import {
   ChevronDownIcon,
   ChevronLeftIcon,
@@ -8,11 +9,10 @@ import {
   ChevronUpIcon,
   type Glyph,
 } from '../../icons/glyphs';
-import { Icon } from '../../icons/Icon';
 import type { Palette } from '../../theme/palette';
 import { family } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
-import { type Day, dayOf, instantOf } from '../../todotxt/days';
+import { type Day, dayOf, instantOf } from '../../todotxt/dates/days';
 
 const YEARS_BACK = 10;
 const YEARS_AHEAD = 30;

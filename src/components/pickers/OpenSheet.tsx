@@ -3,7 +3,7 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { type Anchor, type LineField, type Sheet, closeSheet } from '../../data/sheets';
 import { useIsWide } from '../../theme/layout';
-import { Label } from '../Label';
+import { Label } from '../../ui/Label';
 import { AnchoredPanel } from './AnchoredPanel';
 import { Answers } from './Answers';
 import { DefaultReminderPicker } from './ClockPicker';

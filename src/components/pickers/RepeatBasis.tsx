@@ -1,11 +1,11 @@
 import { useCalendar } from '../../data/calendar';
-import { dateLabel } from '../../todotxt/labels';
-import { setRecurrence } from '../../todotxt/lineEdits';
-import { comingDates } from '../../todotxt/recurrence';
-import type { Recurrence } from '../../todotxt/spelling';
-import { parseLine } from '../../todotxt/taskLine';
-import { Label } from '../Label';
-import { Choices } from '../Pill';
+import { comingDates } from '../../todotxt/dates/recurrence';
+import type { Recurrence } from '../../todotxt/dates/spelling';
+import { dateLabel } from '../../todotxt/display/labels';
+import { setRecurrence } from '../../todotxt/line/lineEdits';
+import { parseLine } from '../../todotxt/line/taskLine';
+import { Label } from '../../ui/Label';
+import { Choices } from '../../ui/Pill';
 
 const BASES = [
   [true, 'From due date'],

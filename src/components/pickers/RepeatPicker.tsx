@@ -4,15 +4,15 @@ import { MinusIcon, PlusIcon } from '../../icons/glyphs';
 import { CONTROL_RADIUS, LAYOUT, TOUCH } from '../../theme/layout';
 import { TYPE } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
-import type { Unit } from '../../todotxt/days';
-import { UNIT_NOUNS } from '../../todotxt/labels';
-import { MAX_REPEAT_COUNT, type Recurrence, readRecurrence } from '../../todotxt/spelling';
-import type { TaskLine } from '../../todotxt/taskLine';
-import { Button, IconButton } from '../Button';
+import type { Unit } from '../../todotxt/dates/days';
+import { MAX_REPEAT_COUNT, type Recurrence, readRecurrence } from '../../todotxt/dates/spelling';
+import { UNIT_NOUNS } from '../../todotxt/display/labels';
+import type { TaskLine } from '../../todotxt/line/taskLine';
+import { Button, IconButton } from '../../ui/Button';
+import { PickerGroup } from '../../ui/PickerGroup';
+import { Choices } from '../../ui/Pill';
+import { ScreenActions } from '../../ui/Screen';
 import { Warning } from '../Chip';
-import { Choices } from '../Pill';
-import { ScreenActions } from '../Screen';
-import { PickerGroup } from './PickerGroup';
 import { RepeatBasis } from './RepeatBasis';
 
 const PRESETS = [

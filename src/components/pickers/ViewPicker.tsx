@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { type ListName, changeSettings, useSettings } from '../../data/settings';
 import { closeSheet } from '../../data/sheets';
 import { LAYOUT } from '../../theme/layout';
-import { Button } from '../Button';
-import { Choices } from '../Pill';
-import { ScreenActions } from '../Screen';
+import { Button } from '../../ui/Button';
+import { PickerGroup } from '../../ui/PickerGroup';
+import { Choices } from '../../ui/Pill';
+import { ScreenActions } from '../../ui/Screen';
 import { FilterPill, useFilterChoices } from '../list/FilterPills';
-import { PickerGroup } from './PickerGroup';
 
 const MOST_FILTERS = 200;
 

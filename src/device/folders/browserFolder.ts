@@ -1,4 +1,10 @@
-import { type Bytes, FileError, type FileProblem, MAX_FILE_BYTES, sameBytes } from '../../saving/fileAccess';
+import {
+  type Bytes,
+  FileError,
+  type FileProblem,
+  MAX_FILE_BYTES,
+  sameBytes,
+} from '../../saving/files/fileAccess';
 import type { DeviceFolder } from './types';
 
 const POLL_MS = 2000;

@@ -1,5 +1,5 @@
 import type { ProblemCode } from '../../../modules/plaindue-device';
-import { FileError, type FileProblem } from '../../saving/fileAccess';
+import { FileError, type FileProblem } from '../../saving/files/fileAccess';
 
 const PROBLEMS: Record<string, FileProblem> = {
   ERR_MISSING: 'missing',

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
-import { device, type Place } from '../../../modules/plaindue-device';
-import { MAX_FILE_BYTES } from '../../saving/fileAccess';
+import { type Place, device } from '../../../modules/plaindue-device';
+import { MAX_FILE_BYTES } from '../../saving/files/fileAccess';
 import { throwFileError } from './nativeErrors';
 import { recallPlace, rememberPlace } from './rememberedPlace';
 import type { DeviceFolder } from './types';

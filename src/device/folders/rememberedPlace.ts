@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { device, type Place } from '../../../modules/plaindue-device';
+import { type Place, device } from '../../../modules/plaindue-device';
 
 const KEY = 'plaindue.folder';
 const VERSION = 1;

@@ -1,4 +1,4 @@
-import type { Folder } from '../../saving/fileAccess';
+import type { Folder } from '../../saving/files/fileAccess';
 
 export interface DeviceFolder extends Folder {
   /** What the user calls it, such as "Notes". */

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
-import type { ReminderPermission } from '../../todotxt/reminderScheduler';
+import type { ReminderPermission } from '../../todotxt/views/reminderScheduler';
 import { createChannel, isChannelBlocked } from './androidChannel';
 
 /** From Android 13 on, the library answers alike before the first question and after one refusal. */

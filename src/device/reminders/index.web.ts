@@ -1,5 +1,5 @@
 /** A browser cannot wake a closed page without a push service, so these fire only while it is open. */
-import type { ReminderPermission } from '../../todotxt/reminderScheduler';
+import type { ReminderPermission } from '../../todotxt/views/reminderScheduler';
 import type { DeviceReminders } from './types';
 
 // Timers stand still while a computer sleeps, so the clock is looked at again this often.

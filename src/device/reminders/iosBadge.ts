@@ -3,7 +3,7 @@ import {
   getAllScheduledNotificationsAsync,
   setBadgeCountAsync,
 } from 'expo-notifications';
-import { instantOf } from '../../todotxt/days';
+import { instantOf } from '../../todotxt/dates/days';
 import { scheduleAt } from './scheduleAt';
 import type { BadgeDay } from './types';
 

@@ -1,7 +1,7 @@
 import {
+  type NotificationContentInput,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
-  type NotificationContentInput,
 } from 'expo-notifications';
 
 export async function scheduleAt(

@@ -1,8 +1,8 @@
 import {
+  type NotificationResponse,
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
   getLastNotificationResponse,
-  type NotificationResponse,
 } from 'expo-notifications';
 
 export function onTap(listener: (id: string) => void): () => void {

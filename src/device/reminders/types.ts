@@ -1,5 +1,5 @@
-import type { Day } from '../../todotxt/days';
-import type { ReminderPermission, ReminderScheduler } from '../../todotxt/reminderScheduler';
+import type { Day } from '../../todotxt/dates/days';
+import type { ReminderPermission, ReminderScheduler } from '../../todotxt/views/reminderScheduler';
 
 export interface BadgeDay {
   day: Day;

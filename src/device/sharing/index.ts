@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { FileError, MAX_FILE_BYTES } from '../../saving/fileAccess';
+import { FileError, MAX_FILE_BYTES } from '../../saving/files/fileAccess';
 import { writeWholeFile } from '../writeWholeFile';
 import type { Sharing } from './types';
 

@@ -1,4 +1,4 @@
-import type { Bytes } from '../../saving/fileAccess';
+import type { Bytes } from '../../saving/files/fileAccess';
 
 export interface PickedFile {
   name: string;

@@ -1,6 +1,6 @@
-import { priorityTones, type Tone } from '../../theme/palette';
-import type { Day } from '../../todotxt/days';
-import type { OutlookTask } from '../../todotxt/outlook';
+import { type Tone, priorityTones } from '../../theme/palette';
+import type { Day } from '../../todotxt/dates/days';
+import type { OutlookTask } from '../../todotxt/views/outlook';
 import type { WidgetSnapshot } from './types';
 
 export interface FaceRow {

@@ -1,18 +1,18 @@
 import { PixelRatio } from 'react-native';
 import {
-  registerWidgetTaskHandler,
-  requestWidgetUpdate,
   type WidgetInfo,
   type WidgetRepresentation,
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
 } from 'react-native-android-widget';
-import { paletteOf, type Scheme } from '../../theme/palette';
-import { dayOf } from '../../todotxt/days';
-import { readSnapshot, storeSnapshot } from './android/storedSnapshot';
+import { type Scheme, paletteOf } from '../../theme/palette';
+import { dayOf } from '../../todotxt/dates/days';
 import { TodayWidget } from './android/TodayWidget';
+import { readSnapshot, storeSnapshot } from './android/storedSnapshot';
 import { faceOn } from './face';
 import { WIDGET_NAME } from './identity';
 import { widgetLinks } from './links';
-import type { Widgets, WidgetSnapshot } from './types';
+import type { WidgetSnapshot, Widgets } from './types';
 
 function draw(snapshot: WidgetSnapshot, size: WidgetInfo): WidgetRepresentation {
   const { theme, colorMode } = snapshot;

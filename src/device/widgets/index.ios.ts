@@ -1,9 +1,9 @@
 import { createWidget } from 'expo-widgets';
 import { NO_SNAPSHOT } from './face';
 import { SNAPSHOT_VERSION, WIDGET_NAME } from './identity';
-import { timelineOf } from './ios/timeline';
 import { TodayWidget } from './ios/TodayWidget';
-import type { Widgets, WidgetSnapshot } from './types';
+import { timelineOf } from './ios/timeline';
+import type { WidgetSnapshot, Widgets } from './types';
 
 const widget = createWidget(WIDGET_NAME, TodayWidget);
 let shown = false;

@@ -1,5 +1,5 @@
 import type { ColorMode, ThemeName } from '../../theme/palette';
-import type { DayOutlook } from '../../todotxt/outlook';
+import type { DayOutlook } from '../../todotxt/views/outlook';
 
 export interface WidgetSnapshot {
   theme: ThemeName;

@@ -1,7 +1,4 @@
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { RowCard } from '../../components/Card';
-import { FieldRow } from '../../components/FieldRow';
-import { Choices } from '../../components/Pill';
 import { dueTone } from '../../components/list/DueLabel';
 import { RepeatBasis } from '../../components/pickers/RepeatBasis';
 import { hasPassed, useCalendar } from '../../data/calendar';
@@ -11,10 +8,13 @@ import { useSettings } from '../../data/settings';
 import { type LineField, openSheet } from '../../data/sheets';
 import { BellIcon, CalendarIcon, FlagIcon, HourglassIcon, RepeatIcon } from '../../icons/glyphs';
 import { ROW_INSET } from '../../theme/layout';
-import type { Day } from '../../todotxt/days';
-import { clockLabel, fullDateLabel, intervalLabel, nearWord } from '../../todotxt/labels';
-import { priorityWhenOpen, setPriority, setRecurrence } from '../../todotxt/lineEdits';
-import type { TaskLine } from '../../todotxt/taskLine';
+import type { Day } from '../../todotxt/dates/days';
+import { clockLabel, fullDateLabel, intervalLabel, nearWord } from '../../todotxt/display/labels';
+import { priorityWhenOpen, setPriority, setRecurrence } from '../../todotxt/line/lineEdits';
+import type { TaskLine } from '../../todotxt/line/taskLine';
+import { RowCard } from '../../ui/Card';
+import { FieldRow } from '../../ui/FieldRow';
+import { Choices } from '../../ui/Pill';
 
 const TOP_PRIORITIES = [null, 'A', 'B', 'C'];
 const THE_REST = 'D–Z';

@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { TOKEN_TONES } from '../../components/Chip';
-import { Label } from '../../components/Label';
 import { GrowingField } from '../../components/editor/GrowingField';
 import { finishEditing, typeInDraft } from '../../data/editing';
 import { LAYOUT } from '../../theme/layout';
 import { TYPE } from '../../theme/type';
-import { markTokens } from '../../todotxt/display';
-import type { TaskLine } from '../../todotxt/taskLine';
-import { reworded, wordsToEdit } from '../../todotxt/wording';
+import { markTokens } from '../../todotxt/display/display';
+import type { TaskLine } from '../../todotxt/line/taskLine';
+import { reworded, wordsToEdit } from '../../todotxt/line/words';
+import { Label } from '../../ui/Label';
 
 const LONGEST_COLOURED = 500;
 const finish = () => finishEditing();

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { Banner, type BannerProps } from '../../components/Banner';
 import { useCalendar } from '../../data/calendar';
 import { useConflictCopy } from '../../data/otherFiles';
 import { explain } from '../../data/problems';
@@ -10,7 +9,8 @@ import { useTaskList } from '../../data/taskList';
 import { saveNow } from '../../data/todoFile';
 import { BellIcon, CloudOffIcon, GitMergeIcon, HistoryIcon } from '../../icons/glyphs';
 import { CONTROL_RADIUS, GUTTER } from '../../theme/layout';
-import { plural } from '../../todotxt/labels';
+import { plural } from '../../todotxt/display/labels';
+import { Banner, type BannerProps } from '../../ui/Banner';
 import { usePages } from '../routes';
 
 const tasksWere = (count: number) => `${plural(count, 'task')} ${count === 1 ? 'was' : 'were'}`;

@@ -1,7 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { IconButton, TextButton } from '../../components/Button';
-import { TitleBar, useInView } from '../../components/Screen';
 import type { ListName } from '../../data/settings';
 import { openSheet } from '../../data/sheets';
 import { input } from '../../device/input';
@@ -10,6 +8,8 @@ import { SearchIcon, SettingsIcon, SlidersHorizontalIcon } from '../../icons/gly
 import { CONTROL_RADIUS, TOUCH, useIsWide } from '../../theme/layout';
 import { TYPE } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
+import { IconButton, TextButton } from '../../ui/Button';
+import { TitleBar, useInView } from '../../ui/Screen';
 import { usePages } from '../routes';
 
 interface Props {

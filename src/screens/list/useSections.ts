@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useInView } from '../../components/Screen';
-import { useAfterPaint } from '../../components/afterPaint';
 import { useCalendar } from '../../data/calendar';
 import { useEditing } from '../../data/editing';
 import { type ListName, useSettings } from '../../data/settings';
 import { useTaskList } from '../../data/taskList';
-import { filterByNames, search } from '../../todotxt/matching';
-import { taskSections, todaySections } from '../../todotxt/sections';
-import type { TaskLine } from '../../todotxt/taskLine';
+import type { TaskLine } from '../../todotxt/line/taskLine';
+import { filterByNames, search } from '../../todotxt/views/matching';
+import { taskSections, todaySections } from '../../todotxt/views/sections';
+import { useInView } from '../../ui/Screen';
+import { useAfterPaint } from '../../ui/afterPaint';
 
 /** A tab that is out of view keeps what it last showed, and costs nothing. */
 function useWhileInView<T>(value: T): T {

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { RowCard } from '../../components/Card';
-import { FieldRow } from '../../components/FieldRow';
-import { Choices } from '../../components/Pill';
-import { Tap } from '../../components/Tap';
 import { useScheme } from '../../components/Themed';
 import { changeSettings, useSettings } from '../../data/settings';
 import { MoonIcon, PaletteIcon } from '../../icons/glyphs';
 import { LAYOUT, TOUCH } from '../../theme/layout';
 import { COLOR_MODES, THEME_NAMES, paletteOf } from '../../theme/palette';
+import { RowCard } from '../../ui/Card';
+import { FieldRow } from '../../ui/FieldRow';
+import { Choices } from '../../ui/Pill';
+import { Tap } from '../../ui/Tap';
 
 const capitalised = (name: string) => name.charAt(0).toUpperCase() + name.slice(1);
 const MODES = COLOR_MODES.map((mode) => [mode, capitalised(mode)] as const);

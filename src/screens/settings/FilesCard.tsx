@@ -1,8 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { TextButton } from '../../components/Button';
-import { RowCard } from '../../components/Card';
-import { FieldRow } from '../../components/FieldRow';
-import { useInView } from '../../components/Screen';
 import { changeFolder } from '../../data/folderActions';
 import { useArchive, useVersions } from '../../data/otherFiles';
 import { useSaveStatus } from '../../data/saveStatus';
@@ -10,7 +6,11 @@ import { useTaskList } from '../../data/taskList';
 import { exportFile, importFile } from '../../data/transferActions';
 import { folders } from '../../device/folders';
 import { DownloadIcon, FolderIcon, HistoryIcon, ShareIcon } from '../../icons/glyphs';
-import { plural } from '../../todotxt/labels';
+import { plural } from '../../todotxt/display/labels';
+import { TextButton } from '../../ui/Button';
+import { RowCard } from '../../ui/Card';
+import { FieldRow } from '../../ui/FieldRow';
+import { useInView } from '../../ui/Screen';
 import { usePages } from '../routes';
 
 export function FilesCard() {

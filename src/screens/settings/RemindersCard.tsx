@@ -1,15 +1,15 @@
 import { Platform } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { RowCard } from '../../components/Card';
-import { FieldRow } from '../../components/FieldRow';
-import { Choices } from '../../components/Pill';
 import { useCalendar } from '../../data/calendar';
 import { turnRemindersOn, useReminderPermission } from '../../data/reminderPermission';
 import { changeSettings, useSettings } from '../../data/settings';
 import { openSheet } from '../../data/sheets';
 import { reminders } from '../../device/reminders';
 import { AlarmClockIcon, AppWindowIcon, BellIcon, BellOffIcon, ClockIcon } from '../../icons/glyphs';
-import { clockLabel } from '../../todotxt/labels';
+import { clockLabel } from '../../todotxt/display/labels';
+import { Banner } from '../../ui/Banner';
+import { RowCard } from '../../ui/Card';
+import { FieldRow } from '../../ui/FieldRow';
+import { Choices } from '../../ui/Pill';
 
 const BADGES = [
   ['today', 'Today'],

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { FieldRow } from '../../components/FieldRow';
 import { changeSettings, useSettings } from '../../data/settings';
 import type { Glyph } from '../../icons/glyphs';
 import { usePalette } from '../../theme/usePalette';
+import { FieldRow } from '../../ui/FieldRow';
 
 interface Props {
   icon: Glyph;

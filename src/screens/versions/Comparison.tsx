@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextButton } from '../../components/Button';
-import { Label } from '../../components/Label';
 import { CardList } from '../../components/list/CardList';
 import { listItems } from '../../components/list/listItems';
 import { useTaskList } from '../../data/taskList';
-import { type ComparedLine, compareLines } from '../../saving/restoring';
+import { type ComparedLine, compareLines } from '../../saving/merge/restoring';
 import { usePalette } from '../../theme/usePalette';
-import { clip } from '../../todotxt/display';
+import { clip } from '../../todotxt/display/display';
+import { TextButton } from '../../ui/Button';
+import { Label } from '../../ui/Label';
 
 const LONGEST_LINE = 600;
 

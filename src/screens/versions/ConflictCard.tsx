@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Label } from '../../components/Label';
-import { Pill } from '../../components/Pill';
 import { resolveConflict } from '../../data/recoveryActions';
-import type { Conflict } from '../../saving/merge';
+import type { Conflict } from '../../saving/merge/merge';
 import { LAYOUT } from '../../theme/layout';
+import { Card } from '../../ui/Card';
+import { Label } from '../../ui/Label';
+import { Pill } from '../../ui/Pill';
 
 const Side = ({ title, raw }: { title: string; raw: string }) => (
   <View>

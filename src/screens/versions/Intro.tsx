@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Label } from '../../components/Label';
+import { Label } from '../../ui/Label';
 
 export const Intro = ({ children }: { children: string }) => (
   <Label kind="small" tone="second" style={styles.intro}>

@@ -1,7 +1,7 @@
 import { useCalendar } from '../../data/calendar';
-import type { Version, VersionReason } from '../../saving/versions';
-import { clockOf, dayOf } from '../../todotxt/days';
-import { clockLabel, dayHeading } from '../../todotxt/labels';
+import type { Version, VersionReason } from '../../saving/journal/versions';
+import { clockOf, dayOf } from '../../todotxt/dates/days';
+import { clockLabel, dayHeading } from '../../todotxt/display/labels';
 
 export const REASONS: Record<VersionReason, string> = {
   daily: 'First of the day',

@@ -2,7 +2,7 @@ import { phone } from '../../stand-ins/native';
 import { toBytes } from '../../stand-ins/native/bridge';
 import { device } from '../../../modules/plaindue-device';
 import { folders } from '../../../src/device/folders';
-import { FileError, MAX_FILE_BYTES } from '../../../src/saving/fileAccess';
+import { FileError, MAX_FILE_BYTES } from '../../../src/saving/files/fileAccess';
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 

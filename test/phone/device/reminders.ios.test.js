@@ -1,6 +1,6 @@
 import { phone } from '../../stand-ins/native';
 import { reminders } from '../../../src/device/reminders';
-import * as calendar from '../../../src/todotxt/days';
+import * as calendar from '../../../src/todotxt/dates/days';
 
 const { notifications } = phone;
 

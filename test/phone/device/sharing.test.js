@@ -1,7 +1,7 @@
 import { phone } from '../../stand-ins/native';
 import { toBytes } from '../../stand-ins/native/bridge';
 import { sharing } from '../../../src/device/sharing';
-import { MAX_FILE_BYTES } from '../../../src/saving/fileAccess';
+import { MAX_FILE_BYTES } from '../../../src/saving/files/fileAccess';
 
 beforeEach(() => phone.reset());
 afterEach(() => jest.useRealTimers());

@@ -3,10 +3,10 @@
 
 import {
   FlexWidget,
-  SvgWidget,
-  TextWidget,
   type FlexWidgetStyle,
   type HexColor,
+  SvgWidget,
+  TextWidget,
 } from 'react-native-android-widget';
 import type { Palette, Tone } from '../../../theme/palette';
 import type { Face, FaceRow } from '../face';

@@ -1,9 +1,9 @@
 import type { WidgetTimelineEntry } from 'expo-widgets';
-import { paletteOf, type ColorMode, type Palette, type Scheme } from '../../../theme/palette';
-import { dayOf, instantOf, shiftDay } from '../../../todotxt/days';
-import { faceOn, type Face } from '../face';
+import { type ColorMode, type Palette, type Scheme, paletteOf } from '../../../theme/palette';
+import { dayOf, instantOf, shiftDay } from '../../../todotxt/dates/days';
+import { type Face, faceOn } from '../face';
 import { SNAPSHOT_VERSION } from '../identity';
-import { widgetLinks, type WidgetLinks } from '../links';
+import { type WidgetLinks, widgetLinks } from '../links';
 import type { WidgetSnapshot } from '../types';
 
 export interface EntryProps {

@@ -1,0 +1,53 @@
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../icons/Icon';
+import { CheckIcon, TriangleAlertIcon } from '../icons/glyphs';
+import { CONTROL_RADIUS, GUTTER, TOUCH } from '../theme/layout';
+import { usePalette } from '../theme/usePalette';
+import { TextButton } from './Button';
+import { Label } from './Label';
+import { useToast } from './toast';
+
+/** How much a scrolling view leaves free at its end, so that the toast never hides its last row. */
+export const TOAST_ROOM = 64;
+
+export function ToastBar() {
+  const toast = useDeferredValue(useToast((state) => state.toast));
+  const { text } = usePalette();
+  return (
+    <View role="status" style={styles.place}>
+      {toast && (
+        <View style={[styles.toast, { backgroundColor: text }]}>
+          <Icon glyph={toast.failure ? TriangleAlertIcon : CheckIcon} tone="onFill" size={18} weight={2.2} />
+          <Label kind="choice" tone="onFill" style={styles.message}>
+            {toast.message}
+          </Label>
+          {toast.undo && <TextButton small label="Undo" tone="onFill" onPress={toast.undo} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    bottom: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: 480,
+    minHeight: TOUCH,
+    paddingLeft: 14,
+    paddingRight: 6,
+    borderRadius: CONTROL_RADIUS,
+    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.2)',
+  },
+  message: { flex: 1, paddingVertical: 10, paddingHorizontal: 12 },
+});
