@@ -1,7 +1,7 @@
 import { type PropsWithChildren, useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { useSettings } from '../data/settings';
-import { paintFrame } from '../device/frame';
+import { applySystemColors } from '../device/frame';
 import { type Scheme, paletteOf } from '../theme/palette';
 import { PaletteContext } from '../theme/usePalette';
 
@@ -15,6 +15,6 @@ export function Themed({ children }: PropsWithChildren) {
   const colorMode = useSettings((settings) => settings.colorMode);
   const scheme = useScheme();
   const palette = useMemo(() => paletteOf(theme, scheme), [theme, scheme]);
-  useLayoutEffect(() => paintFrame(colorMode, scheme, palette), [colorMode, scheme, palette]);
+  useLayoutEffect(() => applySystemColors(colorMode, scheme, palette), [colorMode, scheme, palette]);
   return <PaletteContext value={palette}>{children}</PaletteContext>;
 }

@@ -1,13 +1,13 @@
 import { input } from '../device/input';
-import { loadLater } from '../ui/lazyModule';
+import { lazyModule } from '../ui/lazyModule';
 
-export const [useGestureParts, preloadGestureParts] = loadLater(async () => {
+export const [useGestureParts, preloadGestureParts] = lazyModule(async () => {
   const parts = await import('./gestureParts');
   // Rows are mounted afresh when they gain their swipe.
   await new Promise<void>((resolve) => input.afterTap(resolve));
   return parts;
 });
 
-export const [useCalendarPart, preloadCalendarPart] = loadLater(() => import('./pickers/MonthCalendar'));
+export const [useCalendarPart, preloadCalendarPart] = lazyModule(() => import('./pickers/MonthCalendar'));
 
-export const [usePhrases] = loadLater(() => import('../todotxt/dates/phrases'));
+export const [usePhrases] = lazyModule(() => import('../todotxt/dates/phrases'));

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { followZone, readRegion } from '../device/region';
+import { reloadIfZoneChanged, readRegion } from '../device/region';
 import { type Clock, type Day, dayOf, instantOf, shiftDay } from '../todotxt/dates/days';
 import type { Region } from '../todotxt/display/labels';
 
@@ -28,14 +28,14 @@ export function currentDay(): Day {
 export const hasPassed = (day: Day, clock: Clock) => instantOf(day, clock).getTime() <= Date.now();
 
 export function refreshRegion(): void {
-  followZone();
+  reloadIfZoneChanged();
   const region = readRegion();
   if (JSON.stringify(region) !== JSON.stringify(useCalendar.getState().region))
     useCalendar.setState({ region });
 }
 
 export function followTheClock(): void {
-  followZone();
+  reloadIfZoneChanged();
   const untilMidnight = instantOf(shiftDay(currentDay(), 1), '00:00').getTime() - Date.now();
   setTimeout(followTheClock, Math.max(100, Math.min(untilMidnight, LOOK_EVERY_MS)));
 }

@@ -5,10 +5,10 @@ import { plural } from '../todotxt/display/labels';
 import type { TaskLine } from '../todotxt/line/taskLine';
 import { type Inherited, capturedLines } from '../todotxt/line/typing';
 import { hasWords } from '../todotxt/line/words';
-import { shelfOf } from '../todotxt/views/sections';
+import { trailingSectionOf } from '../todotxt/views/sections';
 import { showToast, useToast } from '../ui/toast';
 import { currentDay } from './calendar';
-import { type ListName, useSettings } from './settings';
+import { type TabId, useSettings } from './settings';
 import { isText, storedState } from './storedState';
 import { changeTasks, spokenDay } from './taskActions';
 import { useTaskList } from './taskList';
@@ -21,9 +21,9 @@ export const useCapture = storedState('capture', { text: '' }, { text: isText })
 export const typeInCapture = (text: string) => void useCapture.setState({ text });
 
 /** The list whose add field should take the focus, as soon as it is there to take it. */
-export const useCaptureFocus = create<{ wanted: ListName | null }>(() => ({ wanted: null }));
+export const useCaptureFocus = create<{ wanted: TabId | null }>(() => ({ wanted: null }));
 
-export const focusCapture = (wanted: ListName | null) => useCaptureFocus.setState({ wanted });
+export const focusCapture = (wanted: TabId | null) => useCaptureFocus.setState({ wanted });
 
 let flashTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -45,10 +45,10 @@ export function addCaptured(inherited: Inherited): void {
 }
 
 /** For a new task that the list on screen does not show. */
-export function sayWhereItWent(task: TaskLine, list: ListName, foldedSection?: string): void {
+export function sayWhereItWent(task: TaskLine, list: TabId, foldedSection?: string): void {
   const { toast } = useToast.getState();
   const today = currentDay();
-  const section = foldedSection ?? shelfOf(task, today);
+  const section = foldedSection ?? trailingSectionOf(task, today);
   let where = ', but your search or filter hides it';
   if (section) where = ` under ${section}`;
   else if (list === 'today' && task.due && task.due > today) where = ` to Tasks, due ${spokenDay(task.due)}`;

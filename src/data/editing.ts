@@ -9,7 +9,7 @@ import { editedLines } from '../todotxt/line/typing';
 import { hasWords } from '../todotxt/line/words';
 import { showToast } from '../ui/toast';
 import { currentDay } from './calendar';
-import type { ListName } from './settings';
+import type { TabId } from './settings';
 import { closeSheet } from './sheets';
 import { isShaped, isText, storedState } from './storedState';
 import { changeTasks, completion, deleteTask, editMessage, removalOfCopy, toggleTask } from './taskActions';
@@ -17,7 +17,7 @@ import { findTask, useTaskList } from './taskList';
 import { todoWriter } from './writer';
 
 export interface Editing {
-  place: ListName | 'detail';
+  place: TabId | 'detail';
   /** The task as it was when the editor opened. */
   task: TaskLine;
   /** Tells apart the rows of a task that stands in two groups. */

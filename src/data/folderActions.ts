@@ -5,7 +5,7 @@ import { encode } from '../saving/files/fileText';
 import { copyArchiveInto, createTodo, holdsTodo } from '../saving/files/newFolder';
 import { plural } from '../todotxt/display/labels';
 import { rawsOf } from '../todotxt/line/taskLine';
-import { reporting } from './problems';
+import { withErrorToast } from './problems';
 import { readAgain } from './queryClient';
 import { addLines, linesLacking } from './recoveryActions';
 import { ask } from './sheets';
@@ -18,20 +18,20 @@ async function settleIn(folder: DeviceFolder, list: 'same' | 'another') {
   await workIn(folder, list);
 }
 
-const createIn = reporting(async (folder: DeviceFolder) => {
+const createIn = withErrorToast(async (folder: DeviceFolder) => {
   await createTodo(folder);
   await settleIn(folder, 'same');
 });
 
 /** In the current folder if that is still there, and otherwise wherever new files go. */
-export const createNewFile = reporting(async () => {
+export const createNewFile = withErrorToast(async () => {
   const current = useTaskList.getState().folder;
   const isVacant = current && !(await holdsTodo(current).catch(() => true));
   const folder = isVacant ? current : await folders.forNewFile();
   if (folder) await createIn(folder);
 });
 
-export const openFolder = reporting(async () => {
+export const openFolder = withErrorToast(async () => {
   const folder = await folders.pick();
   if (!folder) return;
   if (await holdsTodo(folder)) return settleIn(folder, 'same');
@@ -44,25 +44,25 @@ export const openFolder = reporting(async () => {
   });
 });
 
-export const reconnect = reporting(async () => {
+export const reconnect = withErrorToast(async () => {
   await useTaskList.getState().folder?.reconnect?.();
   await readAgain();
   await saveNow();
 });
 
-const bringFilesTo = reporting(async (folder: DeviceFolder) => {
+const bringFilesTo = withErrorToast(async (folder: DeviceFolder) => {
   await saveNow();
   await copyArchiveInto(folder, await todoWriter().read('done'));
   await createTodo(folder, encode(todoWriter().state.base.text ?? ''));
   await settleIn(folder, 'same');
 });
 
-const startEmptyIn = reporting(async (folder: DeviceFolder) => {
+const startEmptyIn = withErrorToast(async (folder: DeviceFolder) => {
   await createTodo(folder);
   await settleIn(folder, 'another');
 });
 
-export const changeFolder = reporting(async () => {
+export const changeFolder = withErrorToast(async () => {
   const folder = await folders.pick();
   if (!folder) return;
   await saveNow();

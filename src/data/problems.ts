@@ -34,7 +34,7 @@ export function explain(error: unknown): { cause: string; advice: string } {
 }
 
 /** Turns an action on files into one that tells the user why it failed. */
-export function reporting<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
+export function withErrorToast<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
   return async (...args: Args): Promise<void> => {
     try {
       await action(...args);

@@ -8,7 +8,7 @@ import { snapshotOf } from '../saving/writerState';
 import { type Edit, addition } from '../todotxt/commands/edits';
 import { plural } from '../todotxt/display/labels';
 import { rawsOf } from '../todotxt/line/taskLine';
-import { reporting } from './problems';
+import { withErrorToast } from './problems';
 import { useTaskList } from './taskList';
 import { change } from './undoable';
 import { todoWriter } from './writer';
@@ -36,7 +36,7 @@ export function resolveConflict(conflict: Conflict, keep: 'ours' | 'theirs' | 'b
   todoWriter().changeNotices({ conflicts: notices.conflicts.filter((other) => other !== conflict) });
 }
 
-export const restoreVersion = reporting(async (raws: readonly string[]) => {
+export const restoreVersion = withErrorToast(async (raws: readonly string[]) => {
   const { lines, base } = todoWriter().state;
   await keepVersion(privateStore, snapshotOf(lines, base.format).text, 'restore', new Date());
   change(editsToReach(todoWriter().state.lines, raws), 'Restored the earlier version');

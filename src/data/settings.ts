@@ -9,7 +9,7 @@ import { isFlag, isListOf, isOneOf, isShaped, isText, storedState } from './stor
 
 const BADGE_SOURCES = ['today', 'overdue', 'off'] as const;
 
-export type ListName = 'tasks' | 'today';
+export type TabId = 'tasks' | 'today';
 
 export interface Settings extends SortOrder {
   theme: ThemeName;
@@ -20,7 +20,7 @@ export interface Settings extends SortOrder {
   badgeSource: (typeof BADGE_SOURCES)[number];
   groupBy: Grouping;
   /** Each list has its own, so that one left on in Tasks never hides part of Today. */
-  activeFilters: Record<ListName, string[]>;
+  activeFilters: Record<TabId, string[]>;
   /** The sections that are not folded the way they start. */
   flippedSections: string[];
   /** Offers and conflict copies that the user has waved away. */
@@ -63,10 +63,10 @@ export const useSettings = storedState<Settings>(
 
 export const changeSettings = (change: Partial<Settings>) => void useSettings.setState(change);
 
-export const setFilters = (list: ListName, filters: string[]) =>
+export const setFilters = (list: TabId, filters: string[]) =>
   changeSettings({ activeFilters: { ...useSettings.getState().activeFilters, [list]: filters } });
 
-export const toggleFilter = (list: ListName, name: string) =>
+export const toggleFilter = (list: TabId, name: string) =>
   setFilters(list, toggled(useSettings.getState().activeFilters[list], name, sameName));
 
 export const flipSection = (key: string) =>

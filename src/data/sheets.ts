@@ -2,7 +2,7 @@ import { type GestureResponderEvent, Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { input } from '../device/input';
 import type { LineEdit } from '../todotxt/line/lineEdits';
-import type { ListName } from './settings';
+import type { TabId } from './settings';
 
 export type LineField = 'priority' | 'due' | 'start' | 'reminder' | 'repeat';
 
@@ -19,7 +19,7 @@ export interface Question {
 export type Sheet =
   | { kind: 'field'; field: LineField; raw: string; onEdit(edit: LineEdit): void }
   | { kind: 'defaultReminder' }
-  | { kind: 'view'; list: ListName }
+  | { kind: 'view'; list: TabId }
   | ({ kind: 'question' } & Question);
 
 export type Anchor = Pick<DOMRect, 'top' | 'bottom' | 'left' | 'right'>;

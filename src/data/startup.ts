@@ -6,7 +6,7 @@ import { currentDay, followTheClock, refreshRegion } from './calendar';
 import { useCapture } from './capture';
 import { followEditedTask, resumeEditing, useKeptDraft } from './editing';
 import { keepGlancesCurrent } from './glances';
-import { reporting } from './problems';
+import { withErrorToast } from './problems';
 import { queryClient } from './queryClient';
 import { lookUpPermission } from './reminderPermission';
 import { useSettings } from './settings';
@@ -25,7 +25,7 @@ function followAppState(setFocused: (focused: boolean) => void) {
   return () => subscription.remove();
 }
 
-const openRememberedFolder = reporting(async () => {
+const openRememberedFolder = withErrorToast(async () => {
   const folder = await folders.recall();
   if (folder) await Promise.race([workIn(folder, 'same'), until((state) => !!state.folder)]);
 });

@@ -1,4 +1,4 @@
-import { feelCompletion } from '../device/feedback';
+import { completionHaptic } from '../device/feedback';
 import { type Edit, type Effect, addition } from '../todotxt/commands/edits';
 import type { Day } from '../todotxt/dates/days';
 import { copyMadeBy, nextCopy } from '../todotxt/dates/recurrence';
@@ -7,7 +7,7 @@ import { type LineEdit, complete, reopen, setDue } from '../todotxt/line/lineEdi
 import { type TaskLine, parseLine } from '../todotxt/line/taskLine';
 import { showToast } from '../ui/toast';
 import { currentDay, useCalendar } from './calendar';
-import { reporting } from './problems';
+import { withErrorToast } from './problems';
 import { readAgain } from './queryClient';
 import { askIfFirstDate } from './reminderPermission';
 import { useSettings } from './settings';
@@ -30,7 +30,7 @@ async function archive(): Promise<number> {
   }
 }
 
-export const archiveNow = reporting(async () => {
+export const archiveNow = withErrorToast(async () => {
   const count = await archive();
   showToast({ message: count ? `Archived ${plural(count, 'task')}` : 'No completed tasks to archive' });
 });
@@ -47,7 +47,8 @@ export function changeTasks(edits: readonly Edit[], message: string): Effect[] {
 
 function archiveIfWanted(effects: readonly Effect[]) {
   const completed = effects.some(({ before, after }) => after?.completed && !before?.completed);
-  if (completed && useSettings.getState().autoArchive) setTimeout(reporting(archive), AUTO_ARCHIVE_AFTER_MS);
+  if (completed && useSettings.getState().autoArchive)
+    setTimeout(withErrorToast(archive), AUTO_ARCHIVE_AFTER_MS);
 }
 
 /** The lines that stand for an open task once it is completed, and what to say about it. */
@@ -56,7 +57,7 @@ export function completion(task: TaskLine) {
   const copy = nextCopy(task, today);
   const { due, start } = parseLine(copy ?? '');
   const next = due ? `is due ${spokenDay(due)}` : start && `starts ${spokenDay(start)}`;
-  feelCompletion();
+  completionHaptic();
   return {
     done: complete(task.raw, today),
     copies: copy ? [copy] : [],

@@ -5,12 +5,12 @@ import type { FileKind } from '../saving/files/taskFile';
 import { snapshotOf } from '../saving/writerState';
 import { showToast } from '../ui/toast';
 import { createNewFile } from './folderActions';
-import { reporting } from './problems';
+import { withErrorToast } from './problems';
 import { addLines, linesLacking } from './recoveryActions';
 import { saveNow } from './todoFile';
 import { isWriterOpen, todoWriter } from './writer';
 
-export const exportFile = reporting(async (kind: FileKind) => {
+export const exportFile = withErrorToast(async (kind: FileKind) => {
   await saveNow();
   const { name, bytes } = await todoWriter().read(kind);
   const { lines, base } = todoWriter().state;
@@ -20,7 +20,7 @@ export const exportFile = reporting(async (kind: FileKind) => {
 });
 
 /** Adds the tasks of a picked file that the list does not have yet. */
-export const importFile = reporting(async () => {
+export const importFile = withErrorToast(async () => {
   const file = await sharing.pickFile();
   if (!file) return;
   if (file.size > MAX_FILE_BYTES) throw new FileError('tooLarge', file.name);

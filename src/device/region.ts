@@ -14,6 +14,6 @@ export function readRegion(): Region {
 const zoneAtStart = getCalendars()[0].timeZone;
 
 /** Hermes keeps the zone that it started in. Edits and drafts are stored as they are made, so none is lost. */
-export function followZone(): void {
+export function reloadIfZoneChanged(): void {
   if (getCalendars()[0].timeZone !== zoneAtStart) void reloadAppAsync('The time zone changed');
 }

@@ -12,4 +12,4 @@ export function readRegion(): Region {
 }
 
 /** A browser's clock follows the zone by itself. */
-export function followZone(): void {}
+export function reloadIfZoneChanged(): void {}

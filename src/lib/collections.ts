@@ -10,7 +10,7 @@ export function groupBy<K, V>(values: Iterable<V>, keyOf: (value: V) => K): Map<
 }
 
 /** A test that answers true once for each copy of a text in `texts`, so that duplicates count. */
-export function takerOf(texts: Iterable<string>): (text: string) => boolean {
+export function multisetMatcher(texts: Iterable<string>): (text: string) => boolean {
   const left = new Map<string, number>();
   for (const text of texts) left.set(text, (left.get(text) ?? 0) + 1);
   return (text) => {
@@ -22,12 +22,12 @@ export function takerOf(texts: Iterable<string>): (text: string) => boolean {
 
 /** `texts` less one copy for each copy in `others`. */
 export function subtract(texts: readonly string[], others: Iterable<string>): string[] {
-  const take = takerOf(others);
+  const take = multisetMatcher(others);
   return texts.filter((text) => !take(text));
 }
 
 /** Computes once for each object, and lets go of the result with the object. */
-export function oncePer<K extends object, V>(compute: (key: K) => V): (key: K) => V {
+export function memoizeWeak<K extends object, V>(compute: (key: K) => V): (key: K) => V {
   const results = new WeakMap<K, V>();
   return (key) => {
     let result = results.get(key);

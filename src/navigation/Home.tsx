@@ -13,11 +13,11 @@ import { keyOfTask } from '../todotxt/line/taskKeys';
 import { Rail } from './Rail';
 import { sceneLayout } from './Scene';
 import { TabBar } from './TabBar';
-import { later } from './lazyScreen';
+import { lazyScreen } from './lazyScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
-const ArchiveScreen = later((screens) => screens.ArchiveScreen);
-const TaskDetail = later((screens) => screens.TaskDetail);
+const ArchiveScreen = lazyScreen((screens) => screens.ArchiveScreen);
+const TaskDetail = lazyScreen((screens) => screens.TaskDetail);
 
 const rail = (props: BottomTabBarProps) => <Rail {...props} />;
 const bar = (props: BottomTabBarProps) => <TabBar {...props} />;

@@ -8,17 +8,17 @@ import type { StackRoutes } from '../screens/routes';
 import { usePalette } from '../theme/usePalette';
 import { Home } from './Home';
 import { sceneLayout } from './Scene';
-import { later } from './lazyScreen';
+import { lazyScreen } from './lazyScreen';
 import { linking } from './links';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const Welcome = later((screens) => screens.WelcomeScreen);
-const Task = later((screens) => screens.TaskScreen);
-const Settings = later((screens) => screens.SettingsScreen);
-const Versions = later((screens) => screens.VersionsScreen);
-const Version = later((screens) => screens.VersionScreen);
-const External = later((screens) => screens.ExternalScreen);
+const Welcome = lazyScreen((screens) => screens.WelcomeScreen);
+const Task = lazyScreen((screens) => screens.TaskScreen);
+const Settings = lazyScreen((screens) => screens.SettingsScreen);
+const Versions = lazyScreen((screens) => screens.VersionsScreen);
+const Version = lazyScreen((screens) => screens.VersionScreen);
+const External = lazyScreen((screens) => screens.ExternalScreen);
 
 // In a browser a card would take the page below out of the layout, and a list without a size draws every row.
 const OPTIONS = {

@@ -3,12 +3,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useGestureParts } from '../components/laterParts';
 import { useSheets } from '../data/sheets';
 import { useReadFailure } from '../data/todoFile';
-import { revealApp } from '../device/frame';
+import { hideSplash } from '../device/frame';
 import { Pages } from './Pages';
-import { Veil } from './Scene';
-import { later, usePreloading } from './lazyScreen';
+import { HiddenWhen } from './Scene';
+import { lazyScreen, usePreloading } from './lazyScreen';
 
-const BlockedScreen = later((screens) => screens.BlockedScreen);
+const BlockedScreen = lazyScreen((screens) => screens.BlockedScreen);
 
 function Sheets() {
   const open = useSheets((sheets) => sheets.open);
@@ -21,16 +21,16 @@ export function Root() {
   const failure = useReadFailure();
   const blocked = !!failure;
   usePreloading();
-  useEffect(revealApp, []);
+  useEffect(hideSplash, []);
   useEffect(() => {
     if (blocked) Keyboard.dismiss();
   }, [blocked]);
 
   return (
     <>
-      <Veil hidden={blocked}>
+      <HiddenWhen hidden={blocked}>
         <Pages />
-      </Veil>
+      </HiddenWhen>
       {blocked && (
         <View style={StyleSheet.absoluteFill}>
           <BlockedScreen error={failure} />

@@ -5,7 +5,7 @@ import { LAYOUT } from '../theme/layout';
 import { InViewContext, useInView } from '../ui/Screen';
 
 /** Hides what is out of view from the eye, the keyboard and assistive tools. It keeps its size, which lists need. */
-export function Veil({ hidden, children }: PropsWithChildren<{ hidden: boolean }>) {
+export function HiddenWhen({ hidden, children }: PropsWithChildren<{ hidden: boolean }>) {
   const inView = useInView() && !hidden;
   return (
     <View collapsable={false} aria-hidden={hidden} style={[LAYOUT.fill, hidden && styles.hidden]}>
@@ -14,7 +14,9 @@ export function Veil({ hidden, children }: PropsWithChildren<{ hidden: boolean }
   );
 }
 
-const Scene = ({ children }: PropsWithChildren) => <Veil hidden={!useIsFocused()}>{children}</Veil>;
+const Scene = ({ children }: PropsWithChildren) => (
+  <HiddenWhen hidden={!useIsFocused()}>{children}</HiddenWhen>
+);
 
 export const sceneLayout = ({ children }: { children: ReactElement }) => <Scene>{children}</Scene>;
 

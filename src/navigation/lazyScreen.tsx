@@ -2,13 +2,15 @@ import { type ComponentType, createElement, useEffect } from 'react';
 import { preloadCalendarPart, preloadGestureParts } from '../components/laterParts';
 import { useTaskList } from '../data/taskList';
 import type * as LaterScreens from '../screens/lazyScreens';
-import { loadLater } from '../ui/lazyModule';
+import { lazyModule } from '../ui/lazyModule';
 
-const [useLaterScreens, preloadScreens] = loadLater(() => import('../screens/lazyScreens'));
+const [useLazyScreens, preloadScreens] = lazyModule(() => import('../screens/lazyScreens'));
 
-export function later<Props extends object>(choose: (screens: typeof LaterScreens) => ComponentType<Props>) {
-  return function Later(props: Props) {
-    const screens = useLaterScreens();
+export function lazyScreen<Props extends object>(
+  choose: (screens: typeof LaterScreens) => ComponentType<Props>,
+) {
+  return function LazyScreen(props: Props) {
+    const screens = useLazyScreens();
     return screens && createElement(choose(screens), props);
   };
 }

@@ -1,5 +1,5 @@
 /** Moves lines between the two files. A line reaches its new file before it leaves the old one. */
-import { subtract, takerOf } from '../lib/collections';
+import { subtract, multisetMatcher } from '../lib/collections';
 import { rawsOf } from '../todotxt/line/taskLine';
 import { advance } from './doneMove';
 import { FileError } from './files/fileAccess';
@@ -19,7 +19,7 @@ async function callOffIfUntouched(ledger: Ledger) {
   const { doneMove, archiving } = ledger.state;
   if (doneMove?.add !== archiving || (await ledger.done.readText().catch(() => null)) !== doneMove.before)
     return;
-  ledger.update({ ...NO_MOVE, leavingDone: subtract(ledger.state.leavingDone, archiving) });
+  ledger.update({ ...NO_MOVE, pendingUnarchive: subtract(ledger.state.pendingUnarchive, archiving) });
 }
 
 /** Once done.txt has the archived lines, their removal from todo.txt is an unsaved edit like any other. */
@@ -35,8 +35,8 @@ async function finishMove(ledger: Ledger) {
     await callOffIfUntouched(ledger);
     throw error;
   }
-  const { archiving, leavingDone, lines } = ledger.state;
-  const isArchived = takerOf(subtract(archiving, leavingDone));
+  const { archiving, pendingUnarchive, lines } = ledger.state;
+  const isArchived = multisetMatcher(subtract(archiving, pendingUnarchive));
   const archived = new Set(lines.filter(({ raw }) => isArchived(raw)));
   for (const { id, raw } of archived) ledger.archivedHere.set(id, raw);
   ledger.update({ doneMove: null, lines: lines.filter((line) => !archived.has(line)) });
@@ -45,15 +45,15 @@ async function finishMove(ledger: Ledger) {
 /** Saves todo.txt, then sees through whatever is on its way into done.txt or out of it. */
 export async function saveBoth(ledger: Ledger): Promise<void> {
   for (;;) {
-    const remove = ledger.state.leavingDone;
+    const remove = ledger.state.pendingUnarchive;
     await saveTodo(ledger);
     if (!ledger.state.doneMove && ledger.state.archiving.length) ledger.update(NO_MOVE);
     if (!ledger.state.doneMove && remove.length) {
       const doneMove = { ...(await startOfMove(ledger)), add: [], remove };
-      ledger.update({ doneMove, leavingDone: subtract(ledger.state.leavingDone, remove) });
+      ledger.update({ doneMove, pendingUnarchive: subtract(ledger.state.pendingUnarchive, remove) });
     }
     if (ledger.state.doneMove) await finishMove(ledger);
-    else if (!ledger.state.leavingDone.length) return;
+    else if (!ledger.state.pendingUnarchive.length) return;
   }
 }
 

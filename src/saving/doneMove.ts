@@ -1,5 +1,5 @@
 /** The done.txt half of archiving, and of taking a line back out. */
-import { subtract, takerOf } from '../lib/collections';
+import { subtract, multisetMatcher } from '../lib/collections';
 import { sameBytes } from './files/fileAccess';
 import { decode, encode, formatOf, linesOf, textOf } from './files/fileText';
 import { type TaskFile, isCutOff } from './files/taskFile';
@@ -37,6 +37,6 @@ export async function advance(move: DoneMove, file: TaskFile): Promise<DoneMove 
   // Someone else wrote too, before or after us. What is still lacking starts from their text.
   const lines = linesOf(text);
   const lacking = subtract(meantLines, lines);
-  const surplus = subtract(lines, meantLines).filter(takerOf(remove));
+  const surplus = subtract(lines, meantLines).filter(multisetMatcher(remove));
   return lacking.length || surplus.length ? { before: text, lineEnd, add: lacking, remove: surplus } : null;
 }

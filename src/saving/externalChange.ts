@@ -1,12 +1,12 @@
 /** What becomes of a writer's state when todo.txt turns out to hold something new. */
-import { subtract, takerOf } from '../lib/collections';
+import { subtract, multisetMatcher } from '../lib/collections';
 import { type Edit, type Effect, applyEdits } from '../todotxt/commands/edits';
 import { type TaskLine, rawsOf } from '../todotxt/line/taskLine';
 import { formatOf } from './files/fileText';
 import { align } from './merge/align';
 import { eachDifference } from './merge/changes';
 import { merge } from './merge/merge';
-import { gistOf } from './merge/sameTask';
+import { keyIgnoringTokens } from './merge/sameTask';
 import { type WriterState, joinNotices } from './writerState';
 
 const ONE_DAY_MS = 24 * 60 * 60 * 1000;
@@ -20,8 +20,10 @@ const isRecent = (time: number | undefined, now: Date) =>
 /** Notes the tasks that were added, follows them when they are reworded, and forgets the old ones. */
 export function noteAdded(addedAt: WriterState['addedAt'], effects: readonly Effect[], now: Date) {
   const noted = effects.slice(-MOST_NOTED).flatMap(({ before, after }): [string, number][] => {
-    const time = before ? addedAt[gistOf(before)] : now.getTime();
-    return after && time && addedAt[gistOf(after)] !== time ? [[gistOf(after), time]] : [];
+    const time = before ? addedAt[keyIgnoringTokens(before)] : now.getTime();
+    return after && time && addedAt[keyIgnoringTokens(after)] !== time
+      ? [[keyIgnoringTokens(after), time]]
+      : [];
   });
   if (!noted.length) return addedAt;
   return Object.fromEntries(
@@ -41,7 +43,7 @@ function provenBase({ base, sent }: WriterState, raws: readonly string[]): reado
   eachDifference(base.lines, sent.lines, (index, was, now) => {
     const line = now && found.get(now.id);
     if (!now || !line) return;
-    if (was ? line === now : gistOf(line) === gistOf(now)) {
+    if (was ? line === now : keyIgnoringTokens(line) === keyIgnoringTokens(now)) {
       proven.push({ id: now.id, raw: now.raw, at: was ? undefined : index + joined++ });
     }
   });
@@ -50,25 +52,25 @@ function provenBase({ base, sent }: WriterState, raws: readonly string[]): reado
 
 /** The removed lines that the user is likely to miss. */
 function worthOffering(state: WriterState, removed: TaskLine[], archived: readonly TaskLine[], now: Date) {
-  const isLeaving = takerOf([...state.leavingDone, ...(state.doneMove?.remove ?? [])]);
-  const wasArchived = takerOf(archived.filter(({ raw }) => !isLeaving(raw)).map(gistOf));
-  const lost = removed.filter((line) => !wasArchived(gistOf(line)));
+  const isLeaving = multisetMatcher([...state.pendingUnarchive, ...(state.doneMove?.remove ?? [])]);
+  const wasArchived = multisetMatcher(archived.filter(({ raw }) => !isLeaving(raw)).map(keyIgnoringTokens));
+  const lost = removed.filter((line) => !wasArchived(keyIgnoringTokens(line)));
   const countOpen = (lines: readonly TaskLine[]) => lines.filter(({ completed }) => !completed).length;
   // After a write in doubt, it may be our own write that cut them off.
   if (!lost.length || state.sent || countOpen(lost) * 2 > countOpen(state.base.lines)) return lost;
-  return lost.filter((line) => isRecent(state.addedAt[gistOf(line)], now));
+  return lost.filter((line) => isRecent(state.addedAt[keyIgnoringTokens(line)], now));
 }
 
 /** Lines that they edited while we archived them. These stay in the list, so they have to leave done.txt again. */
-function revived({ archiving, leavingDone, base }: WriterState, fresh: readonly TaskLine[]): string[] {
+function revived({ archiving, pendingUnarchive, base }: WriterState, fresh: readonly TaskLine[]): string[] {
   if (!archiving.length) return [];
   const edits = new Map(fresh.map((line) => [line.id, line]));
   const wasEdited = (line: TaskLine) => {
     const edit = edits.get(line.id);
     // The mere start of a line is what a cut-off write leaves, and no reason to give up the whole one.
-    return edit && gistOf(edit) === gistOf(line) && !line.raw.startsWith(edit.raw);
+    return edit && keyIgnoringTokens(edit) === keyIgnoringTokens(line) && !line.raw.startsWith(edit.raw);
   };
-  return rawsOf(base.lines.filter(wasEdited)).filter(takerOf(subtract(archiving, leavingDone)));
+  return rawsOf(base.lines.filter(wasEdited)).filter(multisetMatcher(subtract(archiving, pendingUnarchive)));
 }
 
 interface Outside {
@@ -78,7 +80,7 @@ interface Outside {
   archived: readonly TaskLine[];
 }
 
-export function takeIn(state: WriterState, { text, raws, archived }: Outside, now: Date) {
+export function applyExternalChange(state: WriterState, { text, raws, archived }: Outside, now: Date) {
   const { lines, theirs, conflicts } = merge(provenBase(state, raws), state.lines, raws, archived);
 
   // An edit to a line that our own write may have cut off is no proof that the line is safe.
@@ -93,10 +95,10 @@ export function takeIn(state: WriterState, { text, raws, archived }: Outside, no
     notices = { ...notices, vanished: subtract(notices.vanished, rawsOf(theirs.fresh)) };
   if (conflicts.length || vanished.length) notices = joinNotices(notices, { conflicts, vanished });
 
-  const leavingDone = state.leavingDone.concat(revived(state, theirs.fresh));
+  const pendingUnarchive = state.pendingUnarchive.concat(revived(state, theirs.fresh));
   const base = { text, format: formatOf(text, state.base.format), lines: theirs.lines };
   return {
-    state: { ...state, base, sent: null, lines, notices, leavingDone },
+    state: { ...state, base, sent: null, lines, notices, pendingUnarchive },
     /** How many known lines the file no longer has as they were. */
     displaced: theirs.gone.length + theirs.edited.size,
     offered: vanished.length,

@@ -4,7 +4,7 @@ import { TaskFile } from './files/taskFile';
 import type { Journal } from './journal/journal';
 import type { WriterState } from './writerState';
 
-export interface Surroundings {
+export interface WriterDeps {
   store: PrivateStore;
   timing: Timing;
   onChange?(state: WriterState): void;
@@ -19,7 +19,7 @@ export class Ledger {
 
   constructor(
     readonly folder: Folder,
-    readonly around: Surroundings,
+    readonly around: WriterDeps,
     readonly journal: Journal,
     public state: WriterState,
   ) {

@@ -1,5 +1,5 @@
 import { type TaskLine, parseLines } from '../todotxt/line/taskLine';
-import { takeIn } from './externalChange';
+import { applyExternalChange } from './externalChange';
 import { type Bytes, FileError, sameBytes } from './files/fileAccess';
 import { encode, linesOf } from './files/fileText';
 import { isCutOff } from './files/taskFile';
@@ -19,7 +19,7 @@ async function mergeOutside(ledger: Ledger, text: string) {
 
   const from = ledger.state;
   const outside = { text, raws: linesOf(text), archived: [] as TaskLine[] };
-  const trial = takeIn(from, outside, now);
+  const trial = applyExternalChange(from, outside, now);
   if (trial.displaced && (trial.offered || isDirty())) {
     const done = linesOf(await ledger.done.readText().catch(() => ''));
     outside.archived = parseLines(done.slice(-trial.displaced - ARCHIVE_LOOK_BACK));
@@ -30,7 +30,9 @@ async function mergeOutside(ledger: Ledger, text: string) {
 
   // The user may have edited during those waits.
   const { state } =
-    ledger.state === from && !outside.archived.length ? trial : takeIn(ledger.state, outside, now);
+    ledger.state === from && !outside.archived.length
+      ? trial
+      : applyExternalChange(ledger.state, outside, now);
   ledger.update(external ? { ...state, notices: joinNotices(state.notices, { external }) } : state);
 }
 

@@ -1,4 +1,4 @@
-import { subtract, takerOf } from '../lib/collections';
+import { subtract, multisetMatcher } from '../lib/collections';
 import { type Edit, type Effect, applyEdits, reversal } from '../todotxt/commands/edits';
 import { archiveCompleted, saveBoth } from './archiving';
 import { noteAdded } from './externalChange';
@@ -6,7 +6,7 @@ import type { Bytes, Folder } from './files/fileAccess';
 import type { FileKind } from './files/taskFile';
 import { Journal } from './journal/journal';
 import { keepDailyVersion } from './journal/versions';
-import { Ledger, type Surroundings } from './ledger';
+import { Ledger, type WriterDeps } from './ledger';
 import { changesBetween, onTheirOwn } from './merge/changes';
 import { readTodo } from './reading';
 import { FRESH_STATE, type Notices, type WriterState, hasUnsavedWork, joinNotices } from './writerState';
@@ -21,7 +21,7 @@ export class TodoWriter {
   private constructor(private ledger: Ledger) {}
 
   /** Carries on from where a writer that is gone left off, if there is one. */
-  static async open(folder: Folder, around: Surroundings): Promise<TodoWriter> {
+  static async open(folder: Folder, around: WriterDeps): Promise<TodoWriter> {
     const left = await Journal.adopt(around.store);
     const journal = left?.journal ?? (await Journal.begin(around.store));
     const ledger = new Ledger(folder, around, journal, left?.state ?? FRESH_STATE);
@@ -37,7 +37,9 @@ export class TodoWriter {
     const { archivedHere, around, state } = this.ledger;
     const { lines, effects } = applyEdits(state.lines, edits);
     if (!effects.length) return effects;
-    const isOnItsWay = takerOf(state.doneMove ? subtract(state.archiving, state.leavingDone) : []);
+    const isOnItsWay = multisetMatcher(
+      state.doneMove ? subtract(state.archiving, state.pendingUnarchive) : [],
+    );
     const returning = effects.flatMap(({ id, before }) => {
       const archivedAs = before ? isOnItsWay(before.raw) && before.raw : archivedHere.get(id);
       archivedHere.delete(id);
@@ -45,7 +47,7 @@ export class TodoWriter {
     });
     this.ledger.update({
       lines,
-      leavingDone: state.leavingDone.concat(returning),
+      pendingUnarchive: state.pendingUnarchive.concat(returning),
       addedAt: noteAdded(state.addedAt, effects, around.timing.now()),
     });
     return effects;
@@ -61,7 +63,7 @@ export class TodoWriter {
 
   /** Reads todo.txt and takes in what changed. Writes nothing to the folder. */
   async refresh(): Promise<void> {
-    await this.inTurn(readTodo);
+    await this.enqueue(readTodo);
   }
 
   /** Writes whatever is owed, by writers that are gone too. With nothing owed, the folder is left alone. */
@@ -81,12 +83,12 @@ export class TodoWriter {
 
   /** A file's name and exact bytes. */
   read(kind: FileKind): Promise<{ name: string; bytes: Bytes | null }> {
-    return this.inTurn(async (ledger) => ({ bytes: await ledger[kind].read(), name: ledger[kind].name }));
+    return this.enqueue(async (ledger) => ({ bytes: await ledger[kind].read(), name: ledger[kind].name }));
   }
 
   /** Unsaved edits come along. Another list is not held against ours, so nothing counts as removed. */
   moveTo(folder: Folder, list: 'same' | 'another'): Promise<void> {
-    return this.inTurn(async ({ around, journal, state }) => {
+    return this.enqueue(async ({ around, journal, state }) => {
       this.ledger = new Ledger(folder, around, journal, state);
       if (list === 'same') return;
       const { from, to } = onTheirOwn(changesBetween(state.base.lines, state.lines));
@@ -95,14 +97,14 @@ export class TodoWriter {
     });
   }
 
-  private inTurn<T>(job: (ledger: Ledger) => Promise<T>): Promise<T> {
+  private enqueue<T>(job: (ledger: Ledger) => Promise<T>): Promise<T> {
     const turn = this.queue.then(() => job(this.ledger));
     this.queue = turn.catch(() => {});
     return turn;
   }
 
   private alone<T>(job: (ledger: Ledger) => Promise<T>): Promise<T> {
-    return this.inTurn((ledger) => ledger.around.store.exclusively(() => job(ledger)));
+    return this.enqueue((ledger) => ledger.around.store.exclusively(() => job(ledger)));
   }
 }
 

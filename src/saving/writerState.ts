@@ -30,7 +30,7 @@ export interface WriterState {
   /** The lines of an archive, from its start until todo.txt is saved without them. */
   archiving: readonly string[];
   /** Archived lines that are back in the list, and leave done.txt once todo.txt has them. */
-  leavingDone: readonly string[];
+  pendingUnarchive: readonly string[];
   /** When tasks were added here, by gist. */
   addedAt: Readonly<Record<string, number>>;
   notices: Notices;
@@ -45,7 +45,7 @@ export const FRESH_STATE: WriterState = {
   lines: NO_LINES,
   doneMove: null,
   archiving: [],
-  leavingDone: [],
+  pendingUnarchive: [],
   addedAt: {},
   notices: NO_NOTICES,
 };
@@ -56,8 +56,8 @@ export const snapshotOf = (lines: readonly TaskLine[], format: TextFormat): Snap
   lines,
 });
 
-export const hasUnsavedWork = ({ base, sent, lines, doneMove, leavingDone }: WriterState) =>
-  lines !== base.lines || sent !== null || doneMove !== null || leavingDone.length > 0;
+export const hasUnsavedWork = ({ base, sent, lines, doneMove, pendingUnarchive }: WriterState) =>
+  lines !== base.lines || sent !== null || doneMove !== null || pendingUnarchive.length > 0;
 
 export const joinNotices = (earlier: Notices, later: Partial<Notices>): Notices => ({
   external: later.external ?? earlier.external,

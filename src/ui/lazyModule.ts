@@ -7,7 +7,7 @@ const RETRY_MS = 3000;
  * Code that the first rows do not need. In a browser it is a download of its own. Suspense is not used,
  * because React holds back whatever follows a fallback for 300 ms.
  */
-export function loadLater<Module>(load: () => Promise<Module>) {
+export function lazyModule<Module>(load: () => Promise<Module>) {
   const useLoaded = create<{ module: Module | null }>(() => ({ module: null }));
   let begun = false;
 

@@ -124,7 +124,7 @@ describe('an edit reaches the file once', () => {
   test('when the journal is in format 1', async () => {
     const desk = await Desk.with('a\nb\n');
     const record =
-      '{"version":1,"format":{"bom":false,"lineEnd":"\\n"},"parts":{"base":"journal-x.base-1"},"sent":null,"unsaved":[[0,7,"a","x a"],[2,9,null,"c"]],"leavingDone":[]}';
+      '{"version":1,"format":{"bom":false,"lineEnd":"\\n"},"parts":{"base":"journal-x.base-1"},"sent":null,"unsaved":[[0,7,"a","x a"],[2,9,null,"c"]],"pendingUnarchive":[]}';
     desk.store.texts.clear();
     desk.store.texts.set('journal-x', record).set('journal-x.base-1', 'a\nb\n');
     await desk.restart();

@@ -3,7 +3,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { addCaptured, focusCapture, typeInCapture, useCapture, useCaptureFocus } from '../../data/capture';
 import { finishEditingFirst } from '../../data/editing';
-import { type ListName, useSettings } from '../../data/settings';
+import { type TabId, useSettings } from '../../data/settings';
 import { input } from '../../device/input';
 import { Icon } from '../../icons/Icon';
 import { ArrowUpIcon } from '../../icons/glyphs';
@@ -15,7 +15,7 @@ import { useInView } from '../../ui/Screen';
 import { Tap } from '../../ui/Tap';
 import { LineEditor } from './LineEditor';
 
-export function CaptureField({ list }: { list: ListName }) {
+export function CaptureField({ list }: { list: TabId }) {
   const { accent } = usePalette();
   const field = useRef<TextInput>(null);
   const inView = useInView();

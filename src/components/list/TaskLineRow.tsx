@@ -1,7 +1,7 @@
 import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { finishEditingFirst, startEditing } from '../../data/editing';
-import type { ListName } from '../../data/settings';
+import type { TabId } from '../../data/settings';
 import { toggleTask } from '../../data/taskActions';
 import { useTaskList } from '../../data/taskList';
 import { NATIVE_MOTION, playUnlessReduced } from '../../device/feedback';
@@ -20,7 +20,7 @@ import { unlessSwiping } from './swipedRow';
 
 interface Props {
   line: TaskLine;
-  list: ListName;
+  list: TabId;
   section: string;
   /** Its detail is open in the pane beside the list. */
   inDetail: boolean;

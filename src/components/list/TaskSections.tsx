@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { sayWhereItWent } from '../../data/capture';
 import { finishEditing, finishEditingFirst, useEditing } from '../../data/editing';
-import { type ListName, flipSection, useSettings } from '../../data/settings';
+import { type TabId, flipSection, useSettings } from '../../data/settings';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { OVERDUE, type Section, startsFolded } from '../../todotxt/views/sections';
 import { useInView } from '../../ui/Screen';
@@ -14,7 +14,7 @@ import { type ListItem, listItems } from './listItems';
 import { useRowInView } from './useRowInView';
 
 interface Props {
-  list: ListName;
+  list: TabId;
   sections: readonly Section[];
   /** Changes when the user asks for another arrangement, which starts from the top. */
   arrangement: string;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { type ListName, changeSettings, useSettings } from '../../data/settings';
+import { type TabId, changeSettings, useSettings } from '../../data/settings';
 import { closeSheet } from '../../data/sheets';
 import { LAYOUT } from '../../theme/layout';
 import { Button } from '../../ui/Button';
@@ -30,7 +30,7 @@ const GROUPS = [
   ['context', 'Context'],
 ] as const;
 
-export function ViewPicker({ list }: { list: ListName }) {
+export function ViewPicker({ list }: { list: TabId }) {
   const settings = useSettings();
   const filters = useFilterChoices(list, MOST_FILTERS);
   return (

@@ -16,9 +16,9 @@ export async function prepareFrame(): Promise<void> {
   await loadAsync(FONT_FILES).catch(() => {});
 }
 
-export const revealApp = () => hide();
+export const hideSplash = () => hide();
 
-export function paintFrame(colorMode: ColorMode, scheme: Scheme, { page }: Palette): void {
+export function applySystemColors(colorMode: ColorMode, scheme: Scheme, { page }: Palette): void {
   // The keyboard, the share sheet and the system's pickers follow this.
   Appearance.setColorScheme(colorMode === 'system' ? 'unspecified' : colorMode);
   setStatusBarStyle(scheme === 'dark' ? 'light' : 'dark');

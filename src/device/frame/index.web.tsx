@@ -16,7 +16,7 @@ export async function prepareFrame(): Promise<void> {
 
 const REGISTER_AFTER_MS = 3000;
 
-export function revealApp(): void {
+export function hideSplash(): void {
   if (__DEV__) return;
   setTimeout(
     () => navigator.serviceWorker?.register('/service-worker.js').catch(() => {}),
@@ -24,7 +24,7 @@ export function revealApp(): void {
   );
 }
 
-export function paintFrame(colorMode: ColorMode, _scheme: Scheme, { page, accent }: Palette): void {
+export function applySystemColors(colorMode: ColorMode, _scheme: Scheme, { page, accent }: Palette): void {
   // index.html colours the page by this attribute.
   document.documentElement.dataset.mode = colorMode;
   document.documentElement.style.setProperty('--accent', accent);

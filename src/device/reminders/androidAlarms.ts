@@ -42,7 +42,7 @@ export async function pending(): Promise<string[]> {
   await restoreAlarms();
   const stored = await storedReminders();
   const now = Date.now();
-  // No plan holds a time that has passed, so reporting a late alarm would get it cancelled unseen.
+  // No plan holds a time that has passed, so withErrorToast a late alarm would get it cancelled unseen.
   const isOnItsWay = (fireAt: number) => fireAt <= now && now - fireAt < LATENESS_MS;
   return stored.filter(({ fireAt }) => !isOnItsWay(fireAt)).map(({ id }) => id);
 }

@@ -22,7 +22,7 @@ interface JournalRecord {
   sent: Change[] | null;
   /** From there, or from the base, to what the user sees. */
   unsaved: Change[];
-  leavingDone: readonly string[];
+  pendingUnarchive: readonly string[];
 }
 
 const uniqueName = () => Date.now().toString(36) + Math.random().toString(36).slice(2, 10);
@@ -61,7 +61,7 @@ export class Journal {
   }
 
   async keep(state: WriterState): Promise<void> {
-    const { base, sent, lines, leavingDone } = state;
+    const { base, sent, lines, pendingUnarchive } = state;
     const earlier = [...this.stored.values()].map(({ name }) => name);
     this.keepPart('base', base.text, null);
     for (const part of JSON_PARTS) this.keepPart(part, state[part], FRESH_STATE[part]);
@@ -73,7 +73,7 @@ export class Journal {
       parts: Object.fromEntries(parts.map(([part, { name }]) => [part, name])),
       sent: sent && changesBetween(base.lines, sent.lines),
       unsaved: changesBetween((sent ?? base).lines, lines),
-      leavingDone,
+      pendingUnarchive,
     };
     await Promise.all([
       ...parts.map(([, { written }]) => written),
@@ -129,8 +129,8 @@ export class Journal {
       json('addedAt'),
       json('notices'),
     ]);
-    const { format, leavingDone, unsaved } = record;
-    const rest = { doneMove, archiving, addedAt, notices, leavingDone };
+    const { format, pendingUnarchive, unsaved } = record;
+    const rest = { doneMove, archiving, addedAt, notices, pendingUnarchive };
 
     if (text === null) {
       const { from, to } = onTheirOwn([...(record.sent ?? []), ...unsaved]);

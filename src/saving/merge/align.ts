@@ -1,7 +1,7 @@
 /** Works out which line of a changed file is which known task, in linear time. */
 import { groupBy } from '../../lib/collections';
 import { type TaskLine, parseLine, parseLines } from '../../todotxt/line/taskLine';
-import { gistOf, isRewording, wordingOf } from './sameTask';
+import { keyIgnoringTokens, isRewording, keyIgnoringStatus } from './sameTask';
 
 const LOOK_AHEAD = 8;
 const CONVINCING_RUN = 3;
@@ -120,11 +120,11 @@ export function align(
   );
 
   const parsed = new Map(unmatched(pairing.knownOf).map((line) => [line, parseLine(raws[line]!)]));
-  for (const keyOf of [wordingOf, gistOf]) {
+  for (const keyOf of [keyIgnoringStatus, keyIgnoringTokens]) {
     pairing.joinBy(
       (old) => keyOf(oldAt(old)),
       (line) => keyOf(parsed.get(line)!),
-      keyOf === gistOf,
+      keyOf === keyIgnoringTokens,
     );
   }
   for (const line of unmatched(pairing.knownOf)) {

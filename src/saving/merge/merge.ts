@@ -4,7 +4,7 @@ import { copyMadeBy } from '../../todotxt/dates/recurrence';
 import { type TaskLine, parseLine } from '../../todotxt/line/taskLine';
 import { type Alignment, align } from './align';
 import { eachDifference } from './changes';
-import { wordingOf, wordsOf } from './sameTask';
+import { keyIgnoringStatus, wordsOf } from './sameTask';
 
 /** A line that both sides changed. Ours is in the file. */
 export interface Conflict {
@@ -101,7 +101,7 @@ export function merge(
   const absent = new Set([...theirs.gone, ...added].map(({ id }) => id));
   const verdicts: Verdicts = { replacing: new Map(), joining: added, absent };
   const theirEdits = new Map(theirs.fresh.map((line) => [line.id, line]));
-  const archivedAs = new Map(archived.map((line) => [wordingOf(line), line]));
+  const archivedAs = new Map(archived.map((line) => [keyIgnoringStatus(line), line]));
   const ourCopies = nextCopiesIn([...added]);
   const theirCopies = nextCopiesIn(
     theirs.fresh.filter(({ id }) => !theirs.edited.has(id) || changed.has(id)),
@@ -112,8 +112,8 @@ export function merge(
 
   function theirTick(was: TaskLine, ourTick: TaskLine): TaskLine | undefined {
     const edit = theirEdits.get(was.id);
-    if (edit?.completed) return wordingOf(edit) === wordingOf(was) ? edit : undefined;
-    const done = edit || absent.has(was.id) ? archivedAs.get(wordingOf(was)) : undefined;
+    if (edit?.completed) return keyIgnoringStatus(edit) === keyIgnoringStatus(was) ? edit : undefined;
+    const done = edit || absent.has(was.id) ? archivedAs.get(keyIgnoringStatus(was)) : undefined;
     return was.rec || done?.completionDate === ourTick.completionDate ? done : undefined;
   }
 
@@ -122,7 +122,8 @@ export function merge(
     const ourCopy = ourCopies.get(wordsOf(was))?.shift();
     const theirCopy = theirCopies.get(wordsOf(was))?.shift();
     const weOnlyTicked =
-      wordingOf(ourDone) === wordingOf(was) && (!ourCopy || ourCopy.raw === copyMadeBy(ourDone));
+      keyIgnoringStatus(ourDone) === keyIgnoringStatus(was) &&
+      (!ourCopy || ourCopy.raw === copyMadeBy(ourDone));
     const theyDidMore = theirDone.id !== was.id || !isUntouchedCopy(theirCopy, theirDone);
     if (theyDidMore && weOnlyTicked) {
       if (ourCopy && theirCopy) verdicts.joining.delete(ourCopy);

@@ -1,4 +1,4 @@
-import { subtract, takerOf } from '../../lib/collections';
+import { subtract, multisetMatcher } from '../../lib/collections';
 import { type Edit, addition } from '../../todotxt/commands/edits';
 import { type TaskLine, rawsOf } from '../../todotxt/line/taskLine';
 import { align } from './align';
@@ -24,7 +24,7 @@ export interface ComparedLine {
 
 /** Another version's lines, then the lines that only the list has. */
 export function compareLines(there: readonly string[], here: readonly TaskLine[]): ComparedLine[] {
-  const isHere = takerOf(rawsOf(here));
+  const isHere = multisetMatcher(rawsOf(here));
   return [
     ...there.map((raw): ComparedLine => ({ raw, only: isHere(raw) ? null : 'there' })),
     ...subtract(rawsOf(here), there).map((raw): ComparedLine => ({ raw, only: 'here' })),

@@ -4,13 +4,14 @@ import type { TaskLine } from '../../todotxt/line/taskLine';
 import { tokensOf, withoutTokens } from '../../todotxt/line/tokens';
 
 /** Equal when only the tick or the priority differs. */
-export const wordingOf = (task: TaskLine) => `${task.creationDate} ${setTag(task.text, 'pri', null).trim()}`;
+export const keyIgnoringStatus = (task: TaskLine) =>
+  `${task.creationDate} ${setTag(task.text, 'pri', null).trim()}`;
 
 export const wordsOf = ({ text }: TaskLine) =>
   (withoutTokens(text, tokensOf(text)).trim() || text).toLowerCase();
 
 /** Equal when projects, contexts and tags differ too. */
-export const gistOf = (task: TaskLine) => `${task.creationDate} ${wordsOf(task)}`;
+export const keyIgnoringTokens = (task: TaskLine) => `${task.creationDate} ${wordsOf(task)}`;
 
 /**
  * For a line that stands where another stood. At the end of the file, where a deletion and an unrelated

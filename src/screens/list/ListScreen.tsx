@@ -4,7 +4,7 @@ import { CaptureField } from '../../components/editor/CaptureField';
 import { FilterStrip } from '../../components/list/FilterPills';
 import { TaskSections } from '../../components/list/TaskSections';
 import { focusCapture } from '../../data/capture';
-import { type ListName, setFilters } from '../../data/settings';
+import { type TabId, setFilters } from '../../data/settings';
 import { useTaskList } from '../../data/taskList';
 import { input } from '../../device/input';
 import { useIsWide } from '../../theme/layout';
@@ -20,7 +20,7 @@ import { useSections } from './useSections';
 const MOST_FILTER_PILLS = 24;
 
 interface Props {
-  list: ListName;
+  list: TabId;
   title: string;
   note: string;
   empty: ReactNode;

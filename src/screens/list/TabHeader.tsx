@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import type { ListName } from '../../data/settings';
+import type { TabId } from '../../data/settings';
 import { openSheet } from '../../data/sheets';
 import { input } from '../../device/input';
 import { Icon } from '../../icons/Icon';
@@ -16,7 +16,7 @@ interface Props {
   title: string;
   note: string;
   /** The list whose view options it offers, if any. */
-  list?: ListName;
+  list?: TabId;
   query: string;
   onQuery(query: string): void;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useCalendar } from '../../data/calendar';
 import { useEditing } from '../../data/editing';
-import { type ListName, useSettings } from '../../data/settings';
+import { type TabId, useSettings } from '../../data/settings';
 import { useTaskList } from '../../data/taskList';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { filterByNames, search } from '../../todotxt/views/matching';
@@ -27,7 +27,7 @@ function pinning(tasks: readonly TaskLine[], pinned: TaskLine | null): readonly 
   return [...tasks.slice(0, at), pinned, ...tasks.slice(own >= 0 ? at + 1 : at)];
 }
 
-export function useSections(list: ListName, query: string) {
+export function useSections(list: TabId, query: string) {
   const today = useCalendar((calendar) => calendar.today);
   const pinned = useEditing(({ editing }) => (editing?.place === list ? editing.task : null));
   const newestId = useTaskList((state) => state.newest);

@@ -1,5 +1,5 @@
 /** How a line reads on a row: a title that is still a sentence, chips below it, and warnings. */
-import { oncePer } from '../../lib/collections';
+import { memoizeWeak } from '../../lib/collections';
 import { possibleDays } from '../dates/spelling';
 import type { TaskLine } from '../line/taskLine';
 import { type Token, type TokenType, tokensOf, withoutTokens } from '../line/tokens';
@@ -65,7 +65,7 @@ function warningsOf(task: TaskLine, tokens: Token[]): string[] {
   });
 }
 
-export const displayOf = oncePer((task: TaskLine): TaskDisplay => {
+export const displayOf = memoizeWeak((task: TaskLine): TaskDisplay => {
   const { text } = task;
   const tokens = tokensOf(text);
   const labelled = (token: Token) => hasOwnControl(token, task);

@@ -1,5 +1,5 @@
 /** Dates, times and repeats in words, in the device's formats. */
-import { oncePer } from '../../lib/collections';
+import { memoizeWeak } from '../../lib/collections';
 import { type Clock, type Day, type Unit, daysBetween, instantOf } from '../dates/days';
 import type { Recurrence } from '../dates/spelling';
 
@@ -24,7 +24,7 @@ const SHAPES = {
   clock24: { hour: '2-digit', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-const formattersOf = oncePer((_: Region) => new Map<string, Intl.DateTimeFormat>());
+const formattersOf = memoizeWeak((_: Region) => new Map<string, Intl.DateTimeFormat>());
 
 // Formatters are slow to make and keep the zone that they were made in, so they all work in UTC.
 function format(region: Region, shape: keyof typeof SHAPES, day: Day, clock: Clock = '12:00'): string {

@@ -1,4 +1,4 @@
-import { oncePer } from '../../lib/collections';
+import { memoizeWeak } from '../../lib/collections';
 import type { TaskLine } from '../line/taskLine';
 
 // `normalize` crosses into Java on Android, so plain lines skip it and the others are cached.
@@ -27,7 +27,7 @@ export function nameKey(name: string): string {
 
 export const sameName = (one: string, other: string) => nameKey(one) === nameKey(other);
 
-const foldedRaw = oncePer((line: { raw: string }) => fold(line.raw));
+const foldedRaw = memoizeWeak((line: { raw: string }) => fold(line.raw));
 
 /** The lines that hold every word of the query. */
 export function search<T extends { raw: string }>(lines: readonly T[], query: string): readonly T[] {
@@ -72,11 +72,11 @@ export function groupByName(tasks: readonly TaskLine[], { sign, field }: (typeof
 }
 
 /** Every project, then every context, with the tasks that carry it. */
-export const namesIn = oncePer((tasks: readonly TaskLine[]): NameGroup[] =>
+export const namesIn = memoizeWeak((tasks: readonly TaskLine[]): NameGroup[] =>
   NAME_TYPES.flatMap((type) => groupByName(tasks, type)),
 );
 
-const openTasks = oncePer((tasks: readonly TaskLine[]) => tasks.filter(({ completed }) => !completed));
+const openTasks = memoizeWeak((tasks: readonly TaskLine[]) => tasks.filter(({ completed }) => !completed));
 
 /** The `most` busiest names among the open tasks. An active filter stays, even when its last task is gone. */
 export function filterChoices(tasks: readonly TaskLine[], filters: readonly string[], most: number) {

@@ -26,7 +26,7 @@ export interface DayOutlook {
   tasks: OutlookTask[];
 }
 
-function glanceAt(task: TaskLine, day: Day, region: Region): OutlookTask {
+function outlookTaskOf(task: TaskLine, day: Day, region: Region): OutlookTask {
   const { due, reminder } = task;
   const dueLabel = due ? relativeLabel(due, day, region) : '';
   return {
@@ -62,7 +62,7 @@ export function outlookOf(
       day,
       count: listed.length,
       overdueCount,
-      tasks: listed.slice(0, TASKS_SHOWN).map((task) => glanceAt(task, day, region)),
+      tasks: listed.slice(0, TASKS_SHOWN).map((task) => outlookTaskOf(task, day, region)),
     };
   });
 }

@@ -59,18 +59,18 @@ function grouped(tasks: readonly TaskLine[], grouping: Grouping, today: Day): Se
 }
 
 /** The section at the end of Tasks that holds a task, or an empty string for a task of the main list. */
-export function shelfOf(task: TaskLine, today: Day): string {
+export function trailingSectionOf(task: TaskLine, today: Day): string {
   if (task.completed) return COMPLETED;
   if (task.hidden) return HIDDEN;
   return task.start && task.start > today ? STARTS_LATER : '';
 }
 
 export const countActive = (tasks: readonly TaskLine[], today: Day) =>
-  tasks.reduce((count, task) => (shelfOf(task, today) ? count : count + 1), 0);
+  tasks.reduce((count, task) => (trailingSectionOf(task, today) ? count : count + 1), 0);
 
 export function taskSections(tasks: readonly TaskLine[], order: SortOrder, grouping: Grouping, today: Day) {
   return sectionsBy(sortTasks(tasks, order), ['', STARTS_LATER, HIDDEN, COMPLETED], (task) =>
-    shelfOf(task, today),
+    trailingSectionOf(task, today),
   )
     .flatMap((section) => (section.key ? [section] : grouped(section.lines, grouping, today)))
     .filter(({ lines }) => lines.length);

@@ -1,4 +1,4 @@
-import { groupBy, oncePer } from '../../lib/collections';
+import { groupBy, memoizeWeak } from '../../lib/collections';
 import type { TaskLine } from '../line/taskLine';
 import { fold } from './matching';
 
@@ -15,7 +15,7 @@ const AFTER_ALL = '~';
 const KEYS: Record<'priority' | 'due' | 'text', (task: TaskLine) => string> = {
   priority: (task) => task.priority ?? AFTER_ALL,
   due: (task) => task.due ?? AFTER_ALL,
-  text: oncePer((task) =>
+  text: memoizeWeak((task) =>
     fold(task.text)
       .replace(/(^|\s)(due|t):\S+|[*_`[]/g, '')
       .trim(),
