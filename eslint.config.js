@@ -33,12 +33,26 @@ module.exports = defineConfig([
         'error',
         { zones: [...upwardImports, { target: './src', from: ['./dev', './test'] }] },
       ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks toSorted.' }],
     },
   },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
-    files: ['src/saving/**', 'src/todotxt/**'],
+    files: ['src/lists/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: 'react|^expo|^zustand$|feedback', message: 'Lists work without React or a screen.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/saving/**', 'src/todotxt/**', 'src/lib/**'],
     rules: {
       'no-restricted-imports': [
         'error',

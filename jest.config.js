@@ -1,26 +1,26 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const NEED_BABEL = ['color', '@gorhom', '@shopify/flash-list', 'lucide-react-native'];
+const ESM_ONLY = ['p-limit', 'yocto-queue'];
+const NEED_BABEL = ['color', '@gorhom', '@shopify/flash-list', 'lucide-react-native', ...ESM_ONLY];
 
-const common = (platform) => ({
+const common = (platform, supportsReactCompiler) => ({
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',
       {
-        caller: { name: 'metro', bundler: 'metro', platform },
+        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler },
         plugins: ['@babel/plugin-transform-dynamic-import'],
       },
     ],
   },
   // The files that Metro takes, where Jest would resolve the package otherwise.
   moduleNameMapper: {
-    '^chrono-node/en$': require.resolve('chrono-node/en'),
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
 });
 
 const phone = (platform, other) => ({
-  ...common(platform),
+  ...common(platform, true),
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.js'],
@@ -34,7 +34,8 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     {
-      ...common('ios'),
+      ...common('ios', false),
+      transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY.join('|')})`],
       displayName: 'logic',
       testEnvironment: '<rootDir>/test/support/zonedEnvironment.js',
       testMatch: ['<rootDir>/test/logic/**/*.test.js'],

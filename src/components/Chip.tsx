@@ -13,13 +13,15 @@ export const TOKEN_TONES = {
   tag: { text: 'quiet', tint: 'chip' },
 } as const;
 
-export function Chip({ text, type }: { text: string; type: TokenType }) {
+/** `onPress` is a shortcut for pointers only. A chip is too small to be the one way to anything. */
+export function Chip({ text, type, onPress }: { text: string; type: TokenType; onPress?(): void }) {
   const tones = TOKEN_TONES[type];
   return (
     <Label
       kind="chip"
       tone={tones.text}
       numberOfLines={1}
+      onPress={onPress}
       style={[styles.chip, { backgroundColor: usePalette()[tones.tint] }]}
     >
       {text}

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { useSettings } from '../data/settings';
+import { useSettings } from '../data/stored/settings';
 import { applySystemColors } from '../device/frame';
 import { type Scheme, paletteOf } from '../theme/palette';
 import { PaletteContext } from '../theme/usePalette';

@@ -1,56 +1,69 @@
-/** The add field: its half-typed text, and turning that into tasks. */
+/** The add field: its focus, and turning its text into tasks. */
 import { create } from 'zustand';
-import { addition } from '../todotxt/commands/edits';
-import { plural } from '../todotxt/display/labels';
+import { captureTasks } from '../todotxt/commands/editing';
+import { findDatePhrase } from '../todotxt/dates/phrases/findDatePhrase';
+import { displayOf } from '../todotxt/display/display';
+import { dayInSentence } from '../todotxt/display/labels';
+import { phraseLabel } from '../todotxt/display/repeatLabels';
+import { mergeLine } from '../todotxt/line/lineMerge';
 import type { TaskLine } from '../todotxt/line/taskLine';
-import { type Inherited, capturedLines } from '../todotxt/line/typing';
-import { hasWords } from '../todotxt/line/words';
-import { trailingSectionOf } from '../todotxt/views/sections';
+import { type Inherited, type TypedText, capturedLines } from '../todotxt/line/typing';
+import { TRAILING_TITLES, isForToday, trailingSectionOf } from '../todotxt/views/sections';
+import type { TabId } from '../todotxt/views/tabs';
 import { showToast, useToast } from '../ui/toast';
+import { changeTasks } from './actions/taskActions';
 import { currentDay } from './calendar';
-import { type TabId, useSettings } from './settings';
-import { isText, storedState } from './storedState';
-import { changeTasks, spokenDay } from './taskActions';
-import { useTaskList } from './taskList';
-import { isWriterOpen } from './writer';
+import { currentWording } from './feedback';
+import { currentList } from './listStates';
+import { dispatcher } from './services';
+import { NO_CAPTURE, currentCapture, setCapture } from './stored/captureDrafts';
+import { useSettings } from './stored/settings';
 
-const FLASH_WITHIN_MS = 1500;
-
-export const useCapture = storedState('capture', { text: '' }, { text: isText });
-
-export const typeInCapture = (text: string) => void useCapture.setState({ text });
-
-/** The list whose add field should take the focus, as soon as it is there to take it. */
+/** The tab whose add field should take the focus, as soon as it is there to take it. */
 export const useCaptureFocus = create<{ wanted: TabId | null }>(() => ({ wanted: null }));
 
 export const focusCapture = (wanted: TabId | null) => useCaptureFocus.setState({ wanted });
 
-let flashTimer: ReturnType<typeof setTimeout> | undefined;
-
 export function addCaptured(inherited: Inherited): void {
-  if (!isWriterOpen()) return;
-  const { text } = useCapture.getState();
-  const raws = capturedLines(text, currentDay(), useSettings.getState().addCreationDate, inherited);
-  if (raws.length && !raws.some(hasWords))
-    return showToast({ message: 'Say what is to be done, too.', failure: true });
-  const [first] = changeTasks(
-    raws.map(addition),
-    raws.length > 1 ? `Added ${plural(raws.length, 'task')}` : 'Added',
+  const raws = capturedLines(
+    currentCapture().typed,
+    currentDay(),
+    useSettings.getState().addCreationDate,
+    inherited,
   );
-  if (!first) return;
-  typeInCapture('');
-  useTaskList.setState({ newest: first.id });
-  clearTimeout(flashTimer);
-  flashTimer = setTimeout(() => useTaskList.setState({ newest: null }), FLASH_WITHIN_MS);
+  const list = currentList();
+  if (!raws.length || !dispatcher.dispatch(list, captureTasks(raws))) return;
+  if (raws.length === 1) offerPhraseAgain(list.lines.at(-1)!, currentCapture().typed, inherited);
+  setCapture(NO_CAPTURE);
 }
 
-/** For a new task that the list on screen does not show. */
-export function sayWhereItWent(task: TaskLine, list: TabId, foldedSection?: string): void {
+/** A date in words that was not taken stays as words, and the toast offers it once more. */
+function offerPhraseAgain({ id, raw }: TaskLine, typed: TypedText, inherited: Inherited) {
   const { toast } = useToast.getState();
-  const today = currentDay();
-  const section = foldedSection ?? trailingSectionOf(task, today);
+  const { today, region } = currentWording();
+  // Without the tab's own date, which the words overrule.
+  const [undated = ''] = capturedLines(typed, today, useSettings.getState().addCreationDate, {
+    names: inherited.names,
+  });
+  const phrase = findDatePhrase(undated, new Date());
+  if (!toast || !phrase) return;
+  const onPress = () => changeTasks([id], (current) => mergeLine(raw, phrase.line, current).raw);
+  showToast({ ...toast, offer: { label: phraseLabel(phrase, today, region), onPress } });
+}
+
+/** For a new task that the tab on screen does not show. */
+export function sayWhereItWent(task: TaskLine, tab: TabId, foldedSection?: string): void {
+  const { toast } = useToast.getState();
+  const { today, region } = currentWording();
+  const trailing = trailingSectionOf(task, today);
+  const belongsHere =
+    tab === 'tasks' ||
+    (currentList().record.inToday &&
+      (tab === 'today' ? isForToday(task, today) : !!task.due && task.due >= today && !task.hidden));
   let where = ', but your search or filter hides it';
-  if (section) where = ` under ${section}`;
-  else if (list === 'today' && task.due && task.due > today) where = ` to Tasks, due ${spokenDay(task.due)}`;
+  if (foldedSection) where = ` under ${foldedSection}`;
+  else if (!belongsHere && trailing) where = ` to Tasks, under ${TRAILING_TITLES[trailing]}`;
+  else if (!belongsHere && task.due) where = ` to Tasks, due ${dayInSentence(task.due, today, region)}`;
+  else if (!belongsHere) where = ` to Tasks: ${displayOf(task).warnings[0] ?? 'it has no due date'}`;
   if (toast) showToast({ ...toast, message: toast.message + where });
 }

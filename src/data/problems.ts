@@ -1,4 +1,5 @@
-import { FileError, type FileProblem, MAX_FILE_BYTES } from '../saving/files/fileAccess';
+import { logError } from '../lib/errorLog';
+import { type FileProblem, MAX_FILE_BYTES, asFileError } from '../saving/files/fileAccess';
 import { showToast } from '../ui/toast';
 
 const WORDS: Record<FileProblem, (file: string) => [cause: string, advice: string]> = {
@@ -19,18 +20,22 @@ const WORDS: Record<FileProblem, (file: string) => [cause: string, advice: strin
   ],
   notUtf8: (file) => [
     `${file} is not UTF-8 text`,
-    'It has another encoding, or holds zero bytes. Save it again from a text editor. It has not been changed.',
+    'It has another encoding, or a sync has filled it with zero bytes. Save it again from a text editor, or restore an earlier version. It has not been changed.',
   ],
+  noJournal: () => ['Plaindue’s own storage is full', 'Free some space on this device.'],
+  wholeFilesOnly: (file) => [`${file} could not be added to`, 'Try again.'],
   failed: (file) => [`${file} could not be read or written`, 'The storage may be full or read-only.'],
 };
-
-export const asFileError = (error: unknown) =>
-  error instanceof FileError ? error : new FileError('failed', undefined, error);
 
 export function explain(error: unknown): { cause: string; advice: string } {
   const { problem, fileName } = asFileError(error);
   const [cause, advice] = WORDS[problem](fileName);
   return { cause, advice };
+}
+
+export function showError(error: unknown): void {
+  const { cause, advice } = explain(error);
+  showToast({ message: `${cause}. ${advice}`, failure: true });
 }
 
 /** Turns an action on files into one that tells the user why it failed. */
@@ -39,8 +44,8 @@ export function withErrorToast<Args extends unknown[]>(action: (...args: Args) =
     try {
       await action(...args);
     } catch (error) {
-      const { cause, advice } = explain(error);
-      showToast({ message: `${cause}. ${advice}`, failure: true });
+      logError('an action on files', error);
+      showError(error);
     }
   };
 }

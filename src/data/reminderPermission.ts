@@ -1,11 +1,10 @@
 import { create } from 'zustand';
 import { reminders } from '../device/reminders';
-import type { Effect } from '../todotxt/commands/edits';
+import { logError } from '../lib/errorLog';
+import type { LineChange } from '../todotxt/commands/edits';
+import { parseLine } from '../todotxt/line/taskLine';
 import type { ReminderPermission } from '../todotxt/views/reminderScheduler';
-import { dismiss, useSettings } from './settings';
-
-export const REMINDER_OFFER = 'reminder offer';
-const ASKED_ONCE = 'reminder question';
+import { dismiss, useSettings } from './stored/settings';
 
 interface Permissions {
   /** Null until it has been looked up. */
@@ -16,8 +15,12 @@ interface Permissions {
 export const useReminderPermission = create<Permissions>(() => ({ permission: null, exactAlarms: true }));
 
 export async function lookUpPermission(): Promise<void> {
-  const exactAlarms = (await reminders.exactAlarms?.allowed()) ?? true;
-  useReminderPermission.setState({ permission: await reminders.permission(), exactAlarms });
+  try {
+    const exactAlarms = (await reminders.exactAlarms?.allowed()) ?? true;
+    useReminderPermission.setState({ permission: await reminders.permission(), exactAlarms });
+  } catch (error) {
+    logError('looking up the notification permission', error);
+  }
 }
 
 export async function turnRemindersOn(): Promise<void> {
@@ -26,12 +29,12 @@ export async function turnRemindersOn(): Promise<void> {
 }
 
 /** The first date or time that the user sets is the moment when the question makes sense. */
-export async function askIfFirstDate(effects: readonly Effect[]): Promise<void> {
-  const dated = effects.some(
-    ({ before, after }) => after?.due && (after.due !== before?.due || after.reminder !== before.reminder),
-  );
-  if (!dated || useSettings.getState().dismissed.includes(ASKED_ONCE)) return;
-  dismiss(ASKED_ONCE);
-  dismiss(REMINDER_OFFER);
+export async function askIfFirstDate(changes: readonly LineChange[]): Promise<void> {
+  const setsDate = (change: LineChange) => {
+    const [before, after] = [parseLine(change.before ?? ''), parseLine(change.after ?? '')];
+    return after.due && (after.due !== before.due || after.reminder !== before.reminder);
+  };
+  if (useSettings.getState().dismissed.includes('reminderPrompt') || !changes.some(setsDate)) return;
+  dismiss('reminderPrompt', 'reminderBanner');
   if ((await reminders.permission()) === 'unasked') await turnRemindersOn();
 }

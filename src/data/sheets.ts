@@ -2,7 +2,8 @@ import { type GestureResponderEvent, Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { input } from '../device/input';
 import type { LineEdit } from '../todotxt/line/lineEdits';
-import type { TabId } from './settings';
+import type { TabId } from '../todotxt/views/tabs';
+import { shieldTaps } from '../ui/underTheFinger';
 
 export type LineField = 'priority' | 'due' | 'start' | 'reminder' | 'repeat';
 
@@ -16,10 +17,37 @@ export interface Question {
   decline: string;
 }
 
+export interface TextPrompt {
+  title: string;
+  message?: string;
+  label: string;
+  initial: string;
+  submit: string;
+  /** Why the text will not do, or null if it will. */
+  faultOf(text: string): string | null;
+  onSubmit(text: string): void;
+}
+
+export interface FieldChoice {
+  field: LineField;
+  /** The line whose present value the picker shows. */
+  raw: string;
+  /** The task or tasks that it is for, where the screen does not show that. */
+  subject?: string;
+  /** A new due date moves only this occurrence of a repeat. */
+  postpones?: boolean;
+  onEdit(edit: LineEdit): void;
+  onNoDate?(): void;
+  onSkip?(): void;
+}
+
 export type Sheet =
-  | { kind: 'field'; field: LineField; raw: string; onEdit(edit: LineEdit): void }
+  | ({ kind: 'field' } & FieldChoice)
   | { kind: 'defaultReminder' }
-  | { kind: 'view'; list: TabId }
+  | { kind: 'names'; raws: readonly string[]; subject?: string; onEdit(edit: LineEdit): void }
+  | { kind: 'view'; tab: TabId; viewId?: string }
+  | { kind: 'viewsAndLists' | 'saveView'; viewId?: string }
+  | ({ kind: 'prompt' } & TextPrompt)
   | ({ kind: 'question' } & Question);
 
 export type Anchor = Pick<DOMRect, 'top' | 'bottom' | 'left' | 'right'>;
@@ -35,13 +63,18 @@ export const useSheets = create<Sheets>(() => ({ open: null }));
 export function openSheet(sheet: Sheet, press?: GestureResponderEvent, onClosed?: () => void): void {
   const anchor = press && input.hasMouse() ? press.currentTarget.getBoundingClientRect() : null;
   useSheets.setState({ open: { sheet, anchor, onClosed } });
+  shieldTaps();
   Keyboard.dismiss();
 }
 
 export function closeSheet(): void {
   const { open } = useSheets.getState();
+  if (!open) return;
   useSheets.setState({ open: null });
-  open?.onClosed?.();
+  shieldTaps();
+  open.onClosed?.();
 }
 
 export const ask = (question: Question) => openSheet({ kind: 'question', ...question });
+
+export const askForText = (prompt: TextPrompt) => openSheet({ kind: 'prompt', ...prompt });

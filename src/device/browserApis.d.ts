@@ -2,6 +2,10 @@
 
 interface Window {
   showDirectoryPicker?(options: { id: string; mode: 'readwrite' }): Promise<FileSystemDirectoryHandle>;
+  showOpenFilePicker?(options: {
+    id: string;
+    types: { accept: Record<string, string[]> }[];
+  }): Promise<FileSystemFileHandle[]>;
   FileSystemObserver?: new (onChange: () => void) => {
     observe(handle: FileSystemHandle): Promise<void>;
     disconnect(): void;

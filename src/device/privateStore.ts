@@ -1,13 +1,18 @@
 import { Directory, File } from 'expo-file-system';
+import { writeAsStringAsync } from 'expo-file-system/legacy';
 import { device } from '../../modules/plaindue-device';
+import { realTiming } from '../lib/timing';
 import type { PrivateStore } from '../saving/files/fileAccess';
 import { writeWholeFile } from './writeWholeFile';
+// The only write that expo-file-system makes off the JavaScript thread.
 
 // A move deletes its target first, so one temporary name could not tell a finished file from a cut-off
 // one. Text is written as PARTIAL, renamed to COMPLETE, and only then moved over the target.
-// Every step is synchronous, which keeps calls in order.
+// Every step of `write` is synchronous, which keeps calls in order.
 const PARTIAL = '~partial';
 const COMPLETE = '~complete';
+
+const LOCK_RETRY_MS = 50;
 
 let directoryUri: string | undefined;
 const directory = () => (directoryUri ??= device.privateDirectory());
@@ -18,14 +23,19 @@ function finishWrite(name: string) {
   if (complete.exists) complete.moveSync(fileNamed(name), { overwrite: true });
 }
 
-const claimed = new Set<string>();
+function promote(partial: File, name: string) {
+  partial.moveSync(fileNamed(name + COMPLETE));
+  finishWrite(name);
+}
+
+const beingWritten = new Set<string>();
 
 export const privateStore: PrivateStore = {
   async list() {
     const names = new Set<string>();
     for (const file of new Directory(directory()).list()) {
-      if (file.name.endsWith(PARTIAL)) file.delete();
-      else names.add(file.name.replace(COMPLETE, ''));
+      if (!file.name.endsWith(PARTIAL)) names.add(file.name.replace(COMPLETE, ''));
+      else if (!beingWritten.has(file.name)) file.delete();
     }
     return [...names];
   },
@@ -40,8 +50,14 @@ export const privateStore: PrivateStore = {
     finishWrite(name);
     const partial = fileNamed(name + PARTIAL);
     writeWholeFile(partial, new TextEncoder().encode(text));
-    partial.moveSync(fileNamed(name + COMPLETE));
-    finishWrite(name);
+    promote(partial, name);
+  },
+
+  async writeInBackground(name, text) {
+    const partial = fileNamed(name + PARTIAL);
+    beingWritten.add(name + PARTIAL);
+    await writeAsStringAsync(partial.uri, text).finally(() => beingWritten.delete(name + PARTIAL));
+    promote(partial, name);
   },
 
   async remove(name) {
@@ -49,15 +65,18 @@ export const privateStore: PrivateStore = {
     for (const file of [name, name + COMPLETE, name + PARTIAL].map(fileNamed)) if (file.exists) file.delete();
   },
 
+  // Claims are held natively, because the app and a background task can be two runtimes in one process.
   async claim(name) {
-    if (claimed.has(name)) return null;
-    claimed.add(name);
+    if (!device.claim(name)) return null;
     let held = true;
     return () => {
-      if (held) claimed.delete(name);
+      if (held) device.release(name);
       held = false;
     };
   },
 
-  exclusively: (job) => job(),
+  async exclusively(name, job) {
+    while (!device.claim(name)) await realTiming.sleep(LOCK_RETRY_MS);
+    return job().finally(() => device.release(name));
+  },
 };

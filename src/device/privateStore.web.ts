@@ -21,6 +21,12 @@ async function commit(name: string, change: (store: IDBObjectStore) => void) {
   localStorage.removeItem(STRANDED + name);
 }
 
+async function write(name: string, text: string) {
+  unfinished.set(name, text);
+  await commit(name, (store) => store.put(text, name));
+  if (unfinished.get(name) === text) unfinished.delete(name);
+}
+
 export const privateStore: PrivateStore = {
   async list() {
     const stranded = Object.keys(localStorage).filter((key) => key.startsWith(STRANDED));
@@ -31,11 +37,8 @@ export const privateStore: PrivateStore = {
 
   read: async (name) => localStorage.getItem(STRANDED + name) ?? (await get<string>(name, database)) ?? null,
 
-  async write(name, text) {
-    unfinished.set(name, text);
-    await commit(name, (store) => store.put(text, name));
-    if (unfinished.get(name) === text) unfinished.delete(name);
-  },
+  write,
+  writeInBackground: write,
 
   remove(name) {
     unfinished.delete(name);
@@ -49,5 +52,5 @@ export const privateStore: PrivateStore = {
       navigator.locks.request(`plaindue.${name}`, { ifAvailable: true }, hold).catch(reject);
     }),
 
-  exclusively: async (job) => navigator.locks.request('plaindue.files', job),
+  exclusively: async (name, job) => navigator.locks.request(`plaindue.${name}`, job),
 };

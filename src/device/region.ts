@@ -1,13 +1,13 @@
 import { reloadAppAsync } from 'expo';
 import { Weekday, getCalendars, getLocales } from 'expo-localization';
-import type { Region } from '../todotxt/display/labels';
+import { type Region, gregorianLocale } from '../todotxt/display/labels';
 
 export function readRegion(): Region {
   const [{ uses24hourClock, firstWeekday }] = getCalendars();
   return {
-    locale: getLocales()[0].languageTag,
+    locale: gregorianLocale(getLocales()[0].languageTag),
     hour12: uses24hourClock === null ? undefined : !uses24hourClock,
-    weekStartsOnMonday: firstWeekday === Weekday.MONDAY,
+    firstWeekday: (firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Region } from '../todotxt/display/labels';
+import { type Region, gregorianLocale } from '../todotxt/display/labels';
 
 type WithWeek = Intl.Locale & { getWeekInfo?(): { firstDay: number } };
 
@@ -8,7 +8,7 @@ export function readRegion(): Region {
   const locale = navigator.language.replace(/@.*/, '');
   const firstDay =
     (new Intl.Locale(locale) as WithWeek).getWeekInfo?.().firstDay ?? (locale === 'en-US' ? 7 : 1);
-  return { locale, weekStartsOnMonday: firstDay === 1 };
+  return { locale: gregorianLocale(locale), firstWeekday: firstDay % 7 };
 }
 
 /** A browser's clock follows the zone by itself. */

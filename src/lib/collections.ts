@@ -1,11 +1,12 @@
+export function addToGroup<K, V>(groups: Map<K, V[]>, key: K, value: V): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+}
+
 export function groupBy<K, V>(values: Iterable<V>, keyOf: (value: V) => K): Map<K, V[]> {
   const groups = new Map<K, V[]>();
-  for (const value of values) {
-    const key = keyOf(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
+  for (const value of values) addToGroup(groups, keyOf(value), value);
   return groups;
 }
 
@@ -36,7 +37,10 @@ export function memoizeWeak<K extends object, V>(compute: (key: K) => V): (key: 
   };
 }
 
-export function toggled(list: string[], item: string, same = (one: string, other: string) => one === other) {
+export const indexById = <T extends { id: number }>(items: readonly T[]) =>
+  new Map(items.map((item) => [item.id, item]));
+
+export function toggled<T>(list: readonly T[], item: T, same = (one: T, other: T) => one === other) {
   const rest = list.filter((other) => !same(item, other));
   return rest.length < list.length ? rest : [...list, item];
 }

@@ -2,6 +2,7 @@ export interface Timing {
   now(): Date;
   /** Returns the way to cancel. */
   after(milliseconds: number, run: () => void): () => void;
+  sleep(milliseconds: number): Promise<void>;
 }
 
 export const realTiming: Timing = {
@@ -10,4 +11,7 @@ export const realTiming: Timing = {
     const timer = setTimeout(run, milliseconds);
     return () => clearTimeout(timer);
   },
+  sleep: (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds)),
 };
+
+export const ONE_DAY_MS = 24 * 60 * 60 * 1000;

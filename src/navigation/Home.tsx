@@ -1,41 +1,58 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { showTaskWithKey, useEditing } from '../data/editing';
-import { useTaskList } from '../data/taskList';
-import { reminders } from '../device/reminders';
+import { type TabRoutes, navigationRef, showTab, showTaskWithKey } from '../data/navigation';
+import { dispatcher, openLists } from '../data/services';
+import { type ShortcutHandlers, useShortcuts } from '../data/shortcuts';
 import { TasksScreen } from '../screens/TasksScreen';
 import { TodayScreen } from '../screens/TodayScreen';
-import type { PageProps, TabRoutes } from '../screens/routes';
+import type { PageProps } from '../screens/routes';
 import { LAYOUT, useIsWide } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
-import { keyOfTask } from '../todotxt/line/taskKeys';
 import { Rail } from './Rail';
 import { sceneLayout } from './Scene';
 import { TabBar } from './TabBar';
 import { lazyScreen } from './lazyScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+const UpcomingScreen = lazyScreen((screens) => screens.UpcomingScreen);
 const ArchiveScreen = lazyScreen((screens) => screens.ArchiveScreen);
 const TaskDetail = lazyScreen((screens) => screens.TaskDetail);
 
 const rail = (props: BottomTabBarProps) => <Rail {...props} />;
 const bar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-/** The three tabs, with Task detail beside them or over them as the width allows. */
-export function Home({ navigation }: PageProps<'Home'>) {
+const TABS_IN_ORDER = ['Tasks', 'Today', 'Upcoming', 'Archive'] as const;
+
+const APP_SHORTCUTS: ShortcutHandlers = {
+  undo: () => dispatcher.undo(),
+  redo: () => dispatcher.redo(),
+  tab: (key) => showTab(TABS_IN_ORDER[Number(key) - 1] ?? 'Tasks'),
+  help: () => navigationRef.navigate('Help'),
+};
+
+/** The four tabs, with Task detail beside them where there is room. */
+export function Home({ route, navigation }: PageProps<'Home'>) {
   const { edge } = usePalette();
   const wide = useIsWide();
-  const loaded = useTaskList((state) => state.loaded);
-  const detailed = useEditing(({ editing }) => (editing?.place === 'detail' ? editing.task : null));
+  const taskKey = route.params?.task;
+  const setTaskKey = useCallback(
+    (task?: string) => navigation.setParams({ task, screen: undefined, params: undefined }),
+    [navigation],
+  );
+  useShortcuts(APP_SHORTCUTS);
 
   useEffect(() => {
-    if (!detailed) return;
-    if (!wide) navigation.navigate('Task', { key: keyOfTask(detailed, useTaskList.getState().tasks) });
-    else if (!navigation.isFocused()) navigation.popToTop();
-  }, [detailed, wide, navigation]);
+    if (!taskKey || wide) return;
+    showTaskWithKey(taskKey);
+    setTaskKey();
+  }, [taskKey, wide, setTaskKey]);
 
-  useEffect(() => (loaded ? reminders.onTap(showTaskWithKey) : undefined), [loaded]);
+  // The pane's task belongs to the list that it was opened in.
+  useEffect(
+    () => openLists.state.subscribe((now, before) => now.current !== before.current && setTaskKey()),
+    [setTaskKey],
+  );
 
   return (
     <View style={styles.panes}>
@@ -48,12 +65,13 @@ export function Home({ navigation }: PageProps<'Home'>) {
         >
           <Tabs.Screen name="Tasks" component={TasksScreen} />
           <Tabs.Screen name="Today" component={TodayScreen} />
+          <Tabs.Screen name="Upcoming" component={UpcomingScreen} />
           <Tabs.Screen name="Archive" component={ArchiveScreen} />
         </Tabs.Navigator>
       </View>
-      {wide && detailed && (
+      {wide && !!taskKey && (
         <View style={[styles.pane, { borderColor: edge }]}>
-          <TaskDetail key={detailed.id} kind="pane" />
+          <TaskDetail kind="pane" taskKey={taskKey} onKey={setTaskKey} onClose={() => setTaskKey()} />
         </View>
       )}
     </View>

@@ -2,14 +2,14 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { useScheme } from '../components/Themed';
-import { closeSheet } from '../data/sheets';
-import { useTaskList } from '../data/taskList';
-import type { StackRoutes } from '../screens/routes';
+import { useListStates } from '../data/listStates';
+import { type StackRoutes, navigationRef } from '../data/navigation';
 import { usePalette } from '../theme/usePalette';
 import { Home } from './Home';
 import { sceneLayout } from './Scene';
 import { lazyScreen } from './lazyScreen';
 import { linking } from './links';
+import { onNavigationReady, onRouteChange } from './routeEffects';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -19,6 +19,11 @@ const Settings = lazyScreen((screens) => screens.SettingsScreen);
 const Versions = lazyScreen((screens) => screens.VersionsScreen);
 const Version = lazyScreen((screens) => screens.VersionScreen);
 const External = lazyScreen((screens) => screens.ExternalScreen);
+
+const Changes = lazyScreen((screens) => screens.ChangesScreen);
+const Copies = lazyScreen((screens) => screens.CopiesScreen);
+const Lists = lazyScreen((screens) => screens.ListsScreen);
+const Help = lazyScreen((screens) => screens.HelpScreen);
 
 // In a browser a card would take the page below out of the layout, and a list without a size draws every row.
 const OPTIONS = {
@@ -30,16 +35,27 @@ const TITLE = { formatter: (_: unknown, route?: { name: string }) => `${route?.n
 export function Pages() {
   const { page } = usePalette();
   const dark = useScheme() === 'dark';
-  const hasFolder = useTaskList((state) => !!state.folder);
+  const hasList = useListStates(({ all }) => all.length > 0);
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } };
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={TITLE} onStateChange={closeSheet}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={TITLE}
+      onReady={onNavigationReady}
+      onStateChange={onRouteChange}
+    >
       <Stack.Navigator screenOptions={OPTIONS} screenLayout={sceneLayout}>
-        {hasFolder ? (
+        {hasList ? (
           <>
             <Stack.Screen name="Home" component={Home} />
             <Stack.Screen name="Task" component={Task} />
             <Stack.Screen name="Settings" component={Settings} />
+            <Stack.Screen name="Lists" component={Lists} />
+            <Stack.Screen name="Help" component={Help} />
+            <Stack.Screen name="Changes" component={Changes} />
+            <Stack.Screen name="Copies" component={Copies} />
             <Stack.Screen name="Versions" component={Versions} />
             <Stack.Screen name="Version" component={Version} />
             <Stack.Screen name="External" component={External} />

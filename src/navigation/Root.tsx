@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useGestureParts } from '../components/laterParts';
+import { useGestureParts } from '../components/lazyGestures';
+import { useBlockingError } from '../data/blocking';
 import { useSheets } from '../data/sheets';
-import { useReadFailure } from '../data/todoFile';
 import { hideSplash } from '../device/frame';
+import { input } from '../device/input';
+import { LAYOUT } from '../theme/layout';
+import { TapShield, holdLayout, shieldTaps } from '../ui/underTheFinger';
 import { Pages } from './Pages';
 import { HiddenWhen } from './Scene';
 import { lazyScreen, usePreloading } from './lazyScreen';
@@ -18,16 +21,19 @@ function Sheets() {
 
 /** The pages, and what can cover them. */
 export function Root() {
-  const failure = useReadFailure();
+  const failure = useBlockingError();
   const blocked = !!failure;
   usePreloading();
   useEffect(hideSplash, []);
   useEffect(() => {
-    if (blocked) Keyboard.dismiss();
+    if (!blocked) return;
+    Keyboard.dismiss();
+    shieldTaps();
+    return shieldTaps;
   }, [blocked]);
 
   return (
-    <>
+    <View style={LAYOUT.fill} {...input.onAnyTouch(holdLayout)}>
       <HiddenWhen hidden={blocked}>
         <Pages />
       </HiddenWhen>
@@ -37,6 +43,7 @@ export function Root() {
         </View>
       )}
       <Sheets />
-    </>
+      <TapShield />
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../theme/layout';
-import { InViewContext, useInView } from '../ui/Screen';
+import { InViewContext, useInView } from '../ui/inView';
 
 /** Hides what is out of view from the eye, the keyboard and assistive tools. It keeps its size, which lists need. */
 export function HiddenWhen({ hidden, children }: PropsWithChildren<{ hidden: boolean }>) {

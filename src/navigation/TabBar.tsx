@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
+import { useIsSelecting } from '../data/selection';
 import { Icon } from '../icons/Icon';
 import { usePalette } from '../theme/usePalette';
 import { Label } from '../ui/Label';
@@ -8,6 +9,8 @@ import { tabsOf } from './tabs';
 
 export function TabBar(props: BottomTabBarProps) {
   const { card, edge } = usePalette();
+  // The selection's own bar takes its place.
+  if (useIsSelecting()) return null;
   return (
     <View
       role="tablist"

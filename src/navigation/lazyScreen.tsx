@@ -1,6 +1,7 @@
 import { type ComponentType, createElement, useEffect } from 'react';
-import { preloadCalendarPart, preloadGestureParts } from '../components/laterParts';
-import { useTaskList } from '../data/taskList';
+import { preloadGestureParts } from '../components/lazyGestures';
+import { preloadCalendarPart } from '../components/pickers/lazyCalendar';
+import { useIsLoaded } from '../data/listStates';
 import type * as LaterScreens from '../screens/lazyScreens';
 import { lazyModule } from '../ui/lazyModule';
 
@@ -23,7 +24,7 @@ const PRELOADS = [
 
 /** Once the first rows are drawn, fetches the rest before anyone asks for it. */
 export function usePreloading(): void {
-  const loaded = useTaskList((state) => state.loaded);
+  const loaded = useIsLoaded();
   useEffect(() => {
     const timers = loaded ? PRELOADS.map(([preload, delay]) => setTimeout(preload, delay)) : [];
     return () => timers.forEach(clearTimeout);

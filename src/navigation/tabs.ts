@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { ArchiveIcon, ListTodoIcon, SunIcon } from '../icons/glyphs';
-import type { TabRoutes } from '../screens/routes';
+import type { TabRoutes } from '../data/navigation';
+import { ArchiveIcon, CalendarDaysIcon, ListTodoIcon, SunIcon } from '../icons/glyphs';
 
-const ICONS = { Tasks: ListTodoIcon, Today: SunIcon, Archive: ArchiveIcon };
+const ICONS = { Tasks: ListTodoIcon, Today: SunIcon, Upcoming: CalendarDaysIcon, Archive: ArchiveIcon };
 
 /** What the tab bar and the rail both draw. */
 export const tabsOf = ({ state, navigation }: BottomTabBarProps) =>
@@ -13,7 +13,7 @@ export const tabsOf = ({ state, navigation }: BottomTabBarProps) =>
       role: 'tab',
       'aria-label': name,
       'aria-selected': selected,
-      onPress: () => navigation.navigate(name),
+      onPress: () => navigation.navigate(name, route.params),
     } as const;
     return { name, icon: ICONS[name], selected, control };
   });

@@ -1,106 +1,165 @@
 /** What becomes of a writer's state when todo.txt turns out to hold something new. */
-import { subtract, multisetMatcher } from '../lib/collections';
-import { type Edit, type Effect, applyEdits } from '../todotxt/commands/edits';
-import { type TaskLine, rawsOf } from '../todotxt/line/taskLine';
-import { formatOf } from './files/fileText';
-import { align } from './merge/align';
-import { eachDifference } from './merge/changes';
-import { merge } from './merge/merge';
-import { keyIgnoringTokens } from './merge/sameTask';
-import { type WriterState, joinNotices } from './writerState';
-
-const ONE_DAY_MS = 24 * 60 * 60 * 1000;
-
-// So that a huge import does not weigh on every edit for a day.
-const MOST_NOTED = 1000;
-
-const isRecent = (time: number | undefined, now: Date) =>
-  time !== undefined && now.getTime() - time < ONE_DAY_MS;
-
-/** Notes the tasks that were added, follows them when they are reworded, and forgets the old ones. */
-export function noteAdded(addedAt: WriterState['addedAt'], effects: readonly Effect[], now: Date) {
-  const noted = effects.slice(-MOST_NOTED).flatMap(({ before, after }): [string, number][] => {
-    const time = before ? addedAt[keyIgnoringTokens(before)] : now.getTime();
-    return after && time && addedAt[keyIgnoringTokens(after)] !== time
-      ? [[keyIgnoringTokens(after), time]]
-      : [];
-  });
-  if (!noted.length) return addedAt;
-  return Object.fromEntries(
-    [...Object.entries(addedAt), ...noted].filter(([, time]) => isRecent(time, now)).slice(-MOST_NOTED),
-  );
-}
+import { multisetMatcher } from '../lib/collections';
+import { logged } from '../lib/errorLog';
+import { runWithPauses } from '../lib/slices';
+import { hashOf } from '../lib/text';
+import { outcomeFor } from '../todotxt/commands/command';
+import { ARCHIVE, type Edit, type LineChange, applyEdits, refOf } from '../todotxt/commands/edits';
+import { keepsAllWords } from '../todotxt/line/likeness';
+import { type TaskLine, parseLines, rawsOf } from '../todotxt/line/taskLine';
+import { wordStart } from '../todotxt/line/tokens';
+import { watchArchive, withReturned } from './archiveWatch';
+import { formatOf, linesOf } from './files/fileText';
+import { type VersionReason, keepVersion } from './journal/versions';
+import { type Alignment, align, alignInSlices } from './merge/align';
+import { eachDifference, lineChangesBetween } from './merge/changes';
+import { type LostChange, findLostChanges } from './merge/lostChanges';
+import { hintsFor, mergeAligned, ourWork } from './merge/merge';
+import type { WriterContext } from './writerContext';
+import { type WriterState, joinNotices, noticesAfter, stillLeaving } from './writerState';
 
 /**
- * After a write in doubt, the file may stem from the text before it or after it. Each line of the write
+ * After an unconfirmed write, the file may stem from the text before it or after it. Each line of the write
  * that shows in the file counts as saved, so that it is not added twice. The others are still owed.
  */
-function provenBase({ base, sent }: WriterState, raws: readonly string[]): readonly TaskLine[] {
-  if (!sent) return base.lines;
-  const found = new Map(align(sent.lines, raws).lines.map((line) => [line.id, line]));
+function provenBase(
+  { base, unconfirmedWrite }: WriterState,
+  raws: readonly string[],
+  archived: readonly TaskLine[],
+): readonly TaskLine[] {
+  if (!unconfirmedWrite) return base.lines;
+  const { edited, gone } = align(unconfirmedWrite.lines, raws, { archived });
   const proven: Edit[] = [];
   let joined = 0;
-  eachDifference(base.lines, sent.lines, (index, was, now) => {
-    const line = now && found.get(now.id);
-    if (!now || !line) return;
-    if (was ? line === now : keyIgnoringTokens(line) === keyIgnoringTokens(now)) {
+  eachDifference(base.lines, unconfirmedWrite.lines, (index, was, now) => {
+    if (!now) return;
+    const { archivedAs, impliedTick, lookalike } = gone.get(now.id) ?? {};
+    const isIntact = !gone.has(now.id) && !edited.has(now.id);
+    const leftTrace =
+      !gone.has(now.id) || archivedAs || impliedTick || (lookalike && keepsAllWords(now, lookalike));
+    if (was ? isIntact : leftTrace)
       proven.push({ id: now.id, raw: now.raw, at: was ? undefined : index + joined++ });
-    }
   });
-  return applyEdits(base.lines, proven).lines;
+  return proven.length ? applyEdits(base.lines, proven).lines : base.lines;
 }
 
-/** The removed lines that the user is likely to miss. */
-function worthOffering(state: WriterState, removed: TaskLine[], archived: readonly TaskLine[], now: Date) {
-  const isLeaving = multisetMatcher([...state.pendingUnarchive, ...(state.doneMove?.remove ?? [])]);
-  const wasArchived = multisetMatcher(archived.filter(({ raw }) => !isLeaving(raw)).map(keyIgnoringTokens));
-  const lost = removed.filter((line) => !wasArchived(keyIgnoringTokens(line)));
-  const countOpen = (lines: readonly TaskLine[]) => lines.filter(({ completed }) => !completed).length;
-  // After a write in doubt, it may be our own write that cut them off.
-  if (!lost.length || state.sent || countOpen(lost) * 2 > countOpen(state.base.lines)) return lost;
-  return lost.filter((line) => isRecent(state.addedAt[keyIgnoringTokens(line)], now));
+/** Lines that they edited while we moved them out. These stay in the list, so they have to leave the other file again. */
+function calledBack(state: WriterState, { edited }: Alignment): WriterState['pendingRemovals'] {
+  if (!state.leaving) return [];
+  const { destination } = state.leaving;
+  // The mere start of a line is what a cut-off write leaves, and no reason to give up the whole one.
+  const raws = [...edited.values()]
+    .filter(({ was, now }) => !was.raw.startsWith(now.raw))
+    .map(({ was }) => was.raw);
+  return raws.filter(multisetMatcher(stillLeaving(state))).map((raw) => ({ destination, raw }));
 }
 
-/** Lines that they edited while we archived them. These stay in the list, so they have to leave done.txt again. */
-function revived({ archiving, pendingUnarchive, base }: WriterState, fresh: readonly TaskLine[]): string[] {
-  if (!archiving.length) return [];
-  const edits = new Map(fresh.map((line) => [line.id, line]));
-  const wasEdited = (line: TaskLine) => {
-    const edit = edits.get(line.id);
-    // The mere start of a line is what a cut-off write leaves, and no reason to give up the whole one.
-    return edit && keyIgnoringTokens(edit) === keyIgnoringTokens(line) && !line.raw.startsWith(edit.raw);
-  };
-  return rawsOf(base.lines.filter(wasEdited)).filter(multisetMatcher(subtract(archiving, pendingUnarchive)));
+/** A write can be cut off inside a line, and what is left of that line may then be edited elsewhere. */
+function cutOffLine(written: readonly TaskLine[], raws: readonly string[]): LostChange[] {
+  const { edited, gone } = align(written, raws);
+  const last = written.findLast(({ id }) => !gone.has(id) || gone.get(id)?.lookalike);
+  const rest = last && (edited.get(last.id)?.now ?? gone.get(last.id)?.lookalike);
+  if (!rest || rest.raw.includes(last.raw.slice(wordStart(last.raw, last.raw.length)))) return [];
+  return [{ raw: last.raw, base: rest.raw, lookalike: refOf(rest) }];
 }
 
-interface Outside {
-  text: string;
-  raws: readonly string[];
-  /** The last lines of done.txt. */
-  archived: readonly TaskLine[];
+const countOpen = (lines: readonly TaskLine[]) =>
+  lines.reduce((count, { completed }) => count + Number(!completed), 0);
+
+function describeChanges(
+  from: readonly TaskLine[],
+  to: readonly TaskLine[],
+  { gone }: Alignment,
+): LineChange[] {
+  const changes = lineChangesBetween(from, to);
+  for (const change of changes) {
+    const { archivedAs, impliedTick, lookalike } = (change.after === null && gone.get(change.id)) || {};
+    const done = archivedAs ?? impliedTick;
+    if (done) change.movedTo = { destination: ARCHIVE, raw: done.raw };
+    if (lookalike) change.lookalike = refOf(lookalike);
+  }
+  return changes;
 }
 
-export function applyExternalChange(state: WriterState, { text, raws, archived }: Outside, now: Date) {
-  const { lines, theirs, conflicts } = merge(provenBase(state, raws), state.lines, raws, archived);
+/** Whether every known line is still there, as when lines were only added at the end. */
+const onlyGrew = (known: readonly TaskLine[], raws: readonly string[]) =>
+  known.every(({ raw }, index) => raw === raws[index]);
 
-  // An edit to a line that our own write may have cut off is no proof that the line is safe.
-  const doubtful = state.sent?.lines.filter(({ id }) => theirs.edited.has(id)) ?? [];
-  const gone = new Set([...theirs.gone, ...doubtful].map(({ id }) => id));
-  const surviving = new Set(gone.size ? lines.filter(({ id }) => gone.has(id)) : []);
-  const removed = gone.size ? state.lines.filter((line) => gone.has(line.id) && !surviving.has(line)) : [];
-  const vanished = rawsOf(worthOffering(state, removed, archived, now));
+export async function applyExternalChange(context: WriterContext, text: string): Promise<void> {
+  const { store, timing, history } = context.deps;
+  const raws = linesOf(text);
+  const { unconfirmedWrite, base } = context.state;
+  const earlier = unconfirmedWrite ?? base;
+  if (!onlyGrew(earlier.lines, raws)) await watchArchive(context).catch(logged('reading the archive'));
+  if (earlier.text !== null) await history.load();
 
-  let { notices } = state;
-  if (notices.vanished.length)
-    notices = { ...notices, vanished: subtract(notices.vanished, rawsOf(theirs.fresh)) };
-  if (conflicts.length || vanished.length) notices = joinNotices(notices, { conflicts, vanished });
+  const archived = parseLines(context.state.archive.unexplained.map(({ raw }) => raw));
+  const known = provenBase(context.state, raws, archived);
+  const hints = hintsFor(ourWork(known, context.state.lines), archived, context.lastDaysHistory());
+  const theirs = await runWithPauses(alignInSlices(known, raws, hints), timing);
 
-  const pendingUnarchive = state.pendingUnarchive.concat(revived(state, theirs.fresh));
-  const base = { text, format: formatOf(text, state.base.format), lines: theirs.lines };
-  return {
-    state: { ...state, base, sent: null, lines, notices, pendingUnarchive },
-    /** How many known lines the file no longer has as they were. */
-    displaced: theirs.gone.length + theirs.edited.size,
-    offered: vanished.length,
-  };
+  // A version that cannot be kept is no reason to hold up the user's own file.
+  const keep = (version: string, reason: VersionReason) =>
+    keepVersion(store, version, reason, timing.now()).catch(logged('keeping a version'));
+  const displaced = theirs.gone.size + theirs.edited.size;
+  const version = displaced && earlier.text ? await keep(earlier.text, 'outside') : null;
+  const hasToMerge = () =>
+    earlier.text !== null && context.state.lines !== base.lines && displaced + theirs.added.length > 0;
+  const external = hasToMerge() ? await keep(text, 'merge') : null;
+
+  // Nothing waits from here on, so the user's edits of the meantime are all in `state`.
+  const { state } = context;
+  const work = ourWork(known, state.lines);
+  const { lines, disputes, overruled } = mergeAligned(work, state.lines, theirs, archived);
+  const changes = earlier.text === null ? [] : describeChanges(state.lines, lines, theirs);
+
+  const departures = [...theirs.gone.values()];
+  const removed = departures
+    .filter(({ archivedAs, impliedTick, lookalike }) => !archivedAs && !impliedTick && !lookalike)
+    .map(({ was }) => was);
+  // After a write that may have been cut off, it can be that write which removed them.
+  const mayBeCutOff = !!unconfirmedWrite && !context.files.todo.folder.atomic;
+  const offerAll = mayBeCutOff || countOpen(removed) * 2 > countOpen(known);
+  const lostChanges = findLostChanges(theirs, {
+    recent: context.lastDaysHistory(),
+    isUnsaved: (id) => work.changed.has(id),
+    offerAll,
+  });
+
+  if (mayBeCutOff)
+    lostChanges.push(
+      ...cutOffLine(unconfirmedWrite.lines, raws).filter(
+        ({ raw }) => !lostChanges.some((lost) => lost.raw === raw),
+      ),
+    );
+
+  let notices = noticesAfter(state.notices, changes, false);
+  if (external || disputes.length || lostChanges.length)
+    notices = joinNotices(notices, { external, disputes, lostChanges });
+
+  const explained = departures.flatMap(({ archivedAs }) => archivedAs?.raw ?? []);
+  const isExplained = multisetMatcher(explained);
+  const archive = withReturned(
+    state.archive,
+    earlier.text === null ? [] : rawsOf(theirs.added.filter(({ completed }) => completed)),
+  );
+
+  if (changes.length || overruled.length) {
+    const outcome = {
+      ...outcomeFor('external', [{ raw: changes[0]?.after ?? changes[0]?.before ?? overruled[0]! }]),
+      count: changes.length,
+    };
+    context.record({ outcome, changes, overruled, version: version ?? undefined });
+  }
+  context.update({
+    base: { text, format: formatOf(text, base.format), lines: theirs.lines },
+    unconfirmedWrite: null,
+    overtakenWrite: unconfirmedWrite && known === base.lines ? hashOf(unconfirmedWrite.text) : null,
+    lines,
+    notices,
+    pendingRemovals: state.pendingRemovals.concat(calledBack(state, theirs)),
+    archive: explained.length
+      ? { ...archive, unexplained: archive.unexplained.filter(({ raw }) => !isExplained(raw)) }
+      : archive,
+  });
 }

@@ -1,64 +1,114 @@
-import { subtract, multisetMatcher } from '../lib/collections';
-import { type Edit, type Effect, applyEdits, reversal } from '../todotxt/commands/edits';
-import { archiveCompleted, saveBoth } from './archiving';
-import { noteAdded } from './externalChange';
-import type { Bytes, Folder } from './files/fileAccess';
-import type { FileKind } from './files/taskFile';
+import pLimit from 'p-limit';
+import { multisetMatcher } from '../lib/collections';
+import { logged } from '../lib/errorLog';
+import { type CommandResult, outcomeFor } from '../todotxt/commands/command';
+import { type Destination, addition, applyEdits } from '../todotxt/commands/edits';
+import type { ChangeSource, HistoryEntry } from '../todotxt/commands/historyEntry';
+import { type Day, dayOf } from '../todotxt/dates/days';
+import { type TaskLine, isCompleted } from '../todotxt/line/taskLine';
+import { watchArchive, withReturned } from './archiveWatch';
+import type { LineMove } from './files/archiveFile';
+import { type Bytes, FileError } from './files/fileAccess';
+import { isText } from './files/fileText';
+import type { FileKind } from './files/listNames';
 import { Journal } from './journal/journal';
-import { keepDailyVersion } from './journal/versions';
-import { Ledger, type WriterDeps } from './ledger';
-import { changesBetween, onTheirOwn } from './merge/changes';
+import { withTaskIds } from './journal/journalSchema';
+import { keepDailyVersion, keepDamagedVersion } from './journal/versions';
 import { readTodo } from './reading';
-import { FRESH_STATE, type Notices, type WriterState, hasUnsavedWork, joinNotices } from './writerState';
+import { saveAll, transferLines } from './transfer';
+import { type ChangeLog, WriterContext, type WriterDeps, type WriterFiles } from './writerContext';
+import {
+  FRESH_STATE,
+  type Notices,
+  type WriterState,
+  hasUnsavedWork,
+  joinNotices,
+  noticesAfter,
+  snapshotOf,
+  stillLeaving,
+} from './writerState';
+
+const MOST_TOKENS_KEPT = 50;
 
 /**
- * The one way to the files. Edits apply at once, in memory and in the journal. Reads and writes wait their
+ * The one way to a list's files. Edits apply at once, in memory and in the journal. Reads and writes wait their
  * turn in one queue, and reject with a `FileError`.
  */
 export class TodoWriter {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = pLimit(1);
+  private dailyVersionOn: Day | null = null;
 
-  private constructor(private ledger: Ledger) {}
+  private constructor(private readonly context: WriterContext) {}
 
   /** Carries on from where a writer that is gone left off, if there is one. */
-  static async open(folder: Folder, around: WriterDeps): Promise<TodoWriter> {
-    const left = await Journal.adopt(around.store);
-    const journal = left?.journal ?? (await Journal.begin(around.store));
-    const ledger = new Ledger(folder, around, journal, left?.state ?? FRESH_STATE);
-    ledger.todo.hadContent = !!ledger.state.base.text;
-    return new TodoWriter(ledger);
+  static async open(files: WriterFiles, deps: WriterDeps): Promise<TodoWriter> {
+    const left = await Journal.adopt(deps.store);
+    const journal = left?.journal ?? (await Journal.begin(deps.store));
+    return new TodoWriter(new WriterContext(files, deps, journal, left?.state ?? FRESH_STATE));
   }
 
   get state(): WriterState {
-    return this.ledger.state;
+    return this.context.state;
   }
 
-  edit(edits: readonly Edit[]): Effect[] {
-    const { archivedHere, around, state } = this.ledger;
-    const { lines, effects } = applyEdits(state.lines, edits);
-    if (!effects.length) return effects;
-    const isOnItsWay = multisetMatcher(
-      state.doneMove ? subtract(state.archiving, state.pendingUnarchive) : [],
+  get isJournaled(): boolean {
+    return this.context.isJournaled;
+  }
+
+  /** No two live writers share one, and it lasts across restarts. */
+  get journalId(): string {
+    return this.context.journal.id;
+  }
+
+  /** Null if nothing changed. A `token` is journalled with the edits, so that `state.tokens` can tell a repeat. */
+  apply(
+    { edits, outcome, disputes, overruled }: CommandResult,
+    source?: ChangeSource,
+    token?: string,
+  ): HistoryEntry | null {
+    const { state } = this;
+    const { lines, changes } = applyEdits(state.lines, edits);
+    if (!changes.length && !overruled?.length) return null;
+    const entry = this.context.record({ outcome, source, changes, overruled });
+
+    // A line that is edited on its way out stays here, so the other file has to give it up.
+    const isOnItsWay = multisetMatcher(state.transfer ? stillLeaving(state) : []);
+    const returning = changes.flatMap(({ before, returnsFrom }) =>
+      state.leaving && before !== null && isOnItsWay(before)
+        ? { destination: state.leaving.destination, raw: before }
+        : (returnsFrom ?? []),
     );
-    const returning = effects.flatMap(({ id, before }) => {
-      const archivedAs = before ? isOnItsWay(before.raw) && before.raw : archivedHere.get(id);
-      archivedHere.delete(id);
-      return archivedAs || [];
-    });
-    this.ledger.update({
+    const isRecovery = ['restored', 'broughtBack', 'merged'].includes(outcome.kind);
+    const notices = noticesAfter(state.notices, changes, true);
+    this.context.update({
       lines,
-      pendingUnarchive: state.pendingUnarchive.concat(returning),
-      addedAt: noteAdded(state.addedAt, effects, around.timing.now()),
+      tokens: token ? [...state.tokens, token].slice(-MOST_TOKENS_KEPT) : state.tokens,
+      pendingRemovals: state.pendingRemovals.concat(returning),
+      archive: withReturned(
+        state.archive,
+        isRecovery ? changes.flatMap(({ after }) => (after && isCompleted(after) ? after : [])) : [],
+      ),
+      notices: disputes?.length ? joinNotices(notices, { disputes }) : notices,
     });
-    return effects;
+    return entry;
   }
 
-  reversalOf(effects: readonly Effect[]) {
-    return reversal(effects, this.state.lines, this.ledger.archivedHere);
+  /** This list's half of a move between lists. A repeat with the same token changes nothing. */
+  async receive({ add, remove }: LineMove, token: string): Promise<void> {
+    await this.save();
+    if (!this.state.tokens.includes(token)) {
+      const isRemoved = multisetMatcher(remove);
+      const removed = [...this.state.lines].reverse().filter(({ raw }) => isRemoved(raw));
+      const added = add.map(addition);
+      const edits = [...removed.map(({ id }) => ({ id, raw: null })), ...added];
+
+      this.apply({ edits, outcome: outcomeFor('received', [...added, ...removed]) }, undefined, token);
+    }
+    await this.save();
   }
 
   changeNotices(change: Partial<Notices>): void {
-    this.ledger.update({ notices: { ...this.state.notices, ...change } });
+    this.context.update({ notices: { ...this.state.notices, ...change } });
   }
 
   /** Reads todo.txt and takes in what changed. Writes nothing to the folder. */
@@ -66,58 +116,104 @@ export class TodoWriter {
     await this.enqueue(readTodo);
   }
 
+  /** Likewise for the end of done.txt. */
+  async refreshArchive(): Promise<void> {
+    await this.enqueue(watchArchive);
+  }
+
   /** Writes whatever is owed, by writers that are gone too. With nothing owed, the folder is left alone. */
   save(): Promise<void> {
-    return this.alone(async (ledger) => {
-      const { text } = ledger.state.base;
-      if (text) await keepDailyVersion(ledger.around.store, text, ledger.around.timing.now()).catch(() => {});
-      if (hasUnsavedWork(ledger.state)) await saveBoth(ledger);
-      await saveOrphans(ledger);
+    return this.withFileLock(async (context) => {
+      const { store, timing } = context.deps;
+      const { text } = context.state.base;
+      if (text && this.dailyVersionOn !== dayOf(timing.now())) {
+        this.dailyVersionOn = await keepDailyVersion(store, text, timing.now()).catch(
+          logged('keeping a version'),
+        );
+      }
+      if (hasUnsavedWork(context.state)) await saveAll(context);
+      await saveOrphans(context);
     });
   }
 
-  /** Moves every completed line to done.txt, and answers how many. */
-  archive(): Promise<number> {
-    return this.alone(archiveCompleted);
+  /** Moves lines to the archive or another list. Their removal from todo.txt is then an unsaved edit. */
+  transfer(destination: Destination, isChosen: (line: TaskLine) => boolean): Promise<HistoryEntry | null> {
+    return this.withFileLock((context) => transferLines(context, destination, isChosen));
   }
 
   /** A file's name and exact bytes. */
   read(kind: FileKind): Promise<{ name: string; bytes: Bytes | null }> {
-    return this.enqueue(async (ledger) => ({ bytes: await ledger[kind].read(), name: ledger[kind].name }));
+    return this.enqueue(async ({ files }) => ({
+      bytes: await files[kind].read(0, () => true),
+      name: files[kind].name,
+    }));
   }
 
-  /** Unsaved edits come along. Another list is not held against ours, so nothing counts as removed. */
-  moveTo(folder: Folder, list: 'same' | 'another'): Promise<void> {
-    return this.enqueue(async ({ around, journal, state }) => {
-      this.ledger = new Ledger(folder, around, journal, state);
-      if (list === 'same') return;
-      const { from, to } = onTheirOwn(changesBetween(state.base.lines, state.lines));
-      const base = { ...FRESH_STATE.base, lines: from };
-      await this.ledger.update({ ...FRESH_STATE, base, lines: to, doneMove: state.doneMove });
+  /** For the same list, found in another place. Its unsaved edits come along. */
+  relocate(files: WriterFiles): Promise<void> {
+    return this.enqueue(async (context) => void (context.files = files));
+  }
+
+  /** Writes the list as it is shown over a file that cannot be read as text, after keeping that file's bytes. */
+  replaceDamagedFile(): Promise<void> {
+    return this.withFileLock(async (context) => {
+      const { todo } = context.files;
+      const found = await todo.read();
+      if (!found || isText(found)) return;
+      await keepDamagedVersion(context.deps.store, found, context.deps.timing.now()).catch(
+        (error: unknown) => {
+          throw new FileError('noJournal', todo.name, error);
+        },
+      );
+      const unconfirmedWrite = snapshotOf(context.state.lines, context.state.base.format);
+      await context.updateBeforeWriting({ unconfirmedWrite }, todo);
+      await todo.write(todo.bytesOf(unconfirmedWrite.text), found);
     });
   }
 
-  private enqueue<T>(job: (ledger: Ledger) => Promise<T>): Promise<T> {
-    const turn = this.queue.then(() => job(this.ledger));
-    this.queue = turn.catch(() => {});
-    return turn;
+  /** Leaves the journal to the next writer, once the queue is empty. */
+  close(): Promise<void> {
+    return this.enqueue(async ({ journal }) => journal.release());
   }
 
-  private alone<T>(job: (ledger: Ledger) => Promise<T>): Promise<T> {
-    return this.enqueue((ledger) => ledger.around.store.exclusively(() => job(ledger)));
+  private enqueue<T>(job: (context: WriterContext) => Promise<T>): Promise<T> {
+    return this.queue(job, this.context);
+  }
+
+  private withFileLock<T>(job: (context: WriterContext) => Promise<T>): Promise<T> {
+    return this.enqueue((context) => context.deps.store.exclusively('files', () => job(context)));
   }
 }
 
-async function saveOrphans(ledger: Ledger) {
-  const { store, timing } = ledger.around;
-  for (let left; (left = await Journal.adopt(store));) {
+/** Saves the journals that closed tabs have left, and takes over what they had yet to tell the user. */
+async function saveOrphans(context: WriterContext) {
+  // Their changes are in the stored history already, and this writer records them as it reads them.
+  const history: ChangeLog = {
+    entries: [],
+    load: async () => {},
+    record: (entry) => ({ ...entry, time: 0 }),
+  };
+  for (let left; (left = await Journal.adopt(context.deps.store));) {
     try {
-      const orphan = new Ledger(ledger.folder, { store, timing }, left.journal, left.state);
+      const orphan = new WriterContext(
+        context.files,
+        { ...context.deps, history, onChange: undefined },
+        left.journal,
+        left.state,
+      );
       if (hasUnsavedWork(orphan.state)) {
-        await saveBoth(orphan);
-        await readTodo(ledger);
+        await saveAll(orphan);
+        await readTodo(context);
       }
-      await ledger.update({ notices: joinNotices(ledger.state.notices, orphan.state.notices) });
+      const { lines, notices, tokens } = context.state;
+      const theirs = withTaskIds(
+        orphan.state.notices,
+        ({ raw }) => lines.find((line) => line.raw === raw)?.id,
+      );
+      await context.update({
+        notices: joinNotices(notices, theirs),
+        tokens: tokens.concat(orphan.state.tokens),
+      });
       await left.journal.erase();
     } finally {
       left.journal.release();

@@ -2,48 +2,58 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../components/Chip';
 import { Reading } from '../components/Reading';
-import { Ring } from '../components/Ring';
 import { CardList } from '../components/list/CardList';
 import { ROW, TaskBody } from '../components/list/TaskBody';
 import { listItems } from '../components/list/listItems';
+import { archiveCompleted } from '../data/actions/taskActions';
+import { useArranged } from '../data/arrangedTasks';
 import { useCalendar } from '../data/calendar';
-import { useArchive } from '../data/otherFiles';
-import { archiveNow } from '../data/taskActions';
-import { useTaskList } from '../data/taskList';
-import { ArchiveIcon } from '../icons/glyphs';
+import { useArchive } from '../data/fileQueries';
+import { currentList } from '../data/listStates';
+import { dispatcher } from '../data/services';
+import { useSettings } from '../data/stored/settings';
+import { setSearch, useSearch } from '../data/tabView';
+import { Icon } from '../icons/Icon';
+import { ArchiveIcon, CheckIcon, SearchXIcon } from '../icons/glyphs';
 import { toggled } from '../lib/collections';
 import { GUTTER } from '../theme/layout';
+import { addAgain } from '../todotxt/commands/editing';
 import { dayHeading } from '../todotxt/display/labels';
 import { parseLine } from '../todotxt/line/taskLine';
-import { type ArchivedLine, archiveSections } from '../todotxt/views/archiveDays';
-import { search } from '../todotxt/views/matching';
-import { Button } from '../ui/Button';
+import { type ArchivedLine, archiveSections, findArchived } from '../todotxt/views/archiveDays';
+import { Button, TextButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen, useInView } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
 import { SectionTitle } from '../ui/SectionTitle';
 import { useAfterPaint } from '../ui/afterPaint';
-import { NoMatches } from './list/NoMatches';
-import { SaveFailure } from './list/Notices';
+import { useInView, useWhileInView } from '../ui/inView';
+import { StatusBanner } from './list/Banners';
+import { nothingMatches } from './list/NoMatches';
+import { QueryTerms } from './list/QueryTerms';
 import { TabHeader } from './list/TabHeader';
 
 const ArchivedRow = memo(function ArchivedRow({ raw }: { raw: string }) {
+  const onAddAgain = () =>
+    dispatcher.dispatch(currentList(), addAgain(raw, useSettings.getState().addCreationDate));
   return (
     <View style={ROW.row}>
+      {/* A bare tick, since a ring would invite a tap. */}
       <View style={ROW.ring}>
-        <Ring completed priority={null} />
+        <Icon glyph={CheckIcon} tone="done" />
       </View>
-      <TaskBody archived task={parseLine(raw, 0)} />
+      <TaskBody task={parseLine(raw, 0)} />
+      <TextButton small label="Add again" onPress={onAddAgain} style={styles.again} />
     </View>
   );
 });
 
-function Days({ lines }: { lines: readonly ArchivedLine[] }) {
+function Days({ lines, searching }: { lines: readonly ArchivedLine[]; searching: boolean }) {
   const { today, region } = useCalendar();
   const [folded, setFolded] = useState<string[]>([]);
   const sections = archiveSections(lines);
   return (
     <CardList
-      items={listItems(sections, (key) => folded.includes(key))}
+      items={listItems(sections, (key) => !searching && folded.includes(key))}
       arrangement={lines}
       renderLine={({ raw }) => <ArchivedRow raw={raw} />}
       renderTitle={({ key, title, lines: { length } }) => (
@@ -51,7 +61,7 @@ function Days({ lines }: { lines: readonly ArchivedLine[] }) {
           title={key ? dayHeading(key, today, region) : title}
           count={length}
           folded={folded.includes(key)}
-          onFold={() => setFolded(toggled(folded, key))}
+          onFold={searching ? undefined : () => setFolded(toggled(folded, key))}
         />
       )}
     />
@@ -60,16 +70,22 @@ function Days({ lines }: { lines: readonly ArchivedLine[] }) {
 
 export function ArchiveScreen() {
   const { data, error } = useArchive(useInView());
-  const tasks = useTaskList((state) => state.arranged);
-  const [typed, setTyped] = useState('');
-  const query = useAfterPaint(typed.trim());
+  const tasks = useWhileInView(useArranged(({ current }) => current));
+  const today = useCalendar((calendar) => calendar.today);
+  const typed = useSearch(({ archive }) => archive);
+  const query = useAfterPaint(typed?.trim() ?? '');
   const waiting = tasks.filter(({ completed }) => completed).length;
-  const found = data && search(data.lines, query);
+  const found = data && findArchived(data, query, today);
 
   let body = <Reading error={error} />;
   if (found && !error) {
-    if (found.length) body = <Days lines={found} />;
-    else if (query) body = <NoMatches query={query} onShowAll={() => setTyped('')} />;
+    if (found.length) body = <Days lines={found} searching={!!query} />;
+    else if (query)
+      body = (
+        <EmptyState icon={SearchXIcon} title="No matches" text={nothingMatches(query)}>
+          <Button label="Show everything" onPress={() => setSearch('archive', '')} />
+        </EmptyState>
+      );
     else
       body = (
         <EmptyState
@@ -81,10 +97,19 @@ export function ArchiveScreen() {
   }
 
   return (
-    <Screen kind="tab">
-      <TabHeader title="Archive" note={String(data?.lines.length ?? '')} query={typed} onQuery={setTyped} />
-      <SaveFailure />
-      <Button label="Archive completed now" icon={ArchiveIcon} onPress={archiveNow} style={styles.action}>
+    <Screen kind="tab" footer={typed !== null && <QueryTerms tab="archive" />}>
+      <TabHeader
+        tab="archive"
+        title="Archive"
+        note={data && found ? (query ? `${found.length} of ` : '') + data.length : ''}
+      />
+      <StatusBanner />
+      <Button
+        label="Archive completed now"
+        icon={ArchiveIcon}
+        onPress={archiveCompleted}
+        style={styles.action}
+      >
         {waiting > 0 && <Chip type="project" text={String(waiting)} />}
       </Button>
       {body}
@@ -93,5 +118,6 @@ export function ArchiveScreen() {
 }
 
 const styles = StyleSheet.create({
+  again: { alignSelf: 'flex-start', marginLeft: -10, marginRight: 6 },
   action: { marginHorizontal: GUTTER, marginTop: 4 },
 });

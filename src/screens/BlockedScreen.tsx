@@ -1,34 +1,60 @@
-import { createNewFile, openFolder, reconnect } from '../data/folderActions';
-import { asFileError, explain } from '../data/problems';
-import { useTaskList } from '../data/taskList';
+import { StyleSheet, View } from 'react-native';
+import { createNewFile, locateFile, reconnect } from '../data/actions/folderActions';
+import { exportFile } from '../data/actions/importExport';
+import { keepWorking } from '../data/blocking';
+import { listWithId, useCurrentList } from '../data/listStates';
+import { navigationRef } from '../data/navigation';
+import { explain } from '../data/problems';
+import { countUnsaved } from '../data/saveStatus';
 import { folders } from '../device/folders';
 import { FolderXIcon } from '../icons/glyphs';
-import { changesBetween } from '../saving/merge/changes';
+import { plural } from '../lib/text';
+import type { FileError } from '../saving/files/fileAccess';
 import { LAYOUT } from '../theme/layout';
-import { plural } from '../todotxt/display/labels';
 import { Button, TextButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Label } from '../ui/Label';
 import { Screen } from '../ui/Screen';
+import { safetyOf } from './list/bannerContent';
 
-/** Covers everything while todo.txt cannot be read. */
-export function BlockedScreen({ error }: { error: unknown }) {
-  const { folder, tasks, savedTasks } = useTaskList();
+/** Covers everything while the current list's file cannot be read. */
+export function BlockedScreen({ error }: { error: FileError }) {
+  const list = useCurrentList((state) => state);
   const { cause, advice } = explain(error);
-  const unsaved = changesBetween(savedTasks, tasks).length;
-  const oneTap = asFileError(error).problem === 'needsPermission';
-  const kept = unsaved
-    ? ` ${plural(unsaved, 'unsaved edit')} will be saved as soon as the file is back.`
-    : '';
+  const unsaved = countUnsaved(list);
+  const oneTap = error.problem === 'needsPermission';
+  const waiting = `${plural(unsaved, 'unsaved edit')} will be saved as soon as the file is back.`;
+  const text = [advice, unsaved && waiting, unsaved && !list.isJournaled && safetyOf(list)]
+    .filter(Boolean)
+    .join(' ');
+  const showVersions = () => {
+    keepWorking(error);
+    navigationRef.navigate('Versions');
+  };
   return (
     <Screen>
-      <EmptyState icon={FolderXIcon} tone="warning" title={cause} text={advice + kept}>
+      <EmptyState icon={FolderXIcon} tone="warning" title={cause} text={text}>
         {oneTap && <Button solid label="Reconnect" onPress={reconnect} />}
-        {folders.canPick && <Button solid={!oneTap} label="Locate file" onPress={openFolder} />}
+        {folders.canPick && <Button solid={!oneTap} label="Locate file" onPress={locateFile} />}
         <Button label="Create new" onPress={createNewFile} />
-        {!oneTap && <TextButton label="Try again" tone="second" onPress={reconnect} />}
-        <Label kind="chip" tone="quiet" style={LAYOUT.centredText}>{`Folder: ${folder?.label}`}</Label>
+        <Button label="Keep working" onPress={() => keepWorking(error)} />
+        <View style={styles.others}>
+          <TextButton small label="Earlier versions" onPress={showVersions} />
+          {list.lines.length > 0 && (
+            <TextButton small label={`Export ${list.record.todo.name}`} onPress={() => exportFile('todo')} />
+          )}
+          {!oneTap && <TextButton small label="Try again" onPress={reconnect} />}
+        </View>
+        <Label
+          kind="chip"
+          tone="quiet"
+          style={LAYOUT.centredText}
+        >{`Folder: ${listWithId(list.record.id)?.folders.todo.label}`}</Label>
       </EmptyState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -1,76 +1,54 @@
 import { StyleSheet, View } from 'react-native';
-import { useOtherVersion } from '../data/otherFiles';
-import { explain } from '../data/problems';
-import { addLines, dismissMerge } from '../data/recoveryActions';
-import { dismiss } from '../data/settings';
-import { useTaskList } from '../data/taskList';
-import { subtract } from '../lib/collections';
-import { isConflictCopy } from '../saving/files/taskFile';
+import { dismissMerge } from '../data/actions/recoveryActions';
+import { useVersionText } from '../data/fileQueries';
+import { useCurrentList } from '../data/listStates';
 import { LAYOUT } from '../theme/layout';
-import { plural } from '../todotxt/display/labels';
-import { rawsOf } from '../todotxt/line/taskLine';
 import { Button } from '../ui/Button';
 import { Screen, ScreenActions, TitleBar } from '../ui/Screen';
 import { SectionTitle } from '../ui/SectionTitle';
+import { Comparison } from './recovery/Comparison';
+import { DisputeCard } from './recovery/DisputeCard';
+import { Intro } from './recovery/Intro';
 import type { PageProps } from './routes';
-import { Comparison } from './versions/Comparison';
-import { ConflictCard } from './versions/ConflictCard';
-import { Intro } from './versions/Intro';
 
 // The rest move up as these are settled.
-const CONFLICTS_AT_ONCE = 20;
+const DISPUTES_AT_ONCE = 20;
 
-export function ExternalScreen({ route, navigation }: PageProps<'External'>) {
-  const name = route.params?.name ?? '';
-  const { data: raws, error } = useOtherVersion(name);
-  const { tasks, notices } = useTaskList();
-  const isCopy = isConflictCopy(name);
-  const conflicts = isCopy ? [] : notices.conflicts;
-  const lacking = isCopy && raws ? subtract(raws, rawsOf(tasks)) : [];
-
-  let intro = isCopy
-    ? `${name} was left by your sync tool. Plaindue never changes or deletes it.`
-    : 'todo.txt was changed elsewhere while you had edits to save. Both were merged.';
-  if (error && name) intro += ` ${explain(error).cause}.`;
+export function ExternalScreen({ navigation }: PageProps<'External'>) {
+  const { external, disputes } = useCurrentList(({ notices }) => notices);
+  const name = useCurrentList(({ record }) => record.todo.name);
+  const { data: text } = useVersionText(external ?? '');
 
   const finish = () => {
-    if (isCopy) dismiss(name);
-    else dismissMerge();
+    dismissMerge();
     navigation.goBack();
   };
   const actions = (
     <ScreenActions>
-      {lacking.length > 0 && (
-        <Button
-          label={`Add ${plural(lacking.length, 'line')}`}
-          onPress={() => addLines(lacking)}
-          style={LAYOUT.grow}
-        />
-      )}
       <Button solid label="Done" onPress={finish} style={LAYOUT.grow} />
     </ScreenActions>
   );
   const header = (
     <>
-      <Intro>{intro}</Intro>
-      {conflicts.length > 0 && (
-        <SectionTitle title="Changed on both sides" tone="warning" count={conflicts.length} />
+      <Intro>{`${name} was changed elsewhere while you had edits to save. Both were merged, and any line that lost stays in Recent changes.`}</Intro>
+      {disputes.length > 0 && (
+        <SectionTitle title="Changed on both sides" tone="warning" count={disputes.length} />
       )}
-      <View style={styles.conflicts}>
-        {conflicts.slice(0, CONFLICTS_AT_ONCE).map((conflict, index) => (
-          <ConflictCard key={index} conflict={conflict} />
+      <View style={styles.disputes}>
+        {disputes.slice(0, DISPUTES_AT_ONCE).map((dispute, index) => (
+          <DisputeCard key={index} dispute={dispute} />
         ))}
       </View>
     </>
   );
   return (
     <Screen footer={actions}>
-      <TitleBar title={isCopy ? 'Conflict copy' : 'External version'} onBack={navigation.goBack} />
-      <Comparison raws={raws} header={header} onAdd={isCopy ? (raw) => addLines([raw]) : undefined} />
+      <TitleBar title="External version" onBack={navigation.goBack} />
+      <Comparison text={external ? text : undefined} header={header} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  conflicts: { gap: 8 },
+  disputes: { gap: 8 },
 });

@@ -1,7 +1,11 @@
 import Constants from 'expo-constants';
 import { StyleSheet } from 'react-native';
-import { ArchiveIcon, CalendarPlusIcon } from '../icons/glyphs';
+import { shareErrorLog } from '../data/actions/importExport';
+import { useErrorLog } from '../data/stored/errorLog';
+import { changeSettings, useSettings } from '../data/stored/settings';
+import { ArchiveIcon, BugIcon, CalendarPlusIcon, CircleHelpIcon } from '../icons/glyphs';
 import { RowCard } from '../ui/Card';
+import { FieldRow } from '../ui/FieldRow';
 import { Label } from '../ui/Label';
 import { Screen, ScreenScroll, TitleBar } from '../ui/Screen';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -12,6 +16,8 @@ import { RemindersCard } from './settings/RemindersCard';
 import { SwitchRow } from './settings/SwitchRow';
 
 export function SettingsScreen({ navigation }: PageProps<'Settings'>) {
+  const { addCreationDate, autoArchive } = useSettings();
+  const errors = useErrorLog(({ entries }) => entries.length);
   return (
     <Screen>
       <TitleBar title="Settings" onBack={navigation.goBack} />
@@ -20,13 +26,34 @@ export function SettingsScreen({ navigation }: PageProps<'Settings'>) {
         <AppearanceCard />
         <SectionTitle title="Tasks" />
         <RowCard>
-          <SwitchRow icon={CalendarPlusIcon} label="Add creation date" setting="addCreationDate" />
-          <SwitchRow icon={ArchiveIcon} label="Archive on completion" setting="autoArchive" />
+          <SwitchRow
+            icon={CalendarPlusIcon}
+            label="Add creation date"
+            on={addCreationDate}
+            onChange={(on) => changeSettings({ addCreationDate: on })}
+          />
+          <SwitchRow
+            icon={ArchiveIcon}
+            label="Archive on completion"
+            on={autoArchive}
+            onChange={(on) => changeSettings({ autoArchive: on })}
+          />
         </RowCard>
         <SectionTitle title="Reminders" />
         <RemindersCard />
         <SectionTitle title="Files" />
         <FilesCard />
+        <SectionTitle title="Support" />
+        <RowCard>
+          <FieldRow icon={CircleHelpIcon} label="Help" onPress={() => navigation.navigate('Help')} />
+          <FieldRow
+            icon={BugIcon}
+            label="Share the error log"
+            note="It holds none of your tasks"
+            value={String(errors)}
+            onPress={shareErrorLog}
+          />
+        </RowCard>
         <Label kind="chip" tone="quiet" style={styles.version}>
           {`Plaindue ${Constants.expoConfig?.version} · collects no data`}
         </Label>

@@ -1,18 +1,20 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
-import { useCalendar } from '../data/calendar';
+import { archiveTasks, idsOf } from '../data/actions/taskActions';
 import { focusCapture } from '../data/capture';
-import { archiveNow } from '../data/taskActions';
-import { useTaskList } from '../data/taskList';
-import { ListTodoIcon } from '../icons/glyphs';
-import { COMPLETED, type Section, countActive } from '../todotxt/views/sections';
+import { useListStates } from '../data/listStates';
+import type { TabRoutes } from '../data/navigation';
+import { showView, useSavedView } from '../data/tabView';
+import { FunnelIcon, ListTodoIcon } from '../icons/glyphs';
+import { capitalised } from '../lib/text';
+import { DEFAULT_FILE_NAME, sameFileName } from '../saving/files/listNames';
+import { COMPLETED, type Section, taskSections } from '../todotxt/views/sections';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListScreen } from './list/ListScreen';
-import type { TabRoutes } from './routes';
+import { useTabContent } from './list/useTabContent';
 
-const actionFor = ({ key }: Section) =>
-  key === COMPLETED ? { label: 'Archive', onPress: archiveNow } : undefined;
+const actionFor = ({ key, lines }: Section) =>
+  key === COMPLETED ? { label: 'Archive', onPress: () => archiveTasks(idsOf(lines)) } : undefined;
 
 const NO_TASKS = (
   <EmptyState
@@ -24,17 +26,32 @@ const NO_TASKS = (
   </EmptyState>
 );
 
-export function TasksScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Tasks'>) {
-  const today = useCalendar((calendar) => calendar.today);
-  const tasks = useTaskList((state) => (state.loaded ? state.arranged : null));
-  const intent = route.params?.intent;
+const EMPTY_VIEW = (
+  <EmptyState icon={FunnelIcon} title="Nothing in this view" text="No task matches it at the moment.">
+    <Button label="Show all tasks" onPress={() => showView()} />
+  </EmptyState>
+);
 
-  useEffect(() => {
-    if (!intent) return;
-    focusCapture('tasks');
-    navigation.setParams({ intent: undefined });
-  }, [intent, navigation]);
-
-  const count = tasks ? String(countActive(tasks, today)) : '';
-  return <ListScreen list="tasks" title="Tasks" note={count} empty={NO_TASKS} actionFor={actionFor} />;
+export function TasksScreen({ route }: BottomTabScreenProps<TabRoutes, 'Tasks'>) {
+  const view = useSavedView(route.params?.view);
+  const content = useTabContent('tasks', view);
+  const { found, arrangement, today } = content;
+  // With several lists, the title says which this is.
+  const listName = useListStates(({ all, current }) =>
+    all.length > 1 ? current?.record.todo.name : undefined,
+  );
+  return (
+    <ListScreen
+      content={content}
+      sections={taskSections(found, arrangement, arrangement.groupBy, today)}
+      title={
+        view?.name ??
+        (listName && !sameFileName(listName, DEFAULT_FILE_NAME)
+          ? capitalised(listName.replace(/(\.todo)?\.txt$/i, ''))
+          : 'Tasks')
+      }
+      empty={view ? EMPTY_VIEW : NO_TASKS}
+      actionFor={actionFor}
+    />
+  );
 }

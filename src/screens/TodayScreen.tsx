@@ -1,20 +1,27 @@
+import { useEffect } from 'react';
+import { idsOf, postponeTasks } from '../data/actions/taskActions';
+import { useArranged } from '../data/arrangedTasks';
 import { useCalendar } from '../data/calendar';
-import { moveToToday } from '../data/taskActions';
-import { useTaskList } from '../data/taskList';
+import { useListStates } from '../data/listStates';
+import { openLists } from '../data/services';
+import { changePrefs, flipSection, useCurrentPrefs } from '../data/stored/listPrefs';
+import { countedIn } from '../data/tabView';
 import { SunIcon } from '../icons/glyphs';
-import { clip, displayOf } from '../todotxt/display/display';
+import { clip } from '../lib/text';
+import { displayOf } from '../todotxt/display/display';
 import { dayInSentence, fullDateLabel } from '../todotxt/display/labels';
-import { OVERDUE, type Section, nextDue } from '../todotxt/views/sections';
+import { OVERDUE, type Section, nextDue, todaySections } from '../todotxt/views/sections';
 import { EmptyState } from '../ui/EmptyState';
 import { ListScreen } from './list/ListScreen';
+import { useTabContent } from './list/useTabContent';
 
 const actionFor = ({ key, lines }: Section) =>
-  key === OVERDUE ? { label: 'Move to today', onPress: () => moveToToday(lines) } : undefined;
+  key === OVERDUE ? { label: 'Move to today', onPress: () => postponeTasks(idsOf(lines), 0) } : undefined;
 
 function AllClear() {
   const { today, region } = useCalendar();
   const next = nextDue(
-    useTaskList((state) => state.arranged),
+    useArranged(({ inToday }) => inToday),
     today,
   );
   const text = next?.due
@@ -23,8 +30,34 @@ function AllClear() {
   return <EmptyState icon={SunIcon} tone="done" title="All clear for today" text={text} />;
 }
 
+/** A folded Overdue opens again when more tasks become overdue, so that none goes unseen. */
+function useOverdueUnfolding(count: number) {
+  const isFolded = useCurrentPrefs(({ flippedSections }) => flippedSections.includes(`today ${OVERDUE}`));
+  const seen = useCurrentPrefs(({ overdueSeen }) => overdueSeen);
+  const isKnown = useListStates(
+    ({ all }) => openLists.areAllOpen && all.every(({ status }) => status.kind !== 'loading'),
+  );
+  useEffect(() => {
+    if (!isKnown || count === seen) return;
+    if (isFolded && count > seen) flipSection('today', OVERDUE);
+    changePrefs(() => ({ overdueSeen: count }));
+  }, [isKnown, isFolded, count, seen]);
+}
+
 export function TodayScreen() {
-  const { today, region } = useCalendar();
-  const date = fullDateLabel(today, today, region);
-  return <ListScreen list="today" title="Today" note={date} empty={<AllClear />} actionFor={actionFor} />;
+  const region = useCalendar((calendar) => calendar.region);
+  const content = useTabContent('today');
+  const { tasks, found, arrangement, today } = content;
+  useOverdueUnfolding(countedIn('today', tasks, today).filter(({ due }) => due && due < today).length);
+  return (
+    <ListScreen
+      content={content}
+      sections={todaySections(found, arrangement, today)}
+      title="Today"
+      note={fullDateLabel(today, today, region)}
+      day={today}
+      empty={<AllClear />}
+      actionFor={actionFor}
+    />
+  );
 }

@@ -1,18 +1,18 @@
 import { Reading } from '../components/Reading';
 import { CardList } from '../components/list/CardList';
 import { listItems } from '../components/list/listItems';
-import { useVersions } from '../data/otherFiles';
+import { useVersions } from '../data/fileQueries';
 import { HistoryIcon } from '../icons/glyphs';
+import { plural } from '../lib/text';
 import { DAYS_KEPT } from '../saving/journal/versions';
-import { plural } from '../todotxt/display/labels';
 import { EmptyState } from '../ui/EmptyState';
 import { FieldRow } from '../ui/FieldRow';
 import { Screen, TitleBar } from '../ui/Screen';
 import type { PageProps } from './routes';
-import { Intro } from './versions/Intro';
-import { REASONS, useMomentOf } from './versions/versionWords';
+import { Intro } from './recovery/Intro';
+import { REASONS, useMomentOf } from './recovery/versionWords';
 
-const WHAT_IS_KEPT = `todo.txt is copied once a day, and before anything replaces its lines. Copies stay on this device for ${DAYS_KEPT} days.`;
+const WHAT_IS_KEPT = `The list is copied once a day, and before anything replaces its lines. Copies stay on this device for ${DAYS_KEPT} days.`;
 
 export function VersionsScreen({ navigation }: PageProps<'Versions'>) {
   const { data, error } = useVersions();
@@ -34,7 +34,7 @@ export function VersionsScreen({ navigation }: PageProps<'Versions'>) {
               icon={HistoryIcon}
               label={momentOf(version)}
               note={REASONS[version.reason]}
-              value={plural(version.taskCount, 'task')}
+              value={version.reason === 'damaged' ? undefined : plural(version.taskCount, 'task')}
               onPress={() => navigation.navigate('Version', { name: version.name })}
             />
           )}

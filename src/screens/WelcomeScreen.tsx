@@ -1,14 +1,14 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { createFirstList, openFolder, openSingleFile } from '../data/actions/addingLists';
+import { importFile } from '../data/actions/importExport';
 import { useCalendar } from '../data/calendar';
-import { createNewFile, openFolder } from '../data/folderActions';
-import { importFile } from '../data/transferActions';
 import { folders } from '../device/folders';
 import { Icon } from '../icons/Icon';
 import { Mark } from '../icons/Mark';
 import { ShieldCheckIcon } from '../icons/glyphs';
 import { LAYOUT } from '../theme/layout';
 import type { Tone } from '../theme/palette';
-import { Button } from '../ui/Button';
+import { Button, TextButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Label } from '../ui/Label';
 import { Screen } from '../ui/Screen';
@@ -41,7 +41,7 @@ export function WelcomeScreen() {
           <Label kind="data" tone="quiet" style={styles.struck}>{`x ${today} Buy stamps`}</Label>
         </Card>
         <View style={styles.choices}>
-          <Button solid label="Create new todo.txt" onPress={createNewFile} />
+          <Button solid label="Create new todo.txt" onPress={createFirstList} />
           {folders.canPick ? (
             <Button label="Open existing folder" onPress={openFolder} />
           ) : (
@@ -52,6 +52,7 @@ export function WelcomeScreen() {
               ? 'Choose a folder that your devices already sync, and your tasks follow you.'
               : 'This browser cannot open folders, so it keeps the file itself. You can export it at any time.'}
           </Label>
+          {folders.canPick && <TextButton label="Open a file" onPress={openSingleFile} />}
         </View>
         <View style={[LAYOUT.row, styles.promise]}>
           <Icon glyph={ShieldCheckIcon} tone="done" size={15} />
@@ -77,5 +78,5 @@ const styles = StyleSheet.create({
   example: { marginHorizontal: 0, marginVertical: 22, gap: 3 },
   struck: { textDecorationLine: 'line-through' },
   choices: { gap: 10 },
-  promise: { justifyContent: 'center', gap: 8, marginTop: 28 },
+  promise: { justifyContent: 'center', gap: 8, marginTop: 16 },
 });

@@ -10,14 +10,18 @@ export const CONTROL_RADIUS = 10;
 /** Where a row's words and its divider start. */
 export const ROW_INSET = 46;
 
-const RAIL_FROM = 900;
+// A large phone on its side is wide enough for the rail, and far too low.
+const RAIL_FROM = { width: 900, height: 500 };
 
 function onResize(listener: () => void) {
   const subscription = Dimensions.addEventListener('change', listener);
   return () => subscription.remove();
 }
 
-export const isWide = () => Dimensions.get('window').width >= RAIL_FROM;
+export function isWide(): boolean {
+  const { width, height } = Dimensions.get('window');
+  return width >= RAIL_FROM.width && height >= RAIL_FROM.height;
+}
 
 export const useIsWide = () => useSyncExternalStore(onResize, isWide);
 

@@ -78,3 +78,9 @@ const PRIORITY_TONES: Record<string, PriorityTones> = {
 const PLAIN_TONES: PriorityTones = { text: 'second', tint: 'chip', ring: 'ring' };
 
 export const priorityTones = (priority: string | null) => PRIORITY_TONES[priority ?? ''] ?? PLAIN_TONES;
+
+/** For text that takes room and does not show. Android takes 'transparent' for no colour, and draws black. */
+export const UNSEEN = '#FFFFFF00';
+
+/** Undefined from D on, which have no colour of their own. */
+export const topPriorityTones = (priority: string | null) => PRIORITY_TONES[priority ?? ''];

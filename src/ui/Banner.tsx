@@ -6,6 +6,7 @@ import { usePalette } from '../theme/usePalette';
 import { IconButton, TextButton } from './Button';
 import { Label } from './Label';
 import type { Action } from './SectionTitle';
+import { shieldTaps } from './underTheFinger';
 
 export interface BannerProps {
   tone: 'accent' | 'warning' | 'danger';
@@ -17,6 +18,11 @@ export interface BannerProps {
 }
 
 export function Banner({ tone, icon, text, action, onDismiss, style }: BannerProps) {
+  // Either button can take the banner away, and move up what lies below it.
+  const shielded = (onPress: () => void) => () => {
+    onPress();
+    shieldTaps();
+  };
   return (
     <View
       role={tone === 'accent' ? 'status' : 'alert'}
@@ -27,7 +33,7 @@ export function Banner({ tone, icon, text, action, onDismiss, style }: BannerPro
         <Label kind="small" tone={tone} style={styles.text}>
           {text}
         </Label>
-        {action && <TextButton small tone={tone} {...action} />}
+        {action && <TextButton small tone={tone} {...action} onPress={shielded(action.onPress)} />}
       </View>
       {onDismiss && (
         <IconButton
@@ -35,7 +41,7 @@ export function Banner({ tone, icon, text, action, onDismiss, style }: BannerPro
           icon={XIcon}
           size={16}
           tone={tone}
-          onPress={onDismiss}
+          onPress={shielded(onDismiss)}
           style={styles.dismiss}
         />
       )}

@@ -14,20 +14,34 @@ interface Props extends TapProps {
   note?: string;
   value?: string;
   valueTone?: Tone;
+  /** For the icon and the label. */
+  tone?: Tone;
   /** Controls at the right. They drop below the label when there is no room. */
   children?: ReactNode;
 }
 
 /** A labelled row of a card or a sheet. With `onPress`, the whole row is its control. */
-export function FieldRow({ icon, label, note, value, valueTone = 'second', children, ...tap }: Props) {
+export function FieldRow({
+  icon,
+  label,
+  note,
+  value,
+  valueTone = 'second',
+  tone,
+  style,
+  children,
+  ...tap
+}: Props) {
   const content = (
     <>
       <View style={styles.icon}>
-        <Icon glyph={icon} />
+        <Icon glyph={icon} tone={tone} />
       </View>
       <View style={styles.line}>
         <View style={[styles.words, !!note && styles.noted]}>
-          <Label>{label}</Label>
+          <Label kind={tone ? 'task' : 'body'} tone={tone}>
+            {label}
+          </Label>
           {!!note && (
             <Label kind="chip" tone="quiet">
               {note}
@@ -44,7 +58,7 @@ export function FieldRow({ icon, label, note, value, valueTone = 'second', child
     </>
   );
   return tap.onPress ? (
-    <Tap {...tap} style={styles.row}>
+    <Tap {...tap} style={[styles.row, style]}>
       {content}
     </Tap>
   ) : (

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../icons/Icon';
 import type { Glyph } from '../icons/glyphs';
 import { FLAT, LAYOUT, TOUCH } from '../theme/layout';
+import type { Tone } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
 import { Label } from './Label';
 import { Tap, type TapProps } from './Tap';
@@ -12,21 +13,30 @@ interface Props extends TapProps {
   /** For a label that is data, such as a project. */
   mono?: boolean;
   icon?: Glyph;
+  /** Colours of its own, in place of the card's and the accent. */
+  tones?: { text: Tone; tint: Tone };
+  /** Drawn as something on offer, and not yet applied. */
+  dashed?: boolean;
 }
 
-export function Pill({ label, chosen, mono, icon, style, ...props }: Props) {
-  const { accent, card, edge } = usePalette();
-  const tone = chosen ? 'onFill' : mono ? 'second' : 'text';
+export function Pill({ label, chosen, mono, icon, tones, dashed, style, ...props }: Props) {
+  const palette = usePalette();
+  const tone = chosen ? 'onFill' : dashed ? 'accent' : (tones?.text ?? (mono ? 'second' : 'text'));
+  const fill = chosen ? (tones?.text ?? 'accent') : tones?.tint;
+  const colors = {
+    backgroundColor: palette[fill ?? 'card'],
+    borderColor: palette[fill ?? (dashed ? 'accent' : 'edge')],
+  };
   return (
     <Tap {...props} filled style={[styles.target, style]}>
-      <View
-        style={[
-          styles.pill,
-          { backgroundColor: chosen ? accent : card, borderColor: chosen ? accent : edge },
-        ]}
-      >
+      <View style={[styles.pill, dashed && styles.dashed, colors]}>
         {icon && <Icon glyph={icon} tone={tone} size={14} />}
-        <Label kind={mono ? 'due' : 'choice'} tone={tone} numberOfLines={1} style={LAYOUT.shrink}>
+        <Label
+          kind={mono ? 'due' : 'choice'}
+          tone={tone}
+          numberOfLines={dashed ? 2 : 1}
+          style={LAYOUT.shrink}
+        >
           {label}
         </Label>
       </View>
@@ -41,10 +51,11 @@ interface ChoicesProps<Value> {
   onChoose(value: Value, ...press: Parameters<NonNullable<TapProps['onPress']>>): void;
   /** Lays them out as a grid. */
   columns?: number;
+  tonesOf?(value: Value): Props['tones'];
 }
 
 /** One choice among several. */
-export function Choices<Value>({ label, options, value, onChoose, columns }: ChoicesProps<Value>) {
+export function Choices<Value>({ label, options, value, onChoose, columns, tonesOf }: ChoicesProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={LAYOUT.pills}>
       {options.map(([option, name]) => (
@@ -54,6 +65,7 @@ export function Choices<Value>({ label, options, value, onChoose, columns }: Cho
           aria-checked={option === value}
           chosen={option === value}
           label={name}
+          tones={tonesOf?.(option)}
           onPress={(press) => onChoose(option, press)}
           style={!!columns && { minWidth: `${Math.floor(10_000 / columns) / 100}%` }}
         />
@@ -71,6 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 8,
   },
+  dashed: { borderStyle: 'dashed' },
   pill: {
     ...FLAT,
     flexDirection: 'row',

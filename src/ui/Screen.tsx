@@ -1,27 +1,29 @@
-import { type PropsWithChildren, type ReactNode, createContext, useContext, useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { type GestureResponderEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../device/frame';
-import { input } from '../device/input';
-import { ChevronLeftIcon } from '../icons/glyphs';
-import { LAYOUT, useIsWide } from '../theme/layout';
+import { Icon } from '../icons/Icon';
+import { ChevronDownIcon, ChevronLeftIcon } from '../icons/glyphs';
+import { CONTROL_RADIUS, LAYOUT, useIsWide } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
 import { IconButton } from './Button';
 import { Label } from './Label';
+import { Tap } from './Tap';
 import { TOAST_ROOM, ToastBar } from './ToastBar';
+import { useCloseOnBack } from './backButton';
+import { useInView } from './inView';
 
-/** False for a screen that is mounted behind another. */
-export const InViewContext = createContext(true);
-
-export const useInView = () => useContext(InViewContext);
+const CRAMPED_BELOW = 440;
 
 interface Props extends PropsWithChildren {
   /** A tab has the tab bar below it. A pane stands beside a tab, and leaves the toast to it. */
   kind?: 'tab' | 'pane' | 'page';
   footer?: ReactNode;
+  /** Told whether there is little height left, as on a small phone with its keyboard up. */
+  onCramped?(isCramped: boolean): void;
 }
 
-export function Screen({ kind = 'page', footer, children }: Props) {
+export function Screen({ kind = 'page', footer, onCramped, children }: Props) {
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const inView = useInView();
@@ -35,6 +37,7 @@ export function Screen({ kind = 'page', footer, children }: Props) {
     <AboveKeyboard style={[LAYOUT.fill, { backgroundColor: usePalette().page }]}>
       <View
         role={kind === 'pane' ? 'complementary' : 'main'}
+        onLayout={onCramped && (({ nativeEvent }) => onCramped(nativeEvent.layout.height < CRAMPED_BELOW))}
         style={[styles.column, kind === 'page' && styles.page, safe]}
       >
         <View style={LAYOUT.fill}>
@@ -47,8 +50,13 @@ export function Screen({ kind = 'page', footer, children }: Props) {
   );
 }
 
-export const ScreenScroll = ({ children }: PropsWithChildren) => (
-  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+/** `readOnly` is for a page with no controls in it, which a keyboard could not otherwise scroll. */
+export const ScreenScroll = ({ readOnly, children }: PropsWithChildren<{ readOnly?: boolean }>) => (
+  <ScrollView
+    tabIndex={readOnly ? 0 : undefined}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={styles.scrolled}
+  >
     {children}
   </ScrollView>
 );
@@ -62,19 +70,24 @@ interface TitleBarProps extends PropsWithChildren {
   /** A count or a date. */
   note?: string;
   onBack?(): void;
+  /** Makes the title a button that opens a menu. */
+  menu?: { label: string; onPress(press: GestureResponderEvent): void };
 }
 
-export function TitleBar({ title, note, onBack, children }: TitleBarProps) {
-  const inView = useInView();
-  useEffect(() => (inView && onBack ? input.onKeys({ Escape: onBack }) : undefined), [inView, onBack]);
+export function TitleBar({ title, note, onBack, menu, children }: TitleBarProps) {
+  useCloseOnBack('page', onBack);
   return (
     <View style={[styles.bar, onBack && styles.barWithBack]}>
       {onBack && <IconButton label="Back" icon={ChevronLeftIcon} size={24} onPress={onBack} />}
       {!!title && (
         <View style={styles.titles}>
-          <Label kind="title" role="heading" style={LAYOUT.shrink}>
-            {title}
-          </Label>
+          <View style={styles.title}>
+            <Label kind="title" role="heading" numberOfLines={menu && 1} style={LAYOUT.shrink}>
+              {title}
+            </Label>
+            {menu && <Icon glyph={ChevronDownIcon} size={16} />}
+            {menu && <Tap aria-label={menu.label} onPress={menu.onPress} style={styles.menu} />}
+          </View>
           <Label kind="data" tone="quiet">
             {note}
           </Label>
@@ -86,7 +99,7 @@ export function TitleBar({ title, note, onBack, children }: TitleBarProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: 900, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: 1080, alignSelf: 'center' },
   page: { maxWidth: 680 },
   scrolled: { paddingBottom: TOAST_ROOM },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 12, paddingTop: 8 },
@@ -99,6 +112,9 @@ const styles = StyleSheet.create({
     paddingLeft: 16,
     paddingRight: 6,
   },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1 },
+  // It lies over the title, which has to stay a heading.
+  menu: { position: 'absolute', top: -8, bottom: -8, left: -8, right: -4, borderRadius: CONTROL_RADIUS },
   barWithBack: { paddingLeft: 4 },
   titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
 });

@@ -10,6 +10,7 @@ import { Tap } from './Tap';
 
 export interface Action {
   label: string;
+  'aria-label'?: string;
   onPress(): void;
 }
 
@@ -32,9 +33,7 @@ export function SectionTitle({ title, count, tone = 'quiet', folded, onFold, act
       </Label>
       {count !== undefined && <Label kind="section" tone="quiet" style={styles.count}>{`· ${count}`}</Label>}
       <View style={[styles.hairline, { backgroundColor: edge }]} />
-      {onFold && (folded || !action) && (
-        <Icon glyph={folded ? ChevronRightIcon : ChevronDownIcon} tone="quiet" size={16} />
-      )}
+      {onFold && <Icon glyph={folded ? ChevronRightIcon : ChevronDownIcon} tone="quiet" size={16} />}
     </>
   );
   return (

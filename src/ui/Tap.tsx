@@ -8,6 +8,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { input } from '../device/input';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -24,6 +25,19 @@ export const pressOnSpace = (onPress: TapProps['onPress']) => ({
     onPress?.(event);
   },
 });
+
+/** A long press, or a right click. Lifting the finger afterwards clicks nothing. */
+export function onHoldOrRightClick(run: () => void) {
+  const onContextMenu = (event: { preventDefault(): void }) => {
+    event.preventDefault();
+    run();
+  };
+  const onLongPress = () => {
+    input.ignoreRelease();
+    run();
+  };
+  return { onLongPress, ...(Platform.OS === 'web' && { onContextMenu }) };
+}
 
 /** Anything tappable. It shows that it is pressed, and that a mouse is over it. */
 export function Tap({ style, filled, role = 'button', ...props }: TapProps) {

@@ -1,5 +1,6 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { input } from '../device/input';
 import { Icon } from '../icons/Icon';
 import { CheckIcon, TriangleAlertIcon } from '../icons/glyphs';
 import { CONTROL_RADIUS, GUTTER, TOUCH } from '../theme/layout';
@@ -15,13 +16,16 @@ export function ToastBar() {
   const toast = useDeferredValue(useToast((state) => state.toast));
   const { text } = usePalette();
   return (
-    <View role="status" style={styles.place}>
+    <View role="status" {...input.keepsFieldFocus} style={styles.place}>
       {toast && (
         <View style={[styles.toast, { backgroundColor: text }]}>
           <Icon glyph={toast.failure ? TriangleAlertIcon : CheckIcon} tone="onFill" size={18} weight={2.2} />
-          <Label kind="choice" tone="onFill" style={styles.message}>
-            {toast.message}
-          </Label>
+          <View style={styles.message}>
+            <Label kind="choice" tone="onFill" style={styles.words}>
+              {toast.message}
+            </Label>
+            {toast.offer && <TextButton small tone="accentTint" {...toast.offer} style={styles.offer} />}
+          </View>
           {toast.undo && <TextButton small label="Undo" tone="onFill" onPress={toast.undo} />}
         </View>
       )}
@@ -49,5 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: CONTROL_RADIUS,
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.2)',
   },
-  message: { flex: 1, paddingVertical: 10, paddingHorizontal: 12 },
+  message: { flex: 1, paddingHorizontal: 4 },
+  words: { paddingVertical: 10, paddingHorizontal: 8 },
+  offer: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: -14 },
 });

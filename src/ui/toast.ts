@@ -7,6 +7,8 @@ export interface Toast {
   message: string;
   failure?: boolean;
   undo?: () => void;
+  /** A likely next step. */
+  offer?: { label: string; onPress(): void };
 }
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));

@@ -42,7 +42,7 @@ test('acceptance 5: recurrence', async ({ launch }) => {
   await expectFile(app.folder).toBe(
     'x 2030-01-14 Water due:2030-01-10 rec:+1w\nOther\n2030-01-14 Water due:2030-01-17 rec:+1w\n',
   );
-  await expect(app.text('Done. Next one is due Thu 17 Jan')).toBeVisible();
+  await expect(app.text('Completed Water. Next one is due Thu 17 Jan')).toBeVisible();
 });
 
 test('acceptance 6: archive', async ({ launch }) => {

@@ -42,14 +42,14 @@ test('typed dates expand by every route', async ({ launch }) => {
   await expectFile(app.folder).toBe(
     'One due:2030-01-18\nTwo due:2030-01-15\n2030-01-14 Three t:2030-01-17\n',
   );
-  await expect(app.text('Added under Starts later')).toBeVisible();
+  await expect(app.text('Added Three under Starts later')).toBeVisible();
 });
 
 test('a phrase changes the text only when its chip is tapped', async ({ launch }) => {
   const app = await launch('');
   await app.add('Ask friday 6pm');
   await app.role('textbox', 'Add a task').fill('Pay rent friday 6pm');
-  await app.press('Fri 18 Jan, 18:00');
+  await app.press('Set due Fri 18 Jan, 18:00');
   await app.page.keyboard.press('Enter');
   await expectFile(app.folder).toBe(
     '2030-01-14 Ask friday 6pm\n2030-01-14 Pay rent due:2030-01-18 rem:18:00\n',
@@ -68,14 +68,15 @@ test('undo and unticking both take the next copy back', async ({ launch }) => {
   }
 });
 
-test('Today dates a new task, and moves overdue ones but for strict repeats', async ({ launch }) => {
+test('Today dates a new task, and moves overdue ones without their later repeats', async ({ launch }) => {
   const app = await launch('Late due:2030-01-01\nRent due:2030-01-02 rec:+1m\n');
   await app.tab('Today');
   await app.press('Move to today');
-  await expect(app.text('Moved 1 task to today. Left 1 strict repeat alone')).toBeVisible();
+  await expect(app.text('Moved 2 tasks to today')).toBeVisible();
+  await expect(app.button('Move to today')).toBeHidden();
   await app.add('New');
   await expectFile(app.folder).toBe(
-    'Late due:2030-01-14\nRent due:2030-01-02 rec:+1m\n2030-01-14 New due:2030-01-14\n',
+    'Late due:2030-01-14\nRent due:2030-01-14 rec:+1m was:2030-01-02\n2030-01-14 New due:2030-01-14\n',
   );
 });
 

@@ -62,7 +62,9 @@ test('swipes reveal Delete, Priority, Tomorrow and Date', async ({ launch }) => 
   await app.choose('Priority', 'Z');
   await app.swipe('Three', 'right');
   await app.press('Tomorrow');
-  await expect(app.text('Later repeats move too')).toBeVisible();
+  await expect(app.text('Moved Three to tomorrow')).toBeVisible();
+  await expectFile(app.folder).toContain('Three due:2030-01-15 rec:+1w was:2030-01-10');
+  await app.press('Move the later ones too');
   await app.swipe('Four', 'right');
   await app.press('Date');
   await app.press(/^This weekend/);
@@ -97,6 +99,7 @@ test('an editor that was scrolled away is saved when the add field is used', asy
   await app.tapRow('Task 2');
   await app.page.keyboard.type(' half');
   await app.swipesReady();
+  await app.box('Task 5').hover();
   await app.page.mouse.wheel(0, 2500);
   await expect(app.role('textbox', 'Edit task line')).not.toBeInViewport();
   await app.role('textbox', 'Add a task').tap();

@@ -2,17 +2,17 @@ import { expect, expectFile, expectTitles, test } from '../support/browserTest.m
 
 for (const [choice, result] of [
   ['Use theirs', '(A) Rake\n'],
-  ['Keep both', 'Rake @yard\n(A) Rake\n'],
+  ['Keep both', '(B) Rake\n(A) Rake\n'],
 ]) {
   test(`a line changed on both sides: ours wins, then ${choice}`, async ({ launch }) => {
     const app = await launch('Rake\n');
     await app.tapRow('Rake');
     await app.refuseWrites(true);
-    await app.enter('Edit task line', 'Rake @yard');
+    await app.enter('Edit task line', '(B) Rake');
     await expect(app.text('Not saved')).toBeVisible();
     app.folder.put('(A) Rake\n');
     await app.refuseWrites(false);
-    await expectFile(app.folder).toBe('Rake @yard\n');
+    await expectFile(app.folder).toBe('(B) Rake\n');
     await expect(app.text('Not saved')).toBeHidden();
     await app.page.reload();
     await app.press('View');
@@ -100,6 +100,9 @@ for (const [message, bytes] of [
     const app = await launch({ 'todo.txt': bytes });
     await expect(app.text(message)).toBeVisible();
     await app.press('Create new');
+    await expect(app.page.getByRole('dialog')).toContainText(/in Notes.*in This browser/);
+    await app.press('Continue in This browser');
+    await app.text('No tasks yet').waitFor();
     await app.add('New');
     await expectTitles(app).toEqual(['New']);
     expect(app.folder.bytes().equals(bytes)).toBe(true);
@@ -122,14 +125,14 @@ test('a browser that needs permission again offers one tap, and keeps the edits 
   await expectFile(app.folder).toBe('x 2030-01-14 a\n');
 });
 
-test('a conflict copy offers its own lines, stays quiet once dismissed, and is never deleted', async ({
+test('a conflict copy offers its own lines, stays quiet once merged, and is never deleted', async ({
   launch,
 }) => {
   const copy = 'todo (Laptop conflicted copy 2030-01-13).txt';
   const app = await launch({ 'todo.txt': 'a\n', [copy]: 'a\nb\n' });
   await app.press('View');
-  await app.press('Add 1 line');
-  await app.press('Done');
+  await app.press('Merge');
+  await expectFile(app.folder).toBe('a\nb\n');
   await app.page.reload();
   await expectTitles(app).toEqual(['a', 'b']);
   await app.swipesReady();

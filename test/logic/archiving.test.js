@@ -6,7 +6,7 @@ const both = ({ folder }) => [folder.text(), folder.text('done.txt')];
 
 test('done.txt is written first, and equal lines archived earlier do not count', async () => {
   const desk = await Desk.with(FILES);
-  expect(await desk.writer.archive()).toBe(2);
+  expect(await desk.archive()).toBe(2);
   expect(desk.folder.writes).toEqual(['done.txt', 'todo.txt']);
   expect(both(desk)).toEqual(ARCHIVED);
 });
@@ -14,18 +14,23 @@ test('done.txt is written first, and equal lines archived earlier do not count',
 test('when done.txt fails, todo.txt is byte-identical and later saves go on', async () => {
   const desk = await Desk.with(FILES);
   desk.folder.refusing.add('done.txt');
-  await expect(desk.writer.archive()).rejects.toMatchObject({ fileName: 'done.txt' });
+  await desk.archive();
+  expect(desk.reports).toMatchObject([{ error: { fileName: 'done.txt' } }]);
   await desk.writer.save();
   expect(both(desk)).toEqual(Object.values(FILES));
 });
 
 test.each([
-  ['a retry', (desk) => desk.writer.archive()],
+  ['a retry', (desk) => desk.list.save()],
   ['a restart', (desk) => desk.restart()],
 ])('when todo.txt fails, %s archives each line once', async (_, recover) => {
   const desk = await Desk.with(FILES);
   desk.folder.refusing.add('todo.txt');
-  await expect(desk.writer.archive()).rejects.toMatchObject({ fileName: 'todo.txt' });
+  await desk.archive();
+  expect(desk.list.state.getState().status).toMatchObject({
+    kind: 'notSaved',
+    error: { fileName: 'todo.txt' },
+  });
   desk.folder.refusing.clear();
   await recover(desk);
   expect(both(desk)).toEqual(ARCHIVED);
@@ -38,7 +43,7 @@ describe.each(['done.txt', 'todo.txt'])('a kill while writing %s', (name) => {
     ['whole', (bytes) => bytes],
   ])('that leaves it %s is put right at the next start', async (_, leave) => {
     const desk = await Desk.with(FILES);
-    await desk.dieWriting('archive', name, leave);
+    await desk.dieWriting(desk.archive, name, leave);
     await desk.restart();
     expect(both(desk)).toEqual(ARCHIVED);
   });
@@ -47,7 +52,7 @@ describe.each(['done.txt', 'todo.txt'])('a kill while writing %s', (name) => {
 test('undoing an archived tick returns the line to todo.txt before it leaves done.txt', async () => {
   const desk = await Desk.with({ 'todo.txt': 'a\nb\n', 'done.txt': 'x a\n' });
   const tick = desk.set(0, 'x a');
-  await desk.writer.archive();
+  await desk.archive();
   desk.folder.writes = [];
   desk.undo(tick);
   await desk.writer.save();

@@ -19,6 +19,21 @@ describe('markdown', () => {
     ],
     ['`*a*`', [{ text: '*a*', code: true }]],
     ['[a](https://example.org/b_(c))', [{ text: 'a', href: 'https://example.org/b_(c)' }]],
+    ['+44 (0)20 7946 0000', [{ text: '+44 (0)20 7946 0000', href: 'tel:+442079460000' }]],
+    ['desk+a@example.org', [{ text: 'desk+a@example.org', href: 'mailto:desk+a@example.org' }]],
+    ['www.example.org/a', [{ text: 'www.example.org/a', href: 'https://www.example.org/a' }]],
+    [
+      `https://example.org/guides/${'x'.repeat(50)}`,
+      [{ text: 'example.org/guides/xxxxxxxxx…', href: `https://example.org/guides/${'x'.repeat(50)}` }],
+    ],
+    ['[by @sam](https://example.org)', [{ text: 'by @sam', href: 'https://example.org' }]],
+    [
+      '**To @bank**',
+      [
+        { text: 'To ', bold: true },
+        { text: '@bank', bold: true, type: 'context' },
+      ],
+    ],
     ['[a](tel:123)', [{ text: 'a', href: 'tel:123' }]],
     [
       'http://example.org/_a_.',
@@ -51,6 +66,13 @@ describe('a row', () => {
     expect(chips.map(({ text }) => text)).toEqual(['+Home', 'ref:4', '@desk']);
   });
 
+  test.each([
+    ['Run `make test:all`', 'Run make test:all'],
+    ['**To buy:**', 'To buy:'],
+    ['Pay due:2030-01-20, +Bills', 'Pay'],
+    ['Pack due:2030-01-20\u0010passport', 'Pack passport'],
+  ])('shows %j whole', (raw, title) => expect(display(raw).title).toBe(title));
+
   test('always has a title', () => {
     expect(['+House @home', 'due:2030-01-20', '2030-01-01'].map((raw) => display(raw).title)).toEqual([
       '+House @home',
@@ -59,20 +81,36 @@ describe('a row', () => {
     ]);
   });
 
-  test.each(['*', '[', ':', '*a ', 'a:b ', '[a](http://(', '_a ', 'due:1 '])(
-    'clips a huge line of %j',
-    (piece) => {
-      const { title, chips } = display(piece.repeat(100_000 / piece.length));
-      expect(title.length).toBeLessThan(700);
-      expect(chips.length).toBeLessThan(20);
-    },
-  );
+  test.each([
+    '*',
+    '[',
+    ':',
+    '*a ',
+    'a:b ',
+    '[a](http://(',
+    '_a ',
+    'due:1 ',
+    '`',
+    '+1 ',
+    '@a.',
+    '[a]',
+    'a@',
+    '+a)',
+  ])('clips a huge line of %j', (piece) => {
+    const { title, chips } = display(piece.repeat(100_000 / piece.length));
+    expect(title.length).toBeLessThan(700);
+    expect(chips.length).toBeLessThan(20);
+  });
 
   test.each([
     ['due:01/02/2030', 'day or month first'],
     ['due:2030-02-30', 'not a date in the calendar'],
     ['due:soon', 'due:soon is not a date'],
     ['t:later', 't:later is not a date'],
+    ['rec:weekly', 'Try rec:+1w'],
+    ['rec:mon,thu', 'Try rec:+1w on:mon,thu'],
+    ['due:2030-01-20 due:450', 'due:450 is not a date'],
+    ['t:2030-02-01 due:2030-01-20', 'Starts after its due date'],
     ['rem:25:00', 'not a time'],
     ['rem:09:00', 'needs a due date'],
     ['due:2030-01-01 due:2030-01-02', 'More than one due:'],

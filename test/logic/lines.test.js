@@ -1,8 +1,15 @@
 import * as fc from 'fast-check';
-import { complete, reopen, setDue, setPriority, setTag } from '../../src/todotxt/line/lineEdits';
+import { setDue } from '../../src/todotxt/dates/scheduleEdits';
+import { complete, reopen, setPriority, setTag } from '../../src/todotxt/line/lineEdits';
 import { parseLine } from '../../src/todotxt/line/taskLine';
 import { tokensOf } from '../../src/todotxt/line/tokens';
-import { capturedLines } from '../../src/todotxt/line/typing';
+import {
+  capturedLines,
+  editEachLine,
+  editedLines,
+  untouchedText,
+  withLineBreaks,
+} from '../../src/todotxt/line/typing';
 import { reworded, wordsToEdit } from '../../src/todotxt/line/words';
 
 const TODAY = '2030-01-14';
@@ -47,8 +54,30 @@ describe('parsing', () => {
     'mailto:a@example.org',
     'std::map',
     '[me](tel:1)',
+    'Run `make test:all`',
+    '**To buy:**',
+    'Read [post by @sam](https://example.org)',
+    'Use `sort t:2` here',
+    'Call garage +44 20 7946 0000 or +442079460000',
   ])('%s has no tags', (raw) => {
     expect(tagsOf(raw)).toEqual({});
+  });
+
+  test.each([
+    ['**Call the bank @phone**', ['phone']],
+    ['Pay +bills. Then @phone, quickly (see +tax)', ['bills', 'phone', 'tax']],
+    ['+v1.2 +C++ @.now +2030 +f(x)', ['v1.2', 'C++', '.now', '2030', 'f(x)']],
+  ])('closing marks and punctuation are no part of the names in %s', (raw, names) =>
+    expect(tokensOf(raw).map(({ value }) => value)).toEqual(names),
+  );
+
+  test('sleek’s line break parts words, is edited as a line break, and is written back', () => {
+    const raw = 'Pack +Trip due:2030-01-20\u0010passport\u0010charger';
+    expect(parseLine(raw)).toMatchObject({ due: '2030-01-20', projects: ['Trip'] });
+    expect(editedLines(untouchedText(`${withLineBreaks(raw)}\nhat`), raw, TODAY)).toEqual([
+      `${raw}\u0010hat`,
+    ]);
+    expect(setDue(raw, null)).toBe('Pack +Trip\u0010passport\u0010charger');
   });
 
   test('tags split at the first colon', () => {
@@ -137,7 +166,7 @@ describe('any line', () => {
     holds((raw) => {
       const { priority, creationDate, due, rec } = parseLine(raw);
       const words = `${wordsToEdit(parseLine(raw))} now`;
-      const after = parseLine(reworded(parseLine(raw), words));
+      const after = parseLine(reworded(parseLine(raw), words, TODAY));
       expect(after).toMatchObject({ priority, creationDate, due, rec });
       expect(wordsToEdit(after)).toBe(words);
     }));
@@ -146,10 +175,12 @@ describe('any line', () => {
 test.each([
   ['Ring Sam @phone', 'Ring Sam due:2030-01-20 @phone'],
   ['Call Sam @desk', 'Call Sam due:2030-01-20 @desk'],
+  ['Call Sam @phone due:450', 'Call Sam due:2030-01-20 @phone due:450'],
+  ['due:450 Pay', 'due:2030-01-20 due:450 Pay'],
   ['Something else', 'Something else due:2030-01-20'],
   ['Call Sam @phone due:fri', 'Call Sam @phone due:fri'],
 ])('rewording to "%s" leaves the tag in its place', (words, raw) => {
-  expect(reworded(parseLine('Call Sam due:2030-01-20 @phone'), words)).toBe(raw);
+  expect(reworded(parseLine('Call Sam due:2030-01-20 @phone'), words, TODAY)).toBe(raw);
 });
 
 describe('capturing', () => {
@@ -160,11 +191,39 @@ describe('capturing', () => {
     ['x 2030-01-03 Done before', ['x 2030-01-03 Done before']],
     ['  ', []],
     ['(A) ', []],
-  ])('%j', (typed, raws) => expect(capturedLines(typed, TODAY, true)).toEqual(raws));
+    ['+', []],
+    ['Paint @', ['2030-01-14 Paint']],
+    [
+      '- a\n• b\n1. c\n- [ ] d\n- [x] e',
+      [...[...'abcd'].map((word) => `2030-01-14 ${word}`), 'x 2030-01-14 2030-01-14 e'],
+    ],
+    ['© Call', ['(C) 2030-01-14 Call']],
+    ['Pay due: tomorrow rem:6:30 pm', ['2030-01-14 Pay due:2030-01-15 rem:18:30']],
+    ['買う ＋家 ＠店 due：fri', ['2030-01-14 買う +家 @店 due:2030-01-18']],
+    ['Amount due: 450', ['2030-01-14 Amount due: 450']],
+    [
+      'a rec:weekly\nb rec:daily\nc rec:mon,thu',
+      ['2030-01-14 a rec:+1w', '2030-01-14 b rec:+1d', '2030-01-14 c rec:+1w on:mon,thu'],
+    ],
+  ])('%j', (typed, raws) => expect(capturedLines(untouchedText(typed), TODAY, true)).toEqual(raws));
+
+  test('mends nothing that is kept as typed, or that the line came with', () => {
+    expect(capturedLines({ ...untouchedText('© Acme due: fri'), asTyped: true }, TODAY, false)).toEqual([
+      '© Acme due: fri',
+    ]);
+    expect(editedLines(untouchedText('(b) Call due:fri ＠shop'), '(b) Call due:fri', TODAY)).toEqual([
+      '(b) Call due:fri @shop',
+    ]);
+  });
+
+  test('has a picker set every line, as it will be saved', () =>
+    expect(editEachLine(untouchedText('(a) Call\n- Pay'), '', TODAY, (raw) => setPriority(raw, 'B'))).toBe(
+      '(B) Call\n(B) Pay',
+    ));
 
   test('takes what the screen gives, unless the line has its own', () => {
-    const inherited = { dueToday: true, names: ['+House'] };
-    expect(capturedLines('Sweep\nMop +house due:tomorrow', TODAY, false, inherited)).toEqual([
+    const inherited = { due: TODAY, names: ['+House'] };
+    expect(capturedLines(untouchedText('Sweep\nMop +house due:tomorrow'), TODAY, false, inherited)).toEqual([
       'Sweep +House due:2030-01-14',
       'Mop +house due:2030-01-15',
     ]);

@@ -1,19 +1,23 @@
 import * as fc from 'fast-check';
 import { changesBetween, replay } from '../../src/saving/merge/changes';
-import { addition, applyEdits, reversal } from '../../src/todotxt/commands/edits';
+import { addition, applyEdits } from '../../src/todotxt/commands/edits';
+import { undoEntry } from '../../src/todotxt/commands/undo';
 import { merge } from '../../src/saving/merge/merge';
-import { editsToReach } from '../../src/saving/merge/restoring';
+import { editsToReach } from '../../src/saving/merge/recovery';
 import { parseLines, rawsOf } from '../../src/todotxt/line/taskLine';
 
-/** `ours` maps a line's index to its new text or null, and `add` to new lines. */
+/** `ours` maps a line's index to its new text or null, and `add` to new lines. `!` marks a conflict, and `?` a guess. */
 function merged(baseRaws, { add = [], ...ours }, theirs, archived = []) {
   const base = parseLines(baseRaws);
   const edits = [
     ...Object.entries(ours).map(([index, raw]) => ({ id: base[index].id, raw })),
     ...add.map(addition),
   ];
-  const { lines, conflicts } = merge(base, applyEdits(base, edits).lines, theirs, parseLines(archived));
-  return [...rawsOf(lines), ...conflicts.map((conflict) => `! ${conflict.theirs}`)];
+  const { lines, disputes } = merge(base, applyEdits(base, edits).lines, theirs, parseLines(archived));
+  return [
+    ...rawsOf(lines),
+    ...disputes.map((dispute) => `${dispute.lookalike ? '?' : '!'} ${dispute.theirs}`),
+  ];
 }
 
 test.each([
@@ -25,20 +29,50 @@ test.each([
     ['(A) Rake', 'Prune'],
   ],
   ['their order holds', ['a', 'b', 'c'], { 1: 'b2' }, ['c', 'new', 'b', 'a'], ['c', 'new', 'b2', 'a']],
-  ['both changed a line', ['Rake'], { 0: 'Rake @yard' }, ['(A) Rake'], ['Rake @yard', '! (A) Rake']],
+  ['each changed another field', ['Rake'], { 0: 'Rake @yard' }, ['(A) Rake'], ['(A) Rake @yard']],
+  ['each added a name', ['Rake'], { 0: 'Rake @yard' }, ['Rake +Home'], ['Rake @yard +Home']],
   [
-    'both changed its tags',
-    ['a', 'Rake +x'],
-    { 1: 'x Rake +x' },
-    ['Rake +y', 'a'],
-    ['x Rake +x', 'a', '! Rake +y'],
+    'both changed one field',
+    ['Rake'],
+    { 0: '(B) Rake' },
+    ['(A) Rake k:v'],
+    ['(B) Rake k:v', '! (A) Rake k:v'],
   ],
   [
-    'both changed its words',
-    ['Call Sam'],
-    { 0: 'Call Sam now' },
-    ['Call Sam later'],
-    ['Call Sam now', '! Call Sam later'],
+    'a line with other names is only a guess',
+    ['a', 'Send invoice +Acme'],
+    { 1: 'x Send invoice +Acme' },
+    ['a', 'Send invoice +Globex'],
+    ['a', 'Send invoice +Globex', 'x Send invoice +Acme', '? Send invoice +Globex'],
+  ],
+  [
+    'so is one with other words',
+    ['Call Sam on Monday'],
+    { 0: 'Call Sam on Friday' },
+    ['Call Sam on Tuesday'],
+    ['Call Sam on Tuesday', 'Call Sam on Friday', '? Call Sam on Tuesday'],
+  ],
+  [
+    'a guess deletes nothing',
+    ['Pay the rent January'],
+    { 0: null },
+    ['Pay the rent February'],
+    ['Pay the rent February'],
+  ],
+  ['both reworded it alike', ['Call Sma'], { 0: 'Call Sam' }, ['(A) Call Sam'], ['(A) Call Sam']],
+  [
+    'a date tells lines apart when their project is renamed',
+    ['Pay rent +Flat due:2030-01-01', 'Pay rent +Flat due:2030-02-01', 'Pay rent +Flat due:2030-03-01'],
+    { 1: 'x 2030-01-14 Pay rent +Flat due:2030-02-01' },
+    ['Pay rent +Home due:2030-02-01', 'Pay rent +Home due:2030-03-01'],
+    ['x 2030-01-14 Pay rent +Home due:2030-02-01', 'Pay rent +Home due:2030-03-01'],
+  ],
+  [
+    'twins that differ only by date are a guess',
+    ['Pay due:2030-01-01', 'Pay due:2030-02-01'],
+    { 0: 'x Pay due:2030-01-01' },
+    ['Pay due:2030-02-01', 'Pay due:2030-03-01'],
+    ['x Pay due:2030-01-01', 'Pay due:2030-02-01', 'Pay due:2030-03-01', '? Pay due:2030-03-01'],
   ],
   ['both made the same change', ['Rake'], { 0: '(A) Rake' }, ['(A) Rake'], ['(A) Rake']],
   [
@@ -53,7 +87,7 @@ test.each([
     ['Pay due:1', 'Pay due:2', 'z'],
     { 0: '(A) Pay due:1' },
     ['z', 'Pay due:3'],
-    ['(A) Pay due:1', 'z', 'Pay due:3'],
+    ['(A) Pay due:1', 'z', 'Pay due:3', '? Pay due:3'],
   ],
   ['we edited, they deleted', ['a', 'b', 'c'], { 1: 'b2' }, ['a', 'c'], ['a', 'b2', 'c']],
   ['we deleted, they edited', ['a', 'b'], { 1: null }, ['a', '(A) b'], ['a', '(A) b']],
@@ -85,14 +119,65 @@ describe('both ticked one recurring task', () => {
 
   test.each([
     ['on the same day', [ourDone, ourCopy], [], [ourDone, ourCopy]],
-    ['on different days', [theirDone, theirCopy], [], [ourDone, ourCopy]],
-    ['with a tool that makes no copy', [theirDone], [], [ourDone, ourCopy]],
+    ['on different days', [theirDone, theirCopy], [], [theirDone, theirCopy]],
+    ['with a tool that makes no copy', [theirDone], [], [theirDone, ourCopy]],
+    ['and they postponed it first', [theirCopy], [theirDone.replace('01-10', '01-12')], [theirCopy]],
     ['and they archived it', [theirCopy], [theirDone], [theirCopy]],
     ['and they archived it without a copy', [], [theirDone], [ourCopy]],
     ['and they edited their copy', [theirDone, `${theirCopy} +Yard`], [], [theirDone, `${theirCopy} +Yard`]],
   ])('%s', (_, theirs, archived, result) =>
     expect(merged(base, { 0: ourDone, add: [ourCopy] }, theirs, archived)).toEqual(result),
   );
+});
+
+describe('repeats', () => {
+  const open = (name, date, created = '') => `${created}Water plants ${name} due:2030-01-${date} rec:+1d`;
+  const copy = (name, date) => open(name, date, '2030-01-14 ');
+  const done = (raw) => `x 2030-01-14 ${raw}`;
+  const [home, office, cabin] = ['@home', '@office', '@cabin'].map((name) => open(name, 14));
+
+  test('that differ only by a name keep one next copy each', () =>
+    expect(
+      merged(
+        [home, office, cabin],
+        { 0: done(home), 1: done(office), add: [copy('@home', 15), copy('@office', 15)] },
+        [home, done(office), done(cabin), copy('@cabin', 15), copy('@office', 15)],
+      ),
+    ).toEqual([
+      done(home),
+      done(office),
+      done(cabin),
+      copy('@cabin', 15),
+      copy('@office', 15),
+      copy('@home', 15),
+    ]));
+
+  const once = [done(home), copy('@home', 15)];
+  const twice = [done(home), done(copy('@home', 15)), copy('@home', 16)];
+  test.each([
+    [twice, twice],
+    [once, twice],
+    [twice, once],
+  ])('ticked twice have one done line for each tick (%#)', ([first, ...add], theirs) =>
+    expect(merged([home], { 0: first, add }, theirs)).toEqual(twice),
+  );
+
+  test.each([
+    [once, []],
+    [[once[1]], [once[0]]],
+  ])('edited here and ticked elsewhere pass our words, names and priority on (%#)', (theirs, archived) =>
+    expect(
+      merged(
+        [home],
+        { 0: '(A) Water the ferns @home +Yard due:2030-01-20 rec:+1d' },
+        theirs,
+        archived,
+      ).filter((raw) => !raw.startsWith('x ')),
+    ).toEqual(['(A) 2030-01-14 Water the ferns @home +Yard due:2030-01-15 rec:+1d']),
+  );
+
+  test('are known by their next copy while done.txt is still on its way', () =>
+    expect(merged([home], { 0: once[0], add: [once[1]] }, [once[1]])).toEqual([once[1], once[0]]));
 });
 
 describe('for any lists, duplicates included', () => {
@@ -110,14 +195,14 @@ describe('for any lists, duplicates included', () => {
       expect(rawsOf(merge(base, edited(base, changed).lines, baseRaws).lines)).toEqual(changed);
     }));
 
-  test('every line that either side wrote is kept or reported, and no id is doubled', () =>
+  test('every word that either side wrote is kept or reported, and no id is doubled', () =>
     holds((baseRaws, ourRaws, theirRaws) => {
       const base = parseLines(baseRaws);
-      const { lines, conflicts } = merge(base, edited(base, ourRaws).lines, theirRaws);
-      const isNew = (raw) => !baseRaws.includes(raw);
-      expect(rawsOf(lines)).toEqual(expect.arrayContaining(ourRaws.filter(isNew)));
-      expect([...rawsOf(lines), ...conflicts.map(({ theirs }) => theirs)]).toEqual(
-        expect.arrayContaining(theirRaws.filter(isNew)),
+      const { lines, disputes } = merge(base, edited(base, ourRaws).lines, theirRaws);
+      const wordsIn = (raws) => raws.flatMap((raw) => raw.split(' '));
+      const written = wordsIn([...ourRaws, ...theirRaws]).filter((word) => !wordsIn(baseRaws).includes(word));
+      expect(wordsIn([...rawsOf(lines), ...disputes.map(({ theirs }) => theirs)])).toEqual(
+        expect.arrayContaining(written),
       );
       expect(new Set(lines.map(({ id }) => id)).size).toBe(lines.length);
     }));
@@ -125,8 +210,11 @@ describe('for any lists, duplicates included', () => {
   test('edits can be undone, and replayed from their record', () =>
     holds((baseRaws, changed) => {
       const base = parseLines(baseRaws);
-      const { lines, effects } = edited(base, changed);
-      expect(rawsOf(applyEdits(lines, reversal(effects, lines, new Map()).edits).lines)).toEqual(baseRaws);
+      const { lines, changes } = edited(base, changed);
+      const entry = { changes, outcome: {} };
+      expect(rawsOf(applyEdits(lines, undoEntry(entry)({ lines, history: [entry] }).edits).lines)).toEqual(
+        baseRaws,
+      );
       expect(rawsOf(replay(parseLines(baseRaws), changesBetween(base, lines), new Map()))).toEqual(changed);
     }));
 });

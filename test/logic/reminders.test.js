@@ -3,7 +3,7 @@ import { lifelikeLines } from '../../dev/lifelike.mjs';
 import { dayOf, instantOf } from '../../src/todotxt/dates/days';
 import { displayOf } from '../../src/todotxt/display/display';
 import { outlookOf } from '../../src/todotxt/views/outlook';
-import { planReminders, reconcileReminders } from '../../src/todotxt/views/reminderPlan';
+import { reconcileReminders } from '../../src/todotxt/views/reminderPlan';
 import { todaySections } from '../../src/todotxt/views/sections';
 import { taskWithKey } from '../../src/todotxt/line/taskKeys';
 import { parseLines } from '../../src/todotxt/line/taskLine';
@@ -12,9 +12,9 @@ import { RecordingScheduler } from '../stand-ins/recordingScheduler';
 const ORDER = { sortKey: 'priority', sortDir: 'asc' };
 let scheduler;
 
-async function sync(raws, now = instantOf('2030-01-14')) {
+async function sync(raws, now = instantOf('2030-01-14'), defaultTime = '09:00') {
   scheduler.calls = [];
-  await reconcileReminders(planReminders(parseLines(raws), now, '09:00', scheduler.cap), scheduler);
+  await reconcileReminders(parseLines(raws), now, defaultTime, scheduler);
   return scheduler.calls;
 }
 const instants = () => [...scheduler.held.values()].map(({ fireAt }) => fireAt.toISOString().slice(5, 16));
@@ -36,6 +36,22 @@ test('nothing is scheduled for what has passed, is done or has no date', async (
   expect(
     await sync(['a due:2030-01-14', 'b due:2030-01-14 rem:12:00', 'x c due:2030-02-01', 'd rem:18:00']),
   ).toEqual([]);
+});
+
+test('nor for a hidden task, one with rem:off, or one with no time when the default is off', async () => {
+  expect(await sync(['a due:2030-02-01 h:1', 'b due:2030-02-01 rem:off'])).toEqual([]);
+  expect(await sync(['c due:2030-02-01', 'd due:2030-02-01T12:30'], undefined, null)).toEqual(['schedule d']);
+});
+
+test('a late or delivered reminder stays while its task does, and goes with it', async () => {
+  const raws = ['late due:2030-01-15', 'shown due:2030-01-15'];
+  const later = instantOf('2030-01-15', '09:30');
+  await sync(raws);
+  const [, shown] = scheduler.held.keys();
+  scheduler.held.delete(shown);
+  scheduler.shown.add(shown);
+  expect([await sync(raws, later), scheduler.shown.size]).toEqual([[], 1]);
+  expect([await sync([`x ${raws[0]}`], later), scheduler.shown.size]).toEqual([['cancel late'], 0]);
 });
 
 test('the cap keeps the nearest, and a freed place goes to the next', async () => {

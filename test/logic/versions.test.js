@@ -2,8 +2,10 @@ import { listVersions, versionsToDrop } from '../../src/saving/journal/versions'
 import { Desk } from '../support/desk';
 
 const DAY = 86_400_000;
-const kept = async ({ process, store }) =>
-  (await listVersions(process)).map(({ reason, name }) => `${reason}: ${store.texts.get(name)}`);
+const kept = async ({ list: { store } }) =>
+  Promise.all(
+    (await listVersions(store)).map(async ({ reason, name }) => `${reason}: ${await store.read(name)}`),
+  );
 
 test('one is kept a day, for 30 days', async () => {
   const desk = await Desk.with('0\n');
@@ -25,7 +27,7 @@ test('one is kept before an outside change that removed lines, and the external 
   desk.folder.put('todo.txt', 'a\nc\n');
   await desk.writer.save();
   expect((await kept(desk)).sort()).toEqual(['daily: a\nb\n', 'merge: a\nc\n', 'outside: a\nb\nc\n']);
-  expect(desk.store.texts.get(desk.writer.state.notices.external)).toBe('a\nc\n');
+  expect(await desk.list.store.read(desk.notices.external)).toBe('a\nc\n');
 });
 
 test('past 50 MB, the oldest go first and the daily ones last', () => {

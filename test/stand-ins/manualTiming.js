@@ -1,24 +1,30 @@
-/** Short waits pass at once and move the clock. Time limits pass only through `runOut`. */
+const TIME_LIMIT_FROM_MS = 10_000;
+
+/** A sleep passes at once and moves the clock. Timers run only when a test says so. */
 export class ManualTiming {
   time = new Date(2030, 0, 14, 12).getTime();
-  limits = new Set();
+  timers = new Set();
   onWait = () => {};
 
   now() {
     return new Date(this.time++);
   }
 
-  after(milliseconds, run) {
-    if (milliseconds > 1000) this.limits.add(run);
-    else {
-      this.time += milliseconds;
-      Promise.resolve().then(this.onWait).then(run);
-    }
-    return () => this.limits.delete(run);
+  async sleep(milliseconds) {
+    this.time += milliseconds;
+    await null;
+    this.onWait();
   }
 
+  after(milliseconds, run) {
+    const timer = { milliseconds, run };
+    this.timers.add(timer);
+    return () => this.timers.delete(timer);
+  }
+
+  /** Has every call that is under way run out of time. */
   runOut() {
-    for (const run of this.limits) run();
-    this.limits.clear();
+    for (const timer of this.timers)
+      if (timer.milliseconds >= TIME_LIMIT_FROM_MS && this.timers.delete(timer)) timer.run();
   }
 }

@@ -4,6 +4,7 @@ export class RecordingScheduler {
   status = 'granted';
   held = new Map();
   calls = [];
+  shown = new Set();
 
   async schedule(id, fireAt, title) {
     this.calls.push(`schedule ${title}`);
@@ -17,6 +18,14 @@ export class RecordingScheduler {
 
   async pending() {
     return [...this.held.keys()];
+  }
+
+  async delivered() {
+    return [...this.shown];
+  }
+
+  async withdraw(id) {
+    this.shown.delete(id);
   }
 
   async permission() {

@@ -1,6 +1,9 @@
 // One seeded life of a todo.txt: a user, an outside writer, bad writes and crashes, then an audit.
-// Every task has a unique word (k7;). The user stamps each edit u:N; and the outside writer o:N;.
-import { addition } from '../../src/todotxt/commands/edits';
+// Every task has a unique word (k7z). The user stamps each edit u:Nz and the outside writer o:Nz.
+import { ListHistory } from '../../src/lists/history';
+import { TaskFile } from '../../src/saving/files/taskFile';
+import { ARCHIVE, addition } from '../../src/todotxt/commands/edits';
+import { undoEntry } from '../../src/todotxt/commands/undo';
 import { FileError, sameBytes } from '../../src/saving/files/fileAccess';
 import { linesOf } from '../../src/saving/files/fileText';
 import { TodoWriter } from '../../src/saving/todoWriter';
@@ -11,8 +14,8 @@ import { MemoryStore } from '../stand-ins/memoryStore';
 import { seeded } from './seeded.mjs';
 
 const never = () => new Promise(() => {});
-const taskOf = (raw) => /k\d+;/.exec(raw)?.[0];
-const stampOf = (raw, side) => new RegExp(`${side}:\\d+;`).exec(raw)?.[0];
+const taskOf = (raw) => /k\d+z/.exec(raw)?.[0];
+const stampOf = (raw, side) => new RegExp(`${side}:\\d+z`).exec(raw)?.[0];
 
 class Life {
   folder = new MemoryFolder();
@@ -40,10 +43,10 @@ class Life {
 
   lines = (name) => linesOf(this.folder.text(name) ?? '');
   put = (name, raws) => this.folder.put(name, raws.map((raw) => `${raw}\n`).join(''));
-  newTask = () => `Prüfen k${++this.serial};`;
+  newTask = () => `Prüfen k${++this.serial}z`;
 
   stamp(raw, side) {
-    const stamped = setTag(raw, side, `${++this.serial};`);
+    const stamped = setTag(raw, side, `${++this.serial}z`);
     if (side === 'o') this.owed.o.set(taskOf(raw), stampOf(stamped, 'o'));
     return stamped;
   }
@@ -65,19 +68,20 @@ class Life {
     if (!writer || !process.alive || !this.listShown) return;
     const line = this.pick(writer.state.lines);
     let edits = [addition(this.stamp(this.newTask(), 'u'))];
-    if (this.lastEffects && this.chance(0.15)) {
-      edits = writer.reversalOf(this.lastEffects).edits;
+    if (this.lastEntry && this.chance(0.15)) {
+      edits =
+        undoEntry(this.lastEntry)({ lines: writer.state.lines, history: this.history.entries }).edits ?? [];
       edits = edits.map((edit) => ({ ...edit, raw: edit.raw && this.stamp(edit.raw, 'u') }));
     } else if (line && this.chance(0.7)) {
       edits = [{ id: line.id, raw: this.chance(0.25) ? null : this.stamp(this.vary(line.raw), 'u') }];
     }
-    this.lastEffects = writer.edit(edits);
+    this.lastEntry = writer.apply({ edits, outcome: { kind: 'edited', count: 1, title: '' } });
     if (!process.alive) return;
-    for (const { before, after } of this.lastEffects) {
-      this.log.push(`user: ${before?.raw} -> ${after?.raw}`);
-      if (before) this.forget(after?.raw.includes(stampOf(before.raw, 'o')) ? '' : before.raw);
-      if (after) this.owed.u.set(taskOf(after.raw), stampOf(after.raw, 'u'));
-      else this.deleted.u.add(before.raw);
+    for (const { before, after } of this.lastEntry?.changes ?? []) {
+      this.log.push(`user: ${before} -> ${after}`);
+      if (before) this.forget(after?.includes(stampOf(before, 'o')) ? '' : before);
+      if (after) this.owed.u.set(taskOf(after), stampOf(after, 'u'));
+      else this.deleted.u.add(before);
     }
   }
 
@@ -102,7 +106,9 @@ class Life {
   }
 
   writeInDoubt() {
-    return [...this.store.texts].some(([name, text]) => /^journal-\w+$/.test(name) && JSON.parse(text).sent);
+    return [...this.store.texts].some(
+      ([name, text]) => /^journal-\w+$/.test(name) && text.includes('"isWriting":true'),
+    );
   }
 
   /** A file that is the start of a failed write is written again, even if a deletion made it so. */
@@ -160,6 +166,7 @@ class Life {
     );
     const folder = {
       list: () => this.folder.list(),
+      size: (name) => this.folder.size(name),
       write: (...args) => this.write(process, ...args),
       read: async (name) => {
         await this.meanwhile(process, 'before a read');
@@ -168,8 +175,17 @@ class Life {
         return this.folder.read(name);
       },
     };
-    Object.assign(this, { process, writer: null, listShown: false, lastEffects: null });
-    this.writer = await TodoWriter.open(folder, { store: process, timing: this.timing });
+    Object.assign(this, { process, writer: null, listShown: false, lastEntry: null });
+    const { timing } = this;
+    const files = {
+      todo: new TaskFile(folder, 'todo.txt', timing),
+      done: new TaskFile(folder, 'done.txt', timing),
+    };
+    const history = (this.history = new ListHistory(process, timing));
+    const writer = await TodoWriter.open(files, { store: process, timing, history });
+    history.startFrom(writer.state.lines);
+    await history.open(writer.journalId);
+    this.writer = writer;
   }
 
   async attempt(job) {
@@ -177,7 +193,8 @@ class Life {
     this.log.push(job);
     const { writer } = this;
     const crashed = new Promise((resolve) => (this.onCrash = resolve));
-    const finished = writer[job]().then(
+    const archive = () => writer.transfer(ARCHIVE, ({ completed }) => completed).then(() => writer.save());
+    const finished = (job === 'archive' ? archive() : writer[job]()).then(
       () => (this.listShown ||= writer === this.writer),
       (error) => {
         if (!(error instanceof FileError) || this.calm) throw error;
@@ -189,11 +206,11 @@ class Life {
   audit() {
     const { lines, notices } = this.writer.state;
     const saved = [...this.lines('todo.txt'), ...this.lines('done.txt')];
-    const offered = [...saved, ...notices.vanished].join('\n');
+    const offered = [...saved, ...notices.lostChanges.map(({ raw }) => raw)].join('\n');
     const faults = [];
     const holding = {
       u: this.scrambled ? offered : saved.join('\n'),
-      o: offered + JSON.stringify(notices.conflicts),
+      o: offered + JSON.stringify(notices.disputes),
     };
     for (const side of ['u', 'o']) {
       for (const stamp of this.owed[side].values())

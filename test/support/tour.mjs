@@ -25,6 +25,9 @@ export async function tour(app, see) {
   await seeOnce('today-empty', 'All clear');
   await app.tab('Archive');
   await seeOnce('archive-empty', 'Nothing archived');
+  await app.tab('Upcoming');
+  await seeOnce('upcoming-empty', 'Nothing coming up');
+  await app.tab('Archive');
 
   for (const [name, text] of Object.entries(SAMPLE)) folder.put(text, name);
   await seeOnce('archive', 'Submit the expense');
@@ -32,6 +35,11 @@ export async function tour(app, see) {
   await seeOnce('reminder-offer', 'Get a reminder');
   await app.press('Dismiss');
   await see('today');
+  await app.tab('Upcoming');
+  await seeOnce('upcoming', 'Water the plants');
+  await app.press('Show month');
+  await app.press('Mon 21 Jan');
+  await see('month');
   await app.tab('Tasks');
   await see('tasks');
   await app.swipe('Book the dentist', 'left');
@@ -41,11 +49,19 @@ export async function tour(app, see) {
   await see('swipe-right');
   await seeSheet('date', 'Date', app.button('Next month'));
 
+  await app.press('Select tasks');
+  for (const title of ['Pay rent', 'Buy stamps', 'Renew passport']) await app.box(title).click();
+  await see('selecting');
+  await seeSheet('names', 'Names for selected');
+  await app.press('Stop selecting');
+
   const capture = app.role('textbox', 'Add a task');
   await capture.pressSequentially('(B) Clean gutters due:sat rec:6m +Ho');
   await see('capture');
-  await capture.fill('Pay rent friday 6pm');
-  await seeOnce('phrase', '18:00');
+  await capture.fill('Pay rent every month on the last day');
+  await seeOnce('phrase', 'Set due');
+  await capture.fill('© Call the vet due: tomorrow');
+  await seeOnce('repair', 'Keep as typed');
   await capture.fill('');
   await escape();
 
@@ -67,7 +83,18 @@ export async function tour(app, see) {
   await escape();
   await see('grouped');
   await app.press('Search');
-  await app.role('textbox', 'Search tasks').fill('zebra');
+  await app.role('textbox', 'Search tasks').fill('pri:A-B due:30d');
+  await seeOnce('search', 'more without the filters');
+  await app.press('Save view');
+  await app.role('textbox', 'View name').fill('Calls this month');
+  await see('save-view');
+  await app.press('Save');
+  await app.press('Views and lists');
+  await seeOnce('views', 'All tasks');
+  await app.press('All tasks');
+  await app.press('Filter @phone');
+  await app.press('Search');
+  await app.role('textbox', 'Search tasks').fill('water');
   await seeOnce('no-matches', 'No matches');
   await app.press('Show everything');
   await app.press('Cancel');
@@ -89,12 +116,19 @@ export async function tour(app, see) {
   folder.put('Buy stamps\nSharpen the knives\n', 'todo.sync-conflict-20300114-101500-ABCDEFG.txt');
   await app.text('left a conflict copy').waitFor();
   await app.press('View');
-  await seeOnce('conflict-copy', 'Add 1 line');
-  await app.press('Done');
+  await seeOnce('conflict-copy', 'New tasks');
+  await app.press('Merge');
+  await app.text('Merged 1 change').waitFor();
 
   await page.clock.fastForward(10_000);
   await app.press('Settings');
   await seeOnce('settings', 'Appearance');
+  await app.press('Help');
+  await seeOnce('help', 'Writing a task');
+  await app.press('Back');
+  await app.press('Recent changes');
+  await app.press(/^Changed elsewhere.*conflict/);
+  await seeOnce('changes', 'Bring back');
   await app.press(/^Earlier versions/);
   await seeOnce('versions', 'Before a merge');
   await app.press(/Before a merge/);
@@ -105,6 +139,13 @@ export async function tour(app, see) {
   await seeOnce('removed-elsewhere', 'Bring back');
   await app.press('Dismiss');
   await see('awkward-text');
-  folder.remove();
+  folder.put('Milk\nBirthday cake due:2030-01-14\n', 'shopping.txt');
+  await app.press('Settings');
+  await app.press('Add a list');
+  await seeOnce('add-list', 'New list');
+  await app.press('shopping.txt');
+  await app.press('Lists');
+  await seeOnce('lists', 'Show in Today');
+  folder.remove('shopping.txt');
   await seeOnce('missing', 'Locate file');
 }

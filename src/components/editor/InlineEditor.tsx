@@ -1,37 +1,49 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { useCalendar } from '../../data/calendar';
-import { cancelEditing, finishEditing, startEditing, typeInDraft, useEditing } from '../../data/editing';
-import { EllipsisIcon } from '../../icons/glyphs';
+import { cancelEditing, finishEditing, submitDraft, typeInDraft, useDraft } from '../../data/editing';
+import { showTaskDetail } from '../../data/navigation';
+import { EllipsisIcon, XIcon } from '../../icons/glyphs';
 import { editedLines } from '../../todotxt/line/typing';
 import { IconButton, TextButton } from '../../ui/Button';
+import { shieldTaps } from '../../ui/underTheFinger';
+import { TOOL_BUTTON } from './EditorTools';
 import { LineEditor } from './LineEditor';
 
-const finish = () => finishEditing();
+/** The editor is taller than its row, so closing it moves the rows below. */
+function close(how: () => void) {
+  how();
+  shieldTaps();
+}
 
-export function InlineEditor({ id }: { id: number }) {
+export function InlineEditor() {
   const field = useRef<TextInput>(null);
-  const draft = useEditing((state) => state.draft);
+  const draft = useDraft((state) => state.draft);
   const today = useCalendar((calendar) => calendar.today);
+  if (!draft) return null;
+  // By the time that the focus is known to have left, another row's editor may be open.
+  const onLeave = () => useDraft.getState().draft?.taskId === draft.taskId && finishEditing();
   return (
     <LineEditor
       inRow
       field={field}
       label="Edit task line"
-      text={draft}
-      meaning={editedLines(draft, today)}
-      onChangeText={typeInDraft}
-      onSubmit={finish}
-      onLeave={finish}
+      typed={draft.typed}
+      original={draft.base}
+      meaning={editedLines(draft.typed, draft.base, today)}
+      onChange={typeInDraft}
+      onSubmit={submitDraft}
+      onLeave={onLeave}
       onEscape={cancelEditing}
     >
       <IconButton
-        tone="second"
+        {...TOOL_BUTTON}
         label="Task details"
         icon={EllipsisIcon}
-        onPress={() => startEditing(id, 'detail')}
+        onPress={() => showTaskDetail(draft.taskId)}
       />
-      <TextButton label="Done" onPress={finish} />
+      <IconButton {...TOOL_BUTTON} label="Cancel edit" icon={XIcon} onPress={() => close(cancelEditing)} />
+      <TextButton label="Done" onPress={() => close(submitDraft)} />
     </LineEditor>
   );
 }

@@ -8,9 +8,11 @@ import {
   ListTodoIcon,
   RepeatIcon,
 } from '../../icons/glyphs';
+import { plural } from '../../lib/text';
 import { LAYOUT } from '../../theme/layout';
 import { displayOf } from '../../todotxt/display/display';
-import { clockLabel, dayHeading, plural, repeatLabel } from '../../todotxt/display/labels';
+import { clockLabel, dayHeading } from '../../todotxt/display/labels';
+import { repeatLabel } from '../../todotxt/display/repeatLabels';
 import { namesOf, parseLine } from '../../todotxt/line/taskLine';
 import { Chip, IconChip, PriorityBadge, Warning } from '../Chip';
 

@@ -1,37 +1,27 @@
-import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { CalendarIcon } from '../../icons/glyphs';
-import { clockLabel, fullDateLabel } from '../../todotxt/display/labels';
+import { GUTTER } from '../../theme/layout';
+import { topPriorityTones } from '../../theme/palette';
+import type { DatePhrase } from '../../todotxt/dates/phrases/findDatePhrase';
+import { phraseLabel } from '../../todotxt/display/repeatLabels';
 import { type LineEdit, priorityWhenOpen, setPriority } from '../../todotxt/line/lineEdits';
 import { PRIORITIES } from '../../todotxt/line/taskLine';
 import { Pill } from '../../ui/Pill';
 import { PillStrip } from '../../ui/PillStrip';
-import { usePhrases } from '../laterParts';
-
-interface Props {
-  text: string;
-  onEdit(edit: LineEdit): void;
-}
 
 export function WordOffers({ words, onChoose }: { words: string[]; onChoose(word: string): void }) {
   return (
     <PillStrip>
-      {words.map((word, rank) => (
-        <Pill
-          key={word}
-          mono
-          label={word}
-          aria-label={`Insert ${word}`}
-          chosen={rank === 0}
-          onPress={() => onChoose(word)}
-        />
+      {words.map((word) => (
+        <Pill key={word} mono label={word} aria-label={`Insert ${word}`} onPress={() => onChoose(word)} />
       ))}
     </PillStrip>
   );
 }
 
-export function PriorityOffers({ text, onEdit }: Props) {
-  const current = priorityWhenOpen(text);
+export function PriorityOffers({ raw, onEdit }: { raw: string; onEdit(edit: LineEdit): void }) {
+  const current = priorityWhenOpen(raw);
   return (
     <PillStrip>
       {[null, ...PRIORITIES].map((priority) => (
@@ -40,27 +30,24 @@ export function PriorityOffers({ text, onEdit }: Props) {
           label={priority ?? 'None'}
           aria-label={priority ? `Priority ${priority}` : 'No priority'}
           chosen={priority === current}
-          onPress={() => onEdit((raw) => setPriority(raw, priority))}
+          tones={topPriorityTones(priority)}
+          onPress={() => onEdit((line) => setPriority(line, priority))}
         />
       ))}
     </PillStrip>
   );
 }
 
-/** A date that the words seem to name. The text changes only if this is tapped. */
-export function PhraseOffer({ text, onEdit }: Props) {
+/** A date that the words seem to name. The text changes only if this is taken. */
+export function PhraseOffer({ phrase, onTake }: { phrase: DatePhrase; onTake(): void }) {
   const { today, region } = useCalendar();
-  const phrases = usePhrases();
-  const settled = useDeferredValue(text);
-  const find = (raw: string) => phrases?.findDatePhrase(raw, new Date());
-  const phrase = text && find(settled);
-  if (!phrase) return null;
-
-  const label =
-    fullDateLabel(phrase.day, today, region) + (phrase.clock ? `, ${clockLabel(phrase.clock, region)}` : '');
   return (
-    <PillStrip>
-      <Pill mono icon={CalendarIcon} label={label} onPress={() => onEdit((raw) => find(raw)?.line ?? raw)} />
-    </PillStrip>
+    <View style={styles.phrase}>
+      <Pill mono dashed icon={CalendarIcon} label={phraseLabel(phrase, today, region)} onPress={onTake} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  phrase: { flexDirection: 'row', paddingHorizontal: GUTTER - 3 },
+});

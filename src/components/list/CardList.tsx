@@ -15,7 +15,14 @@ const ORDER_AFTER_MS = 100;
 const SCREENFUL = 30;
 const DRAW_AHEAD = 250;
 
+/** For a list whose position is followed from outside, and whose rows can arrive above those in view. */
+export interface Following<Line> {
+  onTopItem(item: ListItem<Line>): void;
+}
+
 interface Props<Line> {
+  following?: Following<Line>;
+  footer?: ReactElement;
   items: readonly ListItem<Line>[];
   header?: ReactElement;
   /** When this changes, the list starts again from its top. */
@@ -47,6 +54,8 @@ const STAY_PUT = { disabled: true };
 export function CardList<Line extends { id: number }>({
   items,
   header,
+  footer,
+  following,
   arrangement,
   renderTitle = plainTitle,
   renderLine,
@@ -72,6 +81,12 @@ export function CardList<Line extends { id: number }>({
     );
   };
 
+  const onScroll = () => {
+    closeSwipedRow();
+    const top = following && items[scroller.current?.getFirstVisibleIndex() ?? 0];
+    if (top) following.onTopItem(top);
+  };
+
   const renderItem = ({ item }: { item: ListItem<Line> }) => {
     const { section, line } = item;
     if (!line) return renderTitle(section);
@@ -91,18 +106,19 @@ export function CardList<Line extends { id: number }>({
       <FlashList
         ref={scroller}
         ListHeaderComponent={header}
+        ListFooterComponent={footer}
         data={painted ? items : items.slice(0, SCREENFUL)}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
         drawDistance={painted ? DRAW_AHEAD : 0}
         overrideProps={FEW_PASSES}
-        maintainVisibleContentPosition={STAY_PUT}
+        maintainVisibleContentPosition={following ? undefined : STAY_PUT}
         keyboardShouldPersistTaps="handled"
         // In a browser any scroll would count as a drag, the one to a new task included.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         tabIndex={readOnly ? 0 : undefined}
-        onScroll={closeSwipedRow}
+        onScroll={onScroll}
         onCommitLayoutEffect={afterLayout}
         contentContainerStyle={styles.content}
       />

@@ -5,7 +5,8 @@ import { BellIcon, RepeatIcon } from '../../icons/glyphs';
 import { FLAT } from '../../theme/layout';
 import type { Tone } from '../../theme/palette';
 import { type Day, daysBetween } from '../../todotxt/dates/days';
-import { clockLabel, relativeLabel, repeatLabel } from '../../todotxt/display/labels';
+import { clockLabel, relativeLabel } from '../../todotxt/display/labels';
+import { repeatLabel } from '../../todotxt/display/repeatLabels';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { Label } from '../../ui/Label';
 
@@ -17,7 +18,8 @@ export function dueTone({ due, completed }: TaskLine, today: Day): Tone {
   return due < today ? 'danger' : 'accent';
 }
 
-export function DueLabel({ task }: { task: TaskLine }) {
+/** `underItsDay` is for a row below a heading that gives its date. */
+export function DueLabel({ task, underItsDay }: { task: TaskLine; underItsDay?: boolean }) {
   const { today, region } = useCalendar();
   const { due, reminder, rec, completed } = task;
   const tone = dueTone(task, today);
@@ -25,6 +27,9 @@ export function DueLabel({ task }: { task: TaskLine }) {
   const clock = day && reminder && clockLabel(reminder, region);
   if (!day && !rec) return null;
 
+  const withClock =
+    day && clock && daysBetween(today, due) < CLOCK_SHOWN_DAYS && due >= today ? `${day} ${clock}` : day;
+  const words = underItsDay ? clock : withClock;
   const spoken = [
     day && `${tone === 'danger' ? 'Overdue' : 'Due'}: ${day}`,
     clock && `Reminder: ${clock}`,
@@ -33,10 +38,10 @@ export function DueLabel({ task }: { task: TaskLine }) {
   return (
     <View accessible role="note" aria-label={spoken.filter(Boolean).join('. ')} style={styles.label}>
       {rec && <Icon glyph={RepeatIcon} tone={tone} size={13} />}
-      {!!clock && <Icon glyph={BellIcon} tone={tone} size={13} />}
-      {!!day && (
+      {!!clock && !underItsDay && <Icon glyph={BellIcon} tone={tone} size={13} />}
+      {!!words && (
         <Label kind="due" tone={tone} style={styles.words}>
-          {clock && daysBetween(today, due) < CLOCK_SHOWN_DAYS && due >= today ? `${day} ${clock}` : day}
+          {words}
         </Label>
       )}
     </View>

@@ -1,17 +1,24 @@
 import { type PropsWithChildren, useEffect, useLayoutEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../icons/Icon';
 import { usePalette } from '../../theme/usePalette';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { Label } from '../../ui/Label';
 import { Tap } from '../../ui/Tap';
-import { ROW_ACTIONS, runRowAction } from './rowActions';
+import type { RowAction } from './rowActions';
 import { closeSwipedRow, noteDrag, useSwipedRow } from './swipedRow';
 
-const REVEALED = 144;
+const ACTION_WIDTH = 66;
+const RING_HIDDEN = 36;
 const SLOP = 12;
 const SNAP = { duration: 160 };
 // How far ahead a flick is taken to carry the row, in seconds.
@@ -23,33 +30,39 @@ const AT_REST = Platform.OS === 'web' ? 'none' : [{ translateX: 0 }];
 interface Props extends PropsWithChildren {
   task: TaskLine;
   rowKey: string;
+  actions: readonly RowAction[];
 }
 
-function Actions({ task, side }: { task: TaskLine; side: 'left' | 'right' }) {
+function Actions({ task, side, actions }: Pick<Props, 'task' | 'actions'> & Pick<RowAction, 'side'>) {
   const palette = usePalette();
   return (
     <View style={[styles.actions, { [side]: 0 }]}>
-      {ROW_ACTIONS[side].map(({ label, icon, fill }) => (
-        <Tap
-          key={label}
-          filled
-          style={[styles.action, { backgroundColor: palette[fill] }]}
-          onPress={(press) => {
-            runRowAction(label, task, press);
-            closeSwipedRow();
-          }}
-        >
-          <Icon glyph={icon} tone="onFill" size={18} />
-          <Label kind="tab" tone="onFill" numberOfLines={1} allowFontScaling={false} style={styles.label}>
-            {label}
-          </Label>
-        </Tap>
-      ))}
+      {actions
+        .filter((action) => action.side === side)
+        .map(({ label, icon, fill, run }) => (
+          <Tap
+            key={label}
+            filled
+            style={[styles.action, { backgroundColor: palette[fill] }]}
+            onPress={(press) => {
+              run(task, press);
+              closeSwipedRow();
+            }}
+          >
+            <Icon glyph={icon} tone="onFill" size={18} />
+            <Label kind="tab" tone="onFill" numberOfLines={1} allowFontScaling={false} style={styles.label}>
+              {label}
+            </Label>
+          </Tap>
+        ))}
     </View>
   );
 }
 
-export function Swipe({ task, rowKey, children }: Props) {
+export function Swipe({ task, rowKey, actions, children }: Props) {
+  const widthOf = (of: RowAction['side']) =>
+    actions.filter((action) => action.side === of).length * ACTION_WIDTH;
+  const [leftWidth, rightWidth] = [widthOf('left'), widthOf('right')];
   const { card } = usePalette();
   const side = useSwipedRow((swiped) => (swiped.rowKey === rowKey ? swiped.side : null));
   const offset = useSharedValue(0);
@@ -66,13 +79,14 @@ export function Swipe({ task, rowKey, children }: Props) {
   };
 
   const pan = Gesture.Pan()
+    .enabled(actions.length > 0)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
     .onStart(() => limit.set(0))
     .onChange(({ changeX }) => {
       // One drag works one side: the open one, or the one that it first moves to.
       if (!limit.get() && changeX) {
-        limit.set(Math.sign(offset.get() || changeX) * REVEALED);
+        limit.set((offset.get() || changeX) > 0 ? leftWidth : -rightWidth);
         scheduleOnRN(begin, limit.get());
       }
       offset.set(clamp(offset.get() + changeX, Math.min(0, limit.get()), Math.max(0, limit.get())));
@@ -87,23 +101,35 @@ export function Swipe({ task, rowKey, children }: Props) {
       );
     });
 
+  // To the left the row moves only as far as its ring, and the buttons slide over it. So its title stays in view.
   const slide = useAnimatedStyle(() => ({
-    transform: offset.get() ? [{ translateX: offset.get() }] : AT_REST,
+    transform: offset.get() ? [{ translateX: Math.max(offset.get(), -RING_HIDDEN) }] : AT_REST,
   }));
 
   return (
     <View>
-      {side && <Actions task={task} side={side} />}
+      {side === 'left' && <Actions task={task} side={side} actions={actions} />}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[{ backgroundColor: card }, slide]}>{children}</Animated.View>
       </GestureDetector>
+      {side === 'right' && (
+        <Uncovering offset={offset}>
+          <Actions task={task} side={side} actions={actions} />
+        </Uncovering>
+      )}
     </View>
   );
 }
 
+function Uncovering({ offset, children }: PropsWithChildren<{ offset: SharedValue<number> }>) {
+  const reach = useAnimatedStyle(() => ({ width: Math.max(0, -offset.get()) }));
+  return <Animated.View style={[styles.uncovering, reach]}>{children}</Animated.View>;
+}
+
 const styles = StyleSheet.create({
-  actions: { position: 'absolute', top: 0, bottom: 0, width: REVEALED, flexDirection: 'row' },
+  actions: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
+  uncovering: { position: 'absolute', top: 0, bottom: 0, right: 0, overflow: 'hidden' },
   // The buttons have a fixed width, so their words keep one size.
   label: { fontSize: 11, lineHeight: 14 },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

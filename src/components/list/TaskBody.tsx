@@ -1,44 +1,68 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { HourglassIcon } from '../../icons/glyphs';
-import { FLAT, LAYOUT, ROW_INSET, TOUCH } from '../../theme/layout';
+import { FLAT, LAYOUT, ROW_INSET, TOUCH, useIsWide } from '../../theme/layout';
+import { textWidth } from '../../theme/type';
 import { displayOf } from '../../todotxt/display/display';
-import { relativeLabel } from '../../todotxt/display/labels';
+import { nearWord, relativeLabel } from '../../todotxt/display/labels';
+import { nameKey } from '../../todotxt/line/names';
 import type { TaskLine } from '../../todotxt/line/taskLine';
-import { nameKey } from '../../todotxt/views/matching';
 import { Chip, IconChip, Warning } from '../Chip';
 import { DueLabel } from './DueLabel';
 import { TaskTitle } from './TaskTitle';
 
 interface Props {
   task: TaskLine;
-  /** A chip that would only repeat its section's title is left out. */
+  /** A chip that would only repeat its section's title is left out, and so is a date. */
   section?: string;
-  archived?: boolean;
+  /** The keys of the names that the filter implies, which get no chip either. */
+  implied?: readonly string[];
+  /** The task's file, if that is not the current one. */
+  listName?: string;
+  struck?: boolean;
+  onName?(name: string): void;
+  /** In a wide row, these stand between the title and the chips. */
+  tools?: ReactNode;
 }
 
-/** All of a row but its ring. */
-export function TaskBody({ task, section, archived }: Props) {
+/** All of a row but its ring. Where there is room, it takes one line. */
+export function TaskBody({ task, section, implied, listName, struck, onName, tools }: Props) {
   const { today, region } = useCalendar();
+  const wide = useIsWide();
   const { chips, warnings } = displayOf(task);
-  const shown = chips.filter(({ type, text }) => type === 'tag' || nameKey(text) !== section);
-  const starts = !task.completed && task.start && task.start > today ? task.start : null;
+  const shown = chips.filter(
+    ({ type, text }) => type === 'tag' || !(nameKey(text) === section || implied?.includes(nameKey(text))),
+  );
+  const starts = !task.completed && task.start && task.start >= today ? task.start : null;
+  const dueLabel = <DueLabel task={task} underItsDay={section === task.due} />;
+  const chipRow = (shown.length > 0 || !!starts || !!listName) && (
+    <View style={[LAYOUT.chips, wide && styles.wideChips]}>
+      {shown.map((chip, index) => (
+        <Chip
+          key={index}
+          {...chip}
+          onPress={onName && chip.type !== 'tag' ? () => onName(chip.text) : undefined}
+        />
+      ))}
+      {starts && (
+        <IconChip
+          icon={HourglassIcon}
+          text={`Starts ${nearWord(starts, today)?.toLowerCase() ?? relativeLabel(starts, today, region)}`}
+        />
+      )}
+      {!!listName && <Chip type="tag" text={listName} />}
+    </View>
+  );
   return (
     <View style={styles.body}>
       <View style={styles.titleLine}>
-        <TaskTitle task={task} archived={archived} />
-        <DueLabel task={task} />
+        <TaskTitle task={task} struck={struck} lines={wide ? 1 : 3} />
+        {tools}
+        {wide && chipRow}
+        {wide ? <View style={styles.dueColumn}>{dueLabel}</View> : dueLabel}
       </View>
-      {(shown.length > 0 || starts) && (
-        <View style={LAYOUT.chips}>
-          {shown.map((chip, index) => (
-            <Chip key={index} {...chip} />
-          ))}
-          {starts && (
-            <IconChip icon={HourglassIcon} text={`Starts ${relativeLabel(starts, today, region)}`} />
-          )}
-        </View>
-      )}
+      {!wide && chipRow}
       {warnings.map((text) => (
         <Warning key={text} text={text} />
       ))}
@@ -49,6 +73,8 @@ export function TaskBody({ task, section, archived }: Props) {
 const styles = StyleSheet.create({
   body: { flex: 1, gap: 4, paddingVertical: 12, paddingRight: 14 },
   titleLine: { ...FLAT, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 10 },
+  wideChips: { maxWidth: '45%', minHeight: 20, justifyContent: 'flex-end' },
+  dueColumn: { ...FLAT, minWidth: textWidth(124), alignItems: 'flex-end' },
 });
 
 export const ROW = StyleSheet.create({

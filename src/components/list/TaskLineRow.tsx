@@ -1,131 +1,182 @@
-import { memo, useDeferredValue, useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { finishEditingFirst, startEditing } from '../../data/editing';
-import type { TabId } from '../../data/settings';
-import { toggleTask } from '../../data/taskActions';
-import { useTaskList } from '../../data/taskList';
-import { NATIVE_MOTION, playUnlessReduced } from '../../device/feedback';
+import { memo, useEffect, useRef, useState } from 'react';
+import { type GestureResponderEvent, Platform, StyleSheet, TextInput, View } from 'react-native';
+import { idsOf, setCompleted } from '../../data/actions/taskActions';
+import { useArranged } from '../../data/arrangedTasks';
+import { startEditing } from '../../data/editing';
+import { listLabel, listWithId } from '../../data/listStates';
+import { showTaskDetail } from '../../data/navigation';
+import { selectUpTo, toggleSelected, useDetailTaskId, useSelection } from '../../data/selection';
+import { setFilter } from '../../data/stored/listPrefs';
 import { input } from '../../device/input';
-import { LAYOUT } from '../../theme/layout';
+import { memoizeWeak } from '../../lib/collections';
+import { LAYOUT, ROW_INSET, isWide } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
 import { displayOf } from '../../todotxt/display/display';
 import type { TaskLine } from '../../todotxt/line/taskLine';
-import { Tap } from '../../ui/Tap';
+import type { TabId } from '../../todotxt/views/tabs';
+import { IconButton } from '../../ui/Button';
+import { CheckSquare } from '../../ui/CheckSquare';
+import { Tap, onHoldOrRightClick } from '../../ui/Tap';
 import { TickBox } from '../../ui/TickBox';
+import { shieldTaps } from '../../ui/underTheFinger';
 import { Ring, SpringingRing } from '../Ring';
-import { useGestureParts } from '../laterParts';
+import { useGestureParts } from '../lazyGestures';
+import { RowFlash } from './RowFlash';
 import { ROW, TaskBody } from './TaskBody';
-import { ALL_ROW_ACTIONS, runRowAction } from './rowActions';
+import { type RowAction, useRowActions } from './rowActions';
 import { unlessSwiping } from './swipedRow';
 
 interface Props {
   line: TaskLine;
-  list: TabId;
+  tab: TabId;
+  /** What the tab's filters are stored under. */
+  scope: string;
   section: string;
-  /** Its detail is open in the pane beside the list. */
-  inDetail: boolean;
+  implied: readonly string[];
 }
 
-const READER_ACTIONS = ['Edit', 'Details', ...ALL_ROW_ACTIONS.map(({ label }) => label)].map((name) => ({
-  name,
-  label: name,
-}));
+const NO_ACTIONS: RowAction[] = [];
 
-function Flash() {
-  const [progress] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    void playUnlessReduced(
-      Animated.timing(progress, { toValue: 1, duration: 900, useNativeDriver: NATIVE_MOTION }),
-    );
-  }, [progress]);
-  const opacity = progress.interpolate({ inputRange: [0, 0.1, 1], outputRange: [0, 1, 0] });
-  return (
-    <Animated.View
-      style={[
-        StyleSheet.absoluteFill,
-        LAYOUT.untouchable,
-        { opacity, backgroundColor: usePalette().accentTint },
-      ]}
-    />
-  );
-}
+const idsIn = memoizeWeak((lines: readonly TaskLine[]) => new Set(idsOf(lines)));
 
-export const TaskLineRow = memo(function TaskLineRow({ line, list, section, inDetail }: Props) {
-  const { accentTint } = usePalette();
-  const settling = useTaskList((state) => state.settling.get(line.id));
-  const isNewest = useTaskList((state) => state.newest === line.id);
+/** The name of the task's list, unless that is the current one. */
+const useOtherListName = (id: number) =>
+  useArranged(({ lists, currentId }) => {
+    const other = lists.find(({ record, lines }) => record.id !== currentId && idsIn(lines).has(id));
+    const list = other && listWithId(other.record.id);
+    return list && listLabel(list);
+  });
+
+export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section, implied }: Props) {
+  const { accent, accentTint } = usePalette();
+  const { id } = line;
+  const task = useArranged(({ changed }) => changed.get(id)) ?? line;
+  const isNewest = useArranged(({ newest }) => newest === id);
+  /** Undefined unless the user is selecting. */
+  const isSelected = useSelection(({ selected }) => selected?.has(id));
+  const isCursor = useSelection(({ cursor }) => cursor?.id === id && cursor.section === section);
+  const inDetail = useDetailTaskId((shown) => shown === id);
+  const listName = useOtherListName(id);
+  const actions = useRowActions(task);
   const gestures = useGestureParts(false);
-  // The ring answers a tick at once, and the words follow.
-  const settled = useDeferredValue(settling);
-  const task = settling && settled?.id === line.id ? settled : line;
-  const { id, completed, priority } = settling ?? line;
+  const [isHovered, setIsHovered] = useState(false);
+  const box = useRef<View>(null);
+  const rowKey = `${tab} ${section} ${id}`;
+  const isSelecting = isSelected !== undefined;
 
-  const edit = () => startEditing(id, list, section);
-  const showDetail = () => startEditing(id, 'detail');
-  const toggle = () => {
-    finishEditingFirst(id);
-    toggleTask(id);
-  };
-  const act = (name: string) => {
-    if (name === 'Edit') edit();
-    else if (name === 'Details') showDetail();
-    else runRowAction(name, task);
-  };
-  const onContextMenu = (event: { preventDefault(): void }) => {
-    event.preventDefault();
-    showDetail();
-  };
+  // The focus follows the cursor, so that a screen reader does too.
+  useEffect(() => {
+    if (isCursor && !TextInput.State.currentlyFocusedField()) box.current?.focus();
+  }, [isCursor]);
 
-  const TheRing = task === line ? Ring : SpringingRing;
+  const edit = () => startEditing(task, tab, section);
+  const unlessSelecting = (act: () => void) => (press?: GestureResponderEvent) =>
+    unlessSwiping(rowKey, () => {
+      const modifier = input.modifierOf(press);
+      if (modifier === 'range') selectUpTo(id);
+      else if (modifier || isSelecting) toggleSelected(id);
+      else act();
+    });
+  const readerActions = [
+    { label: 'Edit', run: edit },
+    { label: 'Details', run: () => showTaskDetail(id) },
+    ...actions,
+  ];
+
+  const tools = isHovered && !isSelecting && (
+    <View style={[LAYOUT.row, styles.tools]}>
+      {actions.map(({ label, icon, run }) => (
+        <IconButton
+          key={label}
+          label={label}
+          icon={icon}
+          tone="second"
+          size={18}
+          tabIndex={-1}
+          onPress={(press) => run(task, press)}
+          style={styles.tool}
+        />
+      ))}
+    </View>
+  );
+  const TheRing = task.completed === line.completed ? Ring : SpringingRing;
   const row = (
-    <View>
-      {isNewest && <Flash />}
+    <View
+      style={
+        (isSelected || isCursor || inDetail) && {
+          backgroundColor: isSelected || !isSelecting ? accentTint : undefined,
+        }
+      }
+      onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse' && isWide())}
+      onPointerLeave={() => setIsHovered(false)}
+    >
+      {isNewest && <RowFlash />}
+      {isCursor && <View style={[styles.cursor, { backgroundColor: accent }]} />}
       <TickBox
-        checked={completed}
-        aria-label={displayOf(line).title}
-        accessibilityActions={READER_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
-        style={[ROW.ring, styles.tick]}
-        onPress={() => unlessSwiping(toggle)}
+        ref={box}
+        checked={isSelected ?? task.completed}
+        aria-label={displayOf(task).title}
+        accessibilityActions={readerActions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          readerActions.find(({ label }) => label === nativeEvent.actionName)?.run(task)
+        }
+        onFocus={() => useSelection.setState({ cursor: { id, section } })}
+        style={[ROW.ring, styles.tick, isCursor && styles.unoutlined]}
+        onPress={unlessSelecting(() => setCompleted([id], !task.completed))}
       >
-        <TheRing completed={completed} priority={priority} />
+        {isSelecting ? (
+          <CheckSquare checked={isSelected} />
+        ) : (
+          <TheRing completed={task.completed} priority={task.priority} />
+        )}
       </TickBox>
       <Tap
         role="none"
         accessible={false}
         tabIndex={-1}
-        style={[ROW.row, styles.words, inDetail && { backgroundColor: `${accentTint}80` }]}
-        onPress={() => unlessSwiping(edit)}
-        onLongPress={() => {
-          input.ignoreRelease();
-          unlessSwiping(showDetail);
-        }}
-        {...(Platform.OS === 'web' && { onContextMenu })}
+        style={[ROW.row, styles.words]}
+        onPress={unlessSelecting(() => {
+          edit();
+          shieldTaps();
+        })}
+        {...onHoldOrRightClick(() => unlessSwiping(rowKey, () => showTaskDetail(id)))}
       >
-        {/* Browsers have no custom actions. This is the keyboard's way to click the row. */}
-        {Platform.OS === 'web' && <View role="button" aria-label="Edit task" style={styles.keyboardTarget} />}
-        <TaskBody task={task} section={section} />
+        {/* Browsers have no custom actions. This is a screen reader's way to click the row. */}
+        {Platform.OS === 'web' && !isSelecting && (
+          <View role="button" aria-label="Edit task" style={styles.readerTarget} />
+        )}
+        <TaskBody
+          // A tick takes a row's badge and date away, which could change its height. Until the rows move, it is only struck.
+          task={task.completed === line.completed ? task : line}
+          struck={task.completed}
+          section={section}
+          implied={implied}
+          listName={listName}
+          onName={isSelecting ? undefined : (name) => unlessSwiping(rowKey, () => filterByChip(scope, name))}
+          tools={tools}
+        />
       </Tap>
     </View>
   );
-  return gestures ? (
-    <gestures.Swipe task={task} rowKey={`${list} ${section} ${id}`}>
+  if (!gestures) return row;
+  return (
+    <gestures.Swipe task={task} rowKey={rowKey} actions={isSelecting ? NO_ACTIONS : actions}>
       {row}
     </gestures.Swipe>
-  ) : (
-    row
   );
 });
 
+function filterByChip(scope: string, name: string) {
+  setFilter(scope, name);
+  shieldTaps();
+}
+
 const styles = StyleSheet.create({
   tick: { position: 'absolute', top: 0, bottom: 0, zIndex: 1, borderRadius: 8 },
-  words: { paddingLeft: ROW.ring.width },
-  keyboardTarget: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: ROW.ring.width,
-    right: 0,
-    borderRadius: 8,
-  },
+  unoutlined: { outlineWidth: 0 },
+  cursor: { position: 'absolute', top: 0, bottom: 0, width: 3 },
+  words: { paddingLeft: ROW_INSET },
+  tools: { marginVertical: -12 },
+  tool: { minWidth: 36 },
+  readerTarget: { position: 'absolute', top: 0, bottom: 0, left: ROW_INSET, right: 0, borderRadius: 8 },
 });

@@ -1,93 +1,167 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { idsOf } from '../../data/actions/taskActions';
 import { sayWhereItWent } from '../../data/capture';
-import { finishEditing, finishEditingFirst, useEditing } from '../../data/editing';
-import { type TabId, flipSection, useSettings } from '../../data/settings';
+import { finishEditing, useDraft } from '../../data/editing';
+import { moveCursor, setSelected, setShownRows, useIsSelecting, useSelection } from '../../data/selection';
+import { flipSection, useCurrentPrefs } from '../../data/stored/listPrefs';
+import { type TabPlace, scopeOf } from '../../data/tabView';
 import type { TaskLine } from '../../todotxt/line/taskLine';
+import type { AgendaLine } from '../../todotxt/views/agenda';
 import { OVERDUE, type Section, startsFolded } from '../../todotxt/views/sections';
-import { useInView } from '../../ui/Screen';
 import { type Action, SectionTitle } from '../../ui/SectionTitle';
+import { useCloseOnBack } from '../../ui/backButton';
+import { useInView } from '../../ui/inView';
+import { releaseLayout } from '../../ui/underTheFinger';
 import { InlineEditor } from '../editor/InlineEditor';
-import { CardList } from './CardList';
+import { CardList, type Following } from './CardList';
+import { QuietRow } from './QuietRow';
 import { TaskLineRow } from './TaskLineRow';
 import { type ListItem, listItems } from './listItems';
 import { useRowInView } from './useRowInView';
 
-interface Props {
-  list: TabId;
-  sections: readonly Section[];
+type Item = ListItem<AgendaLine>;
+
+/** What makes the list an agenda. */
+export interface AgendaScrolling extends Following<AgendaLine> {
+  /** The section to bring to the top, for as long as it is given. */
+  jumpTo: string | null;
+  renderTitle(section: Section, action: Action | undefined): ReactElement;
+  footer: ReactElement;
+}
+
+interface Props extends TabPlace {
+  sections: readonly Section<AgendaLine>[];
   /** Changes when the user asks for another arrangement, which starts from the top. */
   arrangement: string;
   /** A search looks inside folded sections too. */
   searching: boolean;
-  /** The task that was just added, once the sections have caught up with it. */
+  /** The keys of the names that every task here carries. */
+  implied: readonly string[];
+  /** The task that was just added. */
   newest: TaskLine | undefined;
-  actionFor(section: Section): Action | undefined;
+  actionFor?(section: Section): Action | undefined;
+  header?: ReactElement;
+  footer?: ReactElement;
+  agenda?: AgendaScrolling;
   empty: ReactNode;
 }
 
-type Item = ListItem<TaskLine>;
-
 function rowOf(items: Item[], id: number, section?: string): number {
-  const exact = items.findIndex((item) => item.line?.id === id && item.section.key === section);
-  return exact >= 0 ? exact : items.findIndex(({ line }) => line?.id === id);
+  const isTask = ({ line }: Item) => line?.id === id && !line.standsFor;
+  const exact = items.findIndex((item) => isTask(item) && item.section.key === section);
+  return exact >= 0 ? exact : items.findIndex(isTask);
 }
 
-const afterEditing = (action: Action | undefined) =>
-  action && {
-    ...action,
-    onPress() {
-      finishEditingFirst();
-      action.onPress();
-    },
-  };
+function selectAction({ title, lines }: Section<AgendaLine>): Action | undefined {
+  const ids = idsOf(lines.filter(({ standsFor }) => !standsFor));
+  const onPress = () => setSelected(ids, !ids.every((id) => useSelection.getState().selected?.has(id)));
+  return ids.length ? { label: 'Select', 'aria-label': `Select ${title}`, onPress } : undefined;
+}
 
-export function TaskSections({ list, sections, arrangement, searching, newest, actionFor, empty }: Props) {
+export function TaskSections({
+  tab,
+  view,
+  sections,
+  arrangement,
+  searching,
+  implied,
+  newest,
+  actionFor,
+  header,
+  footer,
+  agenda,
+  empty,
+}: Props) {
   const scroller = useRef<FlashListRef<Item>>(null);
   const inView = useInView();
-  const flipped = useSettings((settings) => settings.flippedSections);
-  const editing = useEditing((state) => state.editing);
+  const isSelecting = useIsSelecting();
+  const flipped = useCurrentPrefs((prefs) => prefs.flippedSections);
+  const editor = useDraft(
+    useShallow(({ draft }) => (draft?.place === tab ? { id: draft.taskId, section: draft.section } : null)),
+  );
+  const cursor = useSelection((selection) => (inView ? selection.cursor : null));
 
-  const isFolded = (key: string) => !searching && startsFolded(key) !== flipped.includes(`${list} ${key}`);
+  const isFolded = (key: string) => !searching && startsFolded(key) !== flipped.includes(`${tab} ${key}`);
   const items = listItems(sections, isFolded);
-  const editsHere = editing?.place === list;
-  const editorIndex = editsHere ? rowOf(items, editing.task.id, editing.section) : -1;
-  const editorSection = items[editorIndex]?.section.key;
+  const editorIndex = editor ? rowOf(items, editor.id, editor.section) : -1;
 
-  const editorLeft = editsHere && (editorIndex < 0 || !inView);
+  const editorLeft = !!editor && (editorIndex < 0 || !inView);
   useEffect(() => {
     if (editorLeft) finishEditing();
   }, [editorLeft]);
+  useCloseOnBack('editor', !!editor && finishEditing);
+
+  useEffect(() => {
+    if (!inView) return;
+    setShownRows(() =>
+      items.flatMap(({ line, section }) =>
+        line && !line.standsFor ? { task: line, section: section.key } : [],
+      ),
+    );
+    // The cursor stays in its place when its task leaves.
+    if (useSelection.getState().cursor) moveCursor(0);
+    return () => setShownRows(() => []);
+  }, [inView, items]);
 
   const newestIndex = newest && inView ? rowOf(items, newest.id) : -1;
-  const keepRowInView = useRowInView(scroller, editsHere ? editorIndex : newestIndex);
+  const jumpIndex = agenda?.jumpTo ? items.findIndex(({ section }) => section.key === agenda.jumpTo) : -1;
+  const wanted = [jumpIndex, editorIndex, newestIndex, cursor ? rowOf(items, cursor.id, cursor.section) : -1];
+  const keepRowInView = useRowInView(scroller, wanted.find((index) => index >= 0) ?? -1, jumpIndex >= 0);
   const accountForNewest = useEffectEvent(() => {
     if (!newest || !inView || newestIndex >= 0) return;
-    sayWhereItWent(newest, list, sections.find(({ lines }) => lines.includes(newest))?.title);
+    sayWhereItWent(newest, tab, sections.find(({ lines }) => lines.includes(newest))?.title);
   });
   useEffect(() => accountForNewest(), [newest?.id]);
 
+  const renderTitle = (section: Section) => {
+    const action = isSelecting
+      ? isFolded(section.key)
+        ? undefined
+        : selectAction(section)
+      : actionFor?.(section);
+    if (agenda) return agenda.renderTitle(section, action);
+    const fold = () => {
+      flipSection(tab, section.key);
+      releaseLayout();
+    };
+    return (
+      <SectionTitle
+        title={section.title}
+        count={section.lines.length}
+        tone={section.key === OVERDUE ? 'danger' : undefined}
+        folded={isFolded(section.key)}
+        onFold={searching ? undefined : fold}
+        action={action}
+      />
+    );
+  };
+
+  const editorSection = items[editorIndex]?.section.key;
   if (!sections.length) return empty;
   return (
-    <CardList
+    <CardList<AgendaLine>
       ref={scroller}
       items={items}
+      header={header}
+      footer={agenda?.footer ?? footer}
+      following={agenda}
       arrangement={arrangement}
       onLaidOut={keepRowInView}
-      renderTitle={(section) => (
-        <SectionTitle
-          title={section.title}
-          count={section.lines.length}
-          tone={section.key === OVERDUE ? 'danger' : undefined}
-          folded={isFolded(section.key)}
-          onFold={searching ? undefined : () => flipSection(`${list} ${section.key}`)}
-          action={afterEditing(actionFor(section))}
-        />
-      )}
+      renderTitle={renderTitle}
       renderLine={(line, { section }) => {
-        const edited = line.id === editing?.task.id;
-        if (edited && section.key === editorSection) return <InlineEditor key={line.id} id={line.id} />;
-        return <TaskLineRow line={line} list={list} section={section.key} inDetail={edited && !editsHere} />;
+        if (line.standsFor) return <QuietRow line={line} />;
+        if (line.id === editor?.id && section.key === editorSection) return <InlineEditor key={line.id} />;
+        return (
+          <TaskLineRow
+            line={line}
+            tab={tab}
+            scope={scopeOf({ tab, view })}
+            section={section.key}
+            implied={implied}
+          />
+        );
       }}
     />
   );

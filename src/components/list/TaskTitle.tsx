@@ -1,8 +1,9 @@
 import { type GestureResponderEvent, Platform, StyleSheet, Text } from 'react-native';
-import { confirmLink } from '../../data/links';
+import { confirmLink } from '../../data/actions/openLink';
 import { TYPE, family, textWidth } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
-import { type TitleSpan, displayOf } from '../../todotxt/display/display';
+import { displayOf } from '../../todotxt/display/display';
+import type { Span } from '../../todotxt/display/markdown';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { Label } from '../../ui/Label';
 import { PriorityBadge, TOKEN_TONES } from '../Chip';
@@ -17,7 +18,7 @@ function linkProps(href: string) {
   return { role: 'link', onPress, ...(Platform.OS === 'web' && { onKeyDown }) } as const;
 }
 
-function StyledSpan({ span: { text, bold, italic, code, href, type } }: { span: TitleSpan }) {
+function StyledSpan({ span: { text, bold, italic, code, href, type } }: { span: Span }) {
   const palette = usePalette();
   const style = [
     bold && styles.bold,
@@ -34,15 +35,14 @@ function StyledSpan({ span: { text, bold, italic, code, href, type } }: { span: 
   );
 }
 
-const isPlain = (span: TitleSpan) => Object.keys(span).length === 1;
+const isPlain = (span: Span) => Object.keys(span).length === 1;
 
-export function TaskTitle({ task, archived }: { task: TaskLine; archived?: boolean }) {
-  const struck = task.completed && !archived;
+export function TaskTitle({ task, struck, lines }: { task: TaskLine; struck?: boolean; lines: number }) {
   return (
     <Label
       kind="task"
-      tone={archived ? 'second' : struck ? 'quiet' : 'text'}
-      numberOfLines={3}
+      tone={struck ? 'quiet' : task.completed ? 'second' : 'text'}
+      numberOfLines={lines}
       style={styles.title}
     >
       {task.priority && <PriorityBadge priority={task.priority} style={styles.badge} />}

@@ -1,43 +1,46 @@
 import type { GestureResponderEvent } from 'react-native';
-import { currentDay } from '../../data/calendar';
-import { finishEditingFirst } from '../../data/editing';
-import { type LineField, openSheet } from '../../data/sheets';
-import { deleteTask, editTask } from '../../data/taskActions';
-import { CalendarIcon, FlagIcon, type Glyph, SunriseIcon, TrashIcon } from '../../icons/glyphs';
+import { pickFieldFor, postponeTasks, removeTasks } from '../../data/actions/taskActions';
+import { useCalendar } from '../../data/calendar';
+import { CalendarIcon, FlagIcon, type Glyph, SunIcon, SunriseIcon, TrashIcon } from '../../icons/glyphs';
 import type { Tone } from '../../theme/palette';
-import { shiftDay } from '../../todotxt/dates/days';
-import { setDue } from '../../todotxt/line/lineEdits';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 
-/** What a swipe reveals, and a screen reader offers. */
+/** What a swipe reveals, a mouse finds on hover, and a screen reader offers. */
 export interface RowAction {
   label: string;
   icon: Glyph;
   fill: Tone;
+  side: 'left' | 'right';
   run(task: TaskLine, press?: GestureResponderEvent): void;
 }
 
-const picking =
-  (field: LineField): RowAction['run'] =>
-  ({ id, raw }, press) =>
-    openSheet({ kind: 'field', field, raw, onEdit: (edit) => editTask(id, edit) }, press);
+const ROW_ACTIONS: RowAction[] = [
+  { label: 'Today', icon: SunIcon, fill: 'done', side: 'left', run: ({ id }) => postponeTasks([id], 0) },
+  {
+    label: 'Tomorrow',
+    icon: SunriseIcon,
+    fill: 'accent',
+    side: 'left',
+    run: ({ id }) => postponeTasks([id], 1),
+  },
+  {
+    label: 'Date',
+    icon: CalendarIcon,
+    fill: 'second',
+    side: 'left',
+    run: (task, press) => pickFieldFor([task], 'due', press),
+  },
+  {
+    label: 'Priority',
+    icon: FlagIcon,
+    fill: 'second',
+    side: 'right',
+    run: (task, press) => pickFieldFor([task], 'priority', press),
+  },
+  { label: 'Delete', icon: TrashIcon, fill: 'danger', side: 'right', run: ({ id }) => removeTasks([id]) },
+];
 
-const postpone = ({ id }: TaskLine) => editTask(id, (raw) => setDue(raw, shiftDay(currentDay(), 1)));
+const WHEN_DUE_TODAY = ROW_ACTIONS.slice(1);
 
-export const ROW_ACTIONS: Record<'left' | 'right', RowAction[]> = {
-  left: [
-    { label: 'Tomorrow', icon: SunriseIcon, fill: 'accent', run: postpone },
-    { label: 'Date', icon: CalendarIcon, fill: 'second', run: picking('due') },
-  ],
-  right: [
-    { label: 'Priority', icon: FlagIcon, fill: 'second', run: picking('priority') },
-    { label: 'Delete', icon: TrashIcon, fill: 'danger', run: ({ id }) => deleteTask(id) },
-  ],
-};
-
-export const ALL_ROW_ACTIONS = [...ROW_ACTIONS.left, ...ROW_ACTIONS.right];
-
-export function runRowAction(name: string, task: TaskLine, press?: GestureResponderEvent): void {
-  finishEditingFirst(task.id);
-  ALL_ROW_ACTIONS.find(({ label }) => label === name)?.run(task, press);
-}
+export const useRowActions = ({ due }: TaskLine) =>
+  useCalendar(({ today }) => (due === today ? WHEN_DUE_TODAY : ROW_ACTIONS));

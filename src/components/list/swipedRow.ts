@@ -18,9 +18,10 @@ export function noteDrag(underWay: boolean): void {
   else setTimeout(() => (dragging = false), CLICK_AFTER_DRAG_MS);
 }
 
-/** A mouse ends each drag with a click, and a tap beside an open row only closes it. */
-export function unlessSwiping(act: () => void): void {
+/** A mouse ends each drag with a click, and a tap on an open row only closes it. A tap on another row counts. */
+export function unlessSwiping(rowKey: string, act: () => void): void {
   if (dragging) return;
-  if (useSwipedRow.getState().rowKey) closeSwipedRow();
-  else act();
+  const isOpen = useSwipedRow.getState().rowKey === rowKey;
+  closeSwipedRow();
+  if (!isOpen) act();
 }

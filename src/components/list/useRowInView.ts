@@ -13,6 +13,8 @@ const SLACK = 2;
 export function useRowInView<Item>(
   scroller: RefObject<FlashListRef<Item> | null>,
   index: number,
+  /** Puts the row at the top, where otherwise it is brought only as far as needed. */
+  toTop = false,
 ): () => void {
   const effort = useRef<{ sizes: string; jumpsLeft: number; offset?: number }>({ sizes: '', jumpsLeft: 0 });
 
@@ -26,7 +28,9 @@ export function useRowInView<Item>(
 
     const top = row.y + list.getFirstItemOffset();
     const now = list.getAbsoluteLastScrollOffset();
-    const offset = Math.min(top, Math.max(now, top + row.height + TOAST_ROOM - room));
+    // A row that is taller than the room shows its end, where an editor's buttons are.
+    const spare = Math.max(0, Math.min(TOAST_ROOM, room - row.height));
+    const offset = toTop ? top : Math.max(Math.min(top, now), top + row.height + spare - room);
     if (Math.abs(offset - now) < SLACK) effort.current.jumpsLeft = 0;
     else if (offset !== effort.current.offset) {
       effort.current = { sizes, offset, jumpsLeft: effort.current.jumpsLeft - 1 };

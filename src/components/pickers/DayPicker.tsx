@@ -1,27 +1,38 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../data/calendar';
-import { CalendarArrowUpIcon, CalendarOffIcon, SofaIcon, SunIcon, SunriseIcon } from '../../icons/glyphs';
+import {
+  CalendarArrowUpIcon,
+  CalendarOffIcon,
+  SkipForwardIcon,
+  SofaIcon,
+  SunIcon,
+  SunriseIcon,
+} from '../../icons/glyphs';
 import { ROW_INSET } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
-import { type Day, nextWeekday, shiftDay, weekdayOf } from '../../todotxt/dates/days';
+import { type Day, MONDAY, SATURDAY, nextWeekday, shiftDay, weekdayOf } from '../../todotxt/dates/days';
 import { fullDateLabel } from '../../todotxt/display/labels';
 import { FieldRow } from '../../ui/FieldRow';
-import { useCalendarPart } from '../laterParts';
-
-const MONDAY = 1;
-const SATURDAY = 6;
+import { useCalendarPart } from './lazyCalendar';
 
 interface Props {
   value: Day | null;
   onPick(day: Day | null): void;
+  /** For a repeat. */
+  onSkip?(): void;
 }
 
-export function DayPicker({ value, onPick }: Props) {
+/** The library's month view, which is loaded and drawn after whatever stands above it. */
+export function CalendarSlot(props: { value: Day | null; onPick(day: Day): void }) {
+  const calendar = useDeferredValue(useCalendarPart(), null);
+  return <View style={styles.calendar}>{calendar && <calendar.MonthCalendar {...props} />}</View>;
+}
+
+export function DayPicker({ value, onPick, onSkip }: Props) {
   const { divider } = usePalette();
   const { today, region } = useCalendar();
-  // The presets are drawn first, since the calendar takes several frames.
-  const calendar = useDeferredValue(useCalendarPart(), null);
+
   const onWeekend = weekdayOf(today) % SATURDAY === 0;
   const presets = [
     { label: 'Today', icon: SunIcon, day: today },
@@ -44,9 +55,9 @@ export function DayPicker({ value, onPick }: Props) {
         </View>
       ))}
       <FieldRow icon={CalendarOffIcon} label="No date" onPress={() => onPick(null)} />
-      <View style={styles.calendar}>
-        {calendar && <calendar.MonthCalendar value={value} onPick={onPick} />}
-      </View>
+      {onSkip && <View style={[styles.divider, { backgroundColor: divider }]} />}
+      {onSkip && <FieldRow icon={SkipForwardIcon} label="Skip this one" onPress={onSkip} />}
+      <CalendarSlot value={value} onPick={onPick} />
     </>
   );
 }

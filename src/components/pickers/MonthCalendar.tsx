@@ -12,7 +12,7 @@ import {
 import type { Palette } from '../../theme/palette';
 import { family } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
-import { type Day, dayOf, instantOf } from '../../todotxt/dates/days';
+import { type Day, MONDAY, dayOf, instantOf } from '../../todotxt/dates/days';
 
 const YEARS_BACK = 10;
 const YEARS_AHEAD = 30;
@@ -64,7 +64,7 @@ export function MonthCalendar({ value, onPick }: { value: Day | null; onPick(day
       <Calendar
         mode="single"
         locale={region.locale}
-        startWeekOnMonday={region.weekStartsOnMonday}
+        startWeekOnMonday={region.firstWeekday === MONDAY}
         startYear={Math.min(...years) - YEARS_BACK}
         endYear={Math.max(...years) + YEARS_AHEAD}
         date={value ? instantOf(value) : undefined}

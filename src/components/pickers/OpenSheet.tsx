@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { type Anchor, type LineField, type Sheet, closeSheet } from '../../data/sheets';
 import { useIsWide } from '../../theme/layout';
 import { Label } from '../../ui/Label';
+import { TapShield } from '../../ui/underTheFinger';
 import { AnchoredPanel } from './AnchoredPanel';
 import { Answers } from './Answers';
 import { DefaultReminderPicker } from './ClockPicker';
 import { FieldPicker } from './FieldPicker';
+import { NamesPicker } from './NamesPicker';
+import { PromptForm } from './PromptForm';
 import { RisingSheet } from './RisingSheet';
+import { SaveViewForm } from './SaveViewForm';
 import { ViewPicker } from './ViewPicker';
+import { ViewsAndLists } from './ViewsAndLists';
 
 const FIELD_TITLES: Record<LineField, string> = {
   priority: 'Priority',
@@ -24,7 +29,15 @@ function contentOf(sheet: Sheet): [title: string, body: ReactElement] {
     case 'field':
       return [FIELD_TITLES[sheet.field], <FieldPicker key={sheet.field} {...sheet} />];
     case 'view':
-      return ['View options', <ViewPicker key="view" list={sheet.list} />];
+      return ['View options', <ViewPicker key="view" {...sheet} />];
+    case 'names':
+      return ['Projects and contexts', <NamesPicker key="names" {...sheet} />];
+    case 'viewsAndLists':
+      return ['Views and lists', <ViewsAndLists key="menu" {...sheet} />];
+    case 'saveView':
+      return ['Save view', <SaveViewForm key="saveView" {...sheet} />];
+    case 'prompt':
+      return [sheet.title, <PromptForm key={sheet.title} {...sheet} />];
     case 'question':
       return [sheet.title, <Answers key="question" {...sheet} />];
     case 'defaultReminder':
@@ -37,9 +50,18 @@ export function OpenSheet({ sheet, anchor }: { sheet: Sheet; anchor: Anchor | nu
   const [title, body] = contentOf(sheet);
   const content = (
     <>
-      <Label kind="heading" role="heading" style={styles.title}>
-        {title}
-      </Label>
+      {sheet.kind !== 'viewsAndLists' && (
+        <View style={styles.title}>
+          <Label kind="heading" role="heading">
+            {title}
+          </Label>
+          {'subject' in sheet && !!sheet.subject && (
+            <Label kind="small" tone="second" numberOfLines={1}>
+              {sheet.subject}
+            </Label>
+          )}
+        </View>
+      )}
       {body}
     </>
   );
@@ -64,6 +86,7 @@ export function OpenSheet({ sheet, anchor }: { sheet: Sheet; anchor: Anchor | nu
         ) : (
           <RisingSheet>{content}</RisingSheet>
         )}
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

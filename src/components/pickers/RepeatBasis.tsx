@@ -1,8 +1,8 @@
 import { useCalendar } from '../../data/calendar';
 import { comingDates } from '../../todotxt/dates/recurrence';
-import type { Recurrence } from '../../todotxt/dates/spelling';
+import type { Recurrence } from '../../todotxt/dates/repeatRule';
+import { setRecurrence } from '../../todotxt/dates/scheduleEdits';
 import { dateLabel } from '../../todotxt/display/labels';
-import { setRecurrence } from '../../todotxt/line/lineEdits';
 import { parseLine } from '../../todotxt/line/taskLine';
 import { Label } from '../../ui/Label';
 import { Choices } from '../../ui/Pill';
@@ -21,7 +21,9 @@ interface Props {
 /** What a repeat counts from, and the dates that follow from it. */
 export function RepeatBasis({ raw, rec, onChange }: Props) {
   const { today, region } = useCalendar();
-  const dates = comingDates(parseLine(setRecurrence(raw, rec), 0), today);
+  const dates = comingDates(parseLine(setRecurrence(raw, rec, today), 0), today).map((day) =>
+    dateLabel(day, today, region),
+  );
   return (
     <>
       <Choices
@@ -30,10 +32,9 @@ export function RepeatBasis({ raw, rec, onChange }: Props) {
         value={rec.strict}
         onChoose={(strict) => onChange({ ...rec, strict })}
       />
-      <Label
-        kind="due"
-        tone="quiet"
-      >{`Next: ${dates.map((day) => dateLabel(day, today, region)).join(' · ')}`}</Label>
+      <Label kind="due" tone="quiet">
+        {dates.length ? `Next: ${dates.join(' · ')}` : 'This is the last one'}
+      </Label>
     </>
   );
 }

@@ -1,19 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { MinusIcon, PlusIcon } from '../../icons/glyphs';
+import { useCalendar } from '../../data/calendar';
+import { CalendarOffIcon, MinusIcon, PlusIcon } from '../../icons/glyphs';
 import { CONTROL_RADIUS, LAYOUT, TOUCH } from '../../theme/layout';
 import { TYPE } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
-import type { Unit } from '../../todotxt/dates/days';
-import { MAX_REPEAT_COUNT, type Recurrence, readRecurrence } from '../../todotxt/dates/spelling';
-import { UNIT_NOUNS } from '../../todotxt/display/labels';
+import type { Day, Unit } from '../../todotxt/dates/days';
+import { MAX_REPEAT_COUNT, type Recurrence, readRecurrence } from '../../todotxt/dates/repeatRule';
+import { fullDateLabel } from '../../todotxt/display/labels';
+import { UNIT_NOUNS } from '../../todotxt/display/repeatLabels';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { Button, IconButton } from '../../ui/Button';
+import { FieldRow } from '../../ui/FieldRow';
 import { PickerGroup } from '../../ui/PickerGroup';
 import { Choices } from '../../ui/Pill';
 import { ScreenActions } from '../../ui/Screen';
+import { shieldTaps } from '../../ui/underTheFinger';
 import { Warning } from '../Chip';
+import { CalendarSlot } from './DayPicker';
 import { RepeatBasis } from './RepeatBasis';
+import { RepeatDaysPicker } from './RepeatDaysPicker';
 
 const PRESETS = [
   ['1d', 'Daily'],
@@ -26,29 +32,46 @@ const PRESETS = [
 
 interface Props {
   task: TaskLine;
-  /** Called at each change, so that closing the sheet any way keeps it. */
-  onChange(rec: Recurrence): void;
+
   onPick(rec: Recurrence | null): void;
 }
 
-export function RepeatPicker({ task, onChange, onPick }: Props) {
+/** Nothing changes until Set repeat. */
+export function RepeatPicker({ task, onPick }: Props) {
   const { text, edge } = usePalette();
+  const { today, region } = useCalendar();
+  const [choosingEnd, setChoosingEnd] = useState(false);
   const [rec, setRec] = useState<Recurrence>(task.rec ?? { count: 1, unit: 'w', strict: !!task.due });
   const [typedCount, setTypedCount] = useState(String(rec.count));
 
   const change = (next: Recurrence) => {
     setRec(next);
     setTypedCount(String(next.count));
-    onChange(next);
+    // The sheet grows or shrinks with the choice of days.
+    if (next.unit !== rec.unit) shieldTaps();
   };
   const changeStep = (count: number | string, unit: string = rec.unit) => {
     const step = count !== '' && readRecurrence(`${count}${unit}`);
-    if (step) change({ ...step, strict: rec.strict });
+    if (step)
+      change({ ...rec, count: step.count, unit: step.unit, on: step.unit === rec.unit ? rec.on : undefined });
+  };
+  const showEndChoice = (shown: boolean, until: Day | undefined) => {
+    setRec({ ...rec, until });
+    setChoosingEnd(shown);
+    shieldTaps();
   };
   const units = Object.entries(UNIT_NOUNS).map(
     ([unit, noun]) => [unit as Unit, rec.count === 1 ? noun : `${noun}s`] as const,
   );
 
+  if (choosingEnd) {
+    return (
+      <>
+        <FieldRow icon={CalendarOffIcon} label="Never ends" onPress={() => showEndChoice(false, undefined)} />
+        <CalendarSlot value={rec.until ?? null} onPick={(day) => showEndChoice(false, day)} />
+      </>
+    );
+  }
   return (
     <>
       <PickerGroup>
@@ -86,9 +109,20 @@ export function RepeatPicker({ task, onChange, onPick }: Props) {
           onChoose={(unit) => changeStep(rec.count, unit)}
         />
       </PickerGroup>
+      <RepeatDaysPicker
+        rec={rec}
+        day={task.was ?? task.due ?? task.start ?? today}
+        onChange={(on) => change({ ...rec, on, strict: rec.strict || !!on })}
+      />
       <PickerGroup title="Counted">
         <RepeatBasis raw={task.raw} rec={rec} onChange={change} />
       </PickerGroup>
+      <FieldRow
+        icon={CalendarOffIcon}
+        label="Ends"
+        value={rec.until ? fullDateLabel(rec.until, today, region) : 'Never'}
+        onPress={() => showEndChoice(true, rec.until)}
+      />
       <ScreenActions>
         <Button label="No repeat" onPress={() => onPick(null)} style={LAYOUT.grow} />
         <Button

@@ -1,12 +1,14 @@
+import { useState } from 'react';
 import { View } from 'react-native';
-import { type TabId, changeSettings, useSettings } from '../../data/settings';
 import { closeSheet } from '../../data/sheets';
+import { changeArrangement, scopeOf, useArrangement, useSavedView } from '../../data/tabView';
 import { LAYOUT } from '../../theme/layout';
+import type { TabId } from '../../todotxt/views/tabs';
 import { Button } from '../../ui/Button';
 import { PickerGroup } from '../../ui/PickerGroup';
 import { Choices } from '../../ui/Pill';
 import { ScreenActions } from '../../ui/Screen';
-import { FilterPill, useFilterChoices } from '../list/FilterPills';
+import { FilterPill, useFilterNames } from '../list/FilterPills';
 
 const MOST_FILTERS = 200;
 
@@ -30,40 +32,53 @@ const GROUPS = [
   ['context', 'Context'],
 ] as const;
 
-export function ViewPicker({ list }: { list: TabId }) {
-  const settings = useSettings();
-  const filters = useFilterChoices(list, MOST_FILTERS);
+const FILTER_MODES = [
+  [false, 'Show only'],
+  [true, 'Leave out'],
+] as const;
+
+export function ViewPicker({ tab, viewId }: { tab: TabId; viewId?: string }) {
+  const view = useSavedView(viewId);
+  const arrangement = useArrangement(view);
+  const names = useFilterNames({ tab, view }, MOST_FILTERS);
+  const [excludes, setExcludes] = useState(false);
   return (
     <>
       <PickerGroup title="Sort by">
         <Choices
           label="Sort by"
           options={SORTS}
-          value={settings.sortKey}
-          onChoose={(sortKey) => changeSettings({ sortKey })}
+          value={arrangement.sortKey}
+          onChoose={(sortKey) => changeArrangement(view, { sortKey })}
         />
         <Choices
           label="Direction"
           options={DIRECTIONS}
-          value={settings.sortDir}
-          onChoose={(sortDir) => changeSettings({ sortDir })}
+          value={arrangement.sortDir}
+          onChoose={(sortDir) => changeArrangement(view, { sortDir })}
         />
       </PickerGroup>
-      {list === 'tasks' && (
+      {tab === 'tasks' && (
         <PickerGroup title="Group by">
           <Choices
             label="Group by"
             options={GROUPS}
-            value={settings.groupBy}
-            onChoose={(groupBy) => changeSettings({ groupBy })}
+            value={arrangement.groupBy}
+            onChoose={(groupBy) => changeArrangement(view, { groupBy })}
           />
         </PickerGroup>
       )}
-      {filters.length > 0 && (
+      {names.length > 0 && (
         <PickerGroup title="Filter">
+          <Choices
+            label="Names that you tap"
+            options={FILTER_MODES}
+            value={excludes}
+            onChoose={(mode) => setExcludes(mode)}
+          />
           <View style={LAYOUT.pills}>
-            {filters.map(({ name, active }) => (
-              <FilterPill key={name} list={list} name={name} active={active} />
+            {names.map(({ name }) => (
+              <FilterPill key={name} scope={scopeOf({ tab, view })} name={name} excludes={excludes} />
             ))}
           </View>
         </PickerGroup>

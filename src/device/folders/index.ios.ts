@@ -1,15 +1,17 @@
 import { iosDevice } from '../../../modules/plaindue-device';
 import { throwFileError } from './nativeErrors';
-import { folderAt, recallFolder } from './phoneFolder';
+import { folderAt, rememberedFolders } from './phoneFolder';
 import type { Folders } from './types';
 
+async function pick(singleFile: boolean) {
+  const place = await iosDevice.pick(singleFile).catch(throwFileError);
+  return place && folderAt(place);
+}
+
 export const folders: Folders = {
-  canPick: true,
-  recall: recallFolder,
+  ...rememberedFolders,
   // Files shows an app's Documents under the app's name.
   forNewFile: async () => folderAt({ address: null, label: 'Plaindue' }),
-  async pick() {
-    const place = await iosDevice.pickFolder().catch(throwFileError);
-    return place && folderAt(place);
-  },
+  pick: () => pick(false),
+  pickFile: () => pick(true),
 };

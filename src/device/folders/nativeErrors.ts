@@ -6,6 +6,7 @@ const PROBLEMS: Record<string, FileProblem> = {
   ERR_REVOKED: 'revoked',
   ERR_NOT_DOWNLOADED: 'notDownloaded',
   ERR_TOO_LARGE: 'tooLarge',
+  ERR_WHOLE_FILES_ONLY: 'wholeFilesOnly',
 } satisfies Record<ProblemCode, FileProblem>;
 
 const codeOf = (error: unknown): string =>

@@ -1,35 +1,33 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
 import { type Place, device } from '../../../modules/plaindue-device';
+import { logged } from '../../lib/errorLog';
+import { readJson } from '../../lib/json';
 
-const KEY = 'plaindue.folder';
-const VERSION = 1;
+const STORED_PLACE = v.object({
+  version: v.literal(1),
+  address: v.nullable(v.string()),
+  label: v.string(),
+  isFile: v.optional(v.boolean()),
+});
 
-let timesRemembered = 0;
+const storageKey = (key: string) => `plaindue.${key}`;
 
-export function rememberPlace({ address, label }: Place): Promise<void> {
-  timesRemembered++;
-  return AsyncStorage.setItem(KEY, JSON.stringify({ version: VERSION, address, label }));
-}
+export const rememberPlace = (key: string, { address, label, isFile }: Place) =>
+  AsyncStorage.setItem(storageKey(key), JSON.stringify({ version: 1, address, label, isFile }));
 
-async function storedPlace(): Promise<Place | null> {
-  const text = await AsyncStorage.getItem(KEY);
-  const { version, address, label }: Record<string, unknown> = JSON.parse(text ?? '{}');
-  const hasAddress = typeof address === 'string' || address === null;
-  return version === VERSION && hasAddress && typeof label === 'string' ? { address, label } : null;
-}
+export const forgetPlace = (key: string) => AsyncStorage.removeItem(storageKey(key));
 
-/** Follows a folder that was moved or renamed, unless the user chooses another meanwhile. */
-async function renew({ address, label }: Place) {
+/** Follows a folder that was moved or renamed. */
+async function renew(key: string, { address, label }: Place) {
   if (address === null) return;
-  const before = timesRemembered;
   const now = await device.describe(address);
-  if (timesRemembered === before && (now.address !== address || now.label !== label))
-    await rememberPlace(now);
+  if (now.address !== address || now.label !== label) await rememberPlace(key, now);
 }
 
-export async function recallPlace(): Promise<Place | null> {
-  const place = await storedPlace().catch(() => null);
+export async function recallPlace(key: string): Promise<Place | null> {
+  const place = readJson(STORED_PLACE, await AsyncStorage.getItem(storageKey(key)));
   // Not awaited, so that a slow provider cannot hold up the launch. The first read reports any failure.
-  if (place) renew(place).catch(() => {});
+  if (place) renew(key, place).catch(logged('renewing a bookmark'));
   return place;
 }

@@ -1,4 +1,5 @@
 /** What surrounds the app's screens: the splash, fonts, system bars, gestures and the keyboard. */
+import { reloadAppAsync } from 'expo';
 import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setStatusBarStyle } from 'expo-status-bar';
@@ -35,3 +36,5 @@ export function Frame({ children }: PropsWithChildren) {
 
 /** For a view that starts at the top of the window. */
 export const AboveKeyboard = (props: ViewProps) => <KeyboardAvoidingView behavior="padding" {...props} />;
+
+export const reloadApp = () => void reloadAppAsync('The user asked for it');

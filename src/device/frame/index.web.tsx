@@ -30,3 +30,5 @@ export function applySystemColors(colorMode: ColorMode, _scheme: Scheme, { page,
   document.documentElement.style.setProperty('--accent', accent);
   document.querySelector('meta[name=theme-color]')?.setAttribute('content', page);
 }
+
+export const reloadApp = () => location.reload();

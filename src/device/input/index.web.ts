@@ -52,14 +52,34 @@ export const input: Input = {
     element.style.height = `${element.scrollHeight}px`;
   },
 
+  refocus: (field) => afterTap(() => field.current?.focus()),
+
+  modifierOf(press) {
+    const { shiftKey, ctrlKey, metaKey } = elementOf<MouseEvent | undefined>(press?.nativeEvent) ?? {};
+    return shiftKey ? 'range' : ctrlKey || metaKey ? 'toggle' : null;
+  },
+
   onKeyboardPutAway: () => () => {},
+
+  onBack: (listener) => input.onKeys({ Escape: listener }),
+
+  onAnyTouch: (listener) => ({ onPointerDown: listener }),
 
   onKeys(actions) {
     const listener = (event: KeyboardEvent) => {
-      const action = actions[event.key];
-      const busy =
-        elementOf(event.target).closest?.('input, textarea') || document.querySelector('[aria-modal]');
-      if (!action || busy || event.ctrlKey || event.metaKey || event.altKey) return;
+      const { key, ctrlKey, metaKey, shiftKey, altKey } = event;
+      const action =
+        actions[ctrlKey || metaKey ? `Ctrl+${shiftKey ? 'Shift+' : ''}${key.toLowerCase()}` : key];
+      // Space and Enter belong to a button that has the focus.
+      const owners =
+        key === ' ' || key === 'Enter'
+          ? 'input, textarea, button, [role=tab], [role=link]'
+          : 'input, textarea';
+      const isTaken =
+        event.defaultPrevented ||
+        elementOf(event.target).closest?.(owners) ||
+        document.querySelector('[aria-modal]');
+      if (!action || isTaken || altKey) return;
       event.preventDefault();
       action();
     };

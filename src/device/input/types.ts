@@ -1,4 +1,5 @@
-import type { BlurEvent, TextInput, View } from 'react-native';
+import type { RefObject } from 'react';
+import type { BlurEvent, GestureResponderEvent, TextInput, View } from 'react-native';
 
 /** Where focus, keys and pointers differ between a phone and a browser. */
 export interface Input {
@@ -13,9 +14,17 @@ export interface Input {
   ignoreRelease(): void;
   placeCaret(field: TextInput, index: number): void;
   fitToText(field: TextInput): void;
+  /** Gives a field the focus, and the keyboard, back from a sheet that is closing. */
+  refocus(field: RefObject<TextInput | null>): void;
+  /** What a click with Shift, or with Ctrl or Command, asks for. */
+  modifierOf(press: GestureResponderEvent | undefined): 'range' | 'toggle' | null;
   /** Android's Back hides the keyboard and leaves the field focused. Returns the way to stop. */
   onKeyboardPutAway(listener: () => void): () => void;
-  /** Keys pressed outside any field. Returns the way to stop. */
+  /** Android's Back, or Escape outside any field. The listener answers whether it closed something. Returns the way to stop. */
+  onBack(listener: () => boolean): () => void;
+  /** Props for the app's root view, which report every touch or click before anything handles it. */
+  onAnyTouch(listener: () => void): object;
+  /** Keys pressed outside any field, named as `j`, `ArrowDown` or `Ctrl+Shift+z`. Returns the way to stop. */
   onKeys(actions: Record<string, () => void>): () => void;
   /** Makes the reading and tab order of recycled rows match what is drawn. */
   orderRows(list: View): void;

@@ -3,9 +3,6 @@ import { androidDevice } from '../../../modules/plaindue-device';
 import { CHANNEL, createChannel } from './androidChannel';
 import { scheduleAt } from './scheduleAt';
 
-/** How long after its time Android may take to deliver an inexact alarm. */
-const LATENESS_MS = 60 * 60 * 1000;
-
 const setAlarm = (id: string, fireAt: number, title: string | null) =>
   scheduleAt(id, new Date(fireAt), { title, sound: true, data: { fireAt } }, CHANNEL);
 
@@ -40,9 +37,5 @@ async function restoreAlarms() {
 
 export async function pending(): Promise<string[]> {
   await restoreAlarms();
-  const stored = await storedReminders();
-  const now = Date.now();
-  // No plan holds a time that has passed, so withErrorToast a late alarm would get it cancelled unseen.
-  const isOnItsWay = (fireAt: number) => fireAt <= now && now - fireAt < LATENESS_MS;
-  return stored.filter(({ fireAt }) => !isOnItsWay(fireAt)).map(({ id }) => id);
+  return (await storedReminders()).map(({ id }) => id);
 }

@@ -1,9 +1,16 @@
-import { cancelScheduledNotificationAsync, setNotificationHandler } from 'expo-notifications';
+import {
+  cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
+  getPresentedNotificationsAsync,
+  scheduleNotificationAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { CHANNEL } from './androidChannel';
 import { androidReminders } from './androidReminders';
 import { isBadgeId } from './iosBadge';
 import { iosReminders } from './iosReminders';
-import { onTap } from './taps';
+import { NOTE_ID, onResponse } from './taps';
 import type { DeviceReminders } from './types';
 
 // Without a handler, a notification that falls due while the app is in front is dropped.
@@ -23,5 +30,17 @@ export const reminders: DeviceReminders = {
   ...(Platform.OS === 'ios' ? iosReminders : androidReminders),
   cancel: cancelScheduledNotificationAsync,
   openPermissionPage: () => Linking.openSettings(),
-  onTap,
+  onResponse,
+  withdraw: dismissNotificationAsync,
+  async delivered() {
+    const shown = await getPresentedNotificationsAsync();
+    return shown.map(({ request }) => request.identifier).filter((id) => id !== NOTE_ID && !isBadgeId(id));
+  },
+  async showNote(body) {
+    await scheduleNotificationAsync({
+      identifier: NOTE_ID,
+      content: { body, sound: false },
+      trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
+    });
+  },
 };

@@ -1,41 +1,59 @@
 /** A browser cannot wake a closed page without a push service, so these fire only while it is open. */
+import { logged } from '../../lib/errorLog';
 import type { ReminderPermission } from '../../todotxt/views/reminderScheduler';
-import type { DeviceReminders } from './types';
+import { type DeviceReminders, REMINDER_BUTTONS, type ReminderResponse, responseTo } from './types';
 
 // Timers stand still while a computer sleeps, so the clock is looked at again this often.
 const LONGEST_WAIT_MS = 30_000;
 
 const waiting = new Map<string, { fireAt: Date; title: string }>();
-const tapListeners = new Set<(id: string) => void>();
+const listeners = new Set<(response: ReminderResponse) => void>();
+/** Those shown without a service worker, which the browser does not list. */
+const shownByPage = new Set<Notification>();
 let timer: ReturnType<typeof setTimeout> | undefined;
+let onDue = () => {};
 
-const tapped = (id: string) => tapListeners.forEach((listener) => listener(id));
+const respond = (...tap: Parameters<typeof responseTo>) =>
+  listeners.forEach((listener) => listener(responseTo(...tap)));
 
-navigator.serviceWorker?.addEventListener('message', ({ data }: MessageEvent<{ reminder?: string }>) => {
-  if (data.reminder) tapped(data.reminder);
-});
+navigator.serviceWorker?.addEventListener(
+  'message',
+  ({ data }: MessageEvent<{ reminder?: string; title: string; button?: string }>) => {
+    if (data.reminder) respond(data.reminder, data.title, data.button);
+  },
+);
+
+const activeWorker = async () => {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  return registration?.active ? registration : null;
+};
 
 async function show(id: string, title: string) {
   // The tag makes two open tabs show one notification.
   const options = { tag: id, icon: '/icon-192.png' };
-  // Phone browsers show notifications only through a service worker.
-  const worker = await navigator.serviceWorker?.getRegistration();
-  if (worker?.active) return worker.showNotification(title, options);
-  new Notification(title, options).onclick = () => {
+  // Only a service worker's notifications can have buttons, and phone browsers show no others.
+  const worker = await activeWorker();
+  const actions = id
+    ? Object.entries(REMINDER_BUTTONS).map(([action, label]) => ({ action, title: label }))
+    : [];
+  if (worker) return worker.showNotification(title, { ...options, actions } as NotificationOptions);
+  const notification = new Notification(title, options);
+  shownByPage.add(notification);
+  notification.onclose = () => shownByPage.delete(notification);
+  notification.onclick = () => {
     window.focus();
-    tapped(id);
+    if (id) respond(id, title, undefined);
   };
 }
 
-function showDue() {
+const shownNotifications = async () =>
+  [...shownByPage, ...((await (await activeWorker())?.getNotifications?.()) ?? [])].filter(({ tag }) => tag);
+
+function waitForNext() {
   clearTimeout(timer);
-  let wait = LONGEST_WAIT_MS;
-  for (const [id, { fireAt, title }] of waiting) {
-    const left = fireAt.getTime() - Date.now();
-    if (left > 0) wait = Math.min(wait, left);
-    else if (waiting.delete(id)) show(id, title).catch(() => {});
-  }
-  if (waiting.size) timer = setTimeout(showDue, wait);
+  if (!waiting.size) return;
+  const left = Math.min(...[...waiting.values()].map(({ fireAt }) => fireAt.getTime())) - Date.now();
+  timer = left > 0 ? setTimeout(waitForNext, Math.min(left, LONGEST_WAIT_MS)) : setTimeout(onDue);
 }
 
 async function permission(): Promise<ReminderPermission> {
@@ -54,19 +72,28 @@ export const reminders: DeviceReminders = {
 
   async schedule(id, fireAt, title) {
     waiting.set(id, { fireAt, title });
-    showDue();
+    waitForNext();
   },
 
   cancel: async (id) => void waiting.delete(id),
+  pending: async () => [...waiting.keys()],
+  delivered: async () => (await shownNotifications()).map(({ tag }) => tag),
+  withdraw: async (id) => (await shownNotifications()).find(({ tag }) => tag === id)?.close(),
+  onDue: (listener) => void (onDue = listener),
+  showNote: (text) => show('', text),
 
-  async pending() {
-    showDue();
-    return [...waiting.keys()];
+  async showDue(now) {
+    for (const [id, { fireAt, title }] of waiting) {
+      if (fireAt <= now && waiting.delete(id)) await show(id, title).catch(logged('showing a reminder'));
+    }
+    waitForNext();
   },
 
-  onTap(listener) {
-    tapListeners.add(listener);
-    return () => tapListeners.delete(listener);
+  onResponse(listener) {
+    listeners.add(listener);
+    // A button that opened this page waits in the service worker, because an address must never change a file.
+    void activeWorker().then((worker) => worker?.active?.postMessage('ready'));
+    return () => listeners.delete(listener);
   },
 
   showBadge: async ([today]) => navigator.setAppBadge?.(today?.count ?? 0),

@@ -3,6 +3,7 @@ import {
   getAllScheduledNotificationsAsync,
   setBadgeCountAsync,
 } from 'expo-notifications';
+import pLimit from 'p-limit';
 import { instantOf } from '../../todotxt/dates/days';
 import { scheduleAt } from './scheduleAt';
 import type { BadgeDay } from './types';
@@ -42,11 +43,7 @@ async function updateBadge(days: readonly BadgeDay[]) {
   }
 }
 
-let lastUpdate: Promise<void> = Promise.resolve();
+const queue = pLimit(1);
 
 /** Updates take turns, since two at once would each leave its own count for the same midnight. */
-export function showBadge(days: readonly BadgeDay[]): Promise<void> {
-  const update = () => updateBadge(days);
-  lastUpdate = lastUpdate.then(update, update);
-  return lastUpdate;
-}
+export const showBadge = (days: readonly BadgeDay[]) => queue(updateBadge, days);

@@ -13,6 +13,10 @@ export type FileProblem =
   | 'timedOut'
   | 'tooLarge'
   | 'notUtf8'
+  /** Private storage refuses the journal, without which a write that is not atomic must not begin. */
+  | 'noJournal'
+  /** The provider can only replace a file whole. */
+  | 'wholeFilesOnly'
   | 'failed';
 
 export class FileError extends Error {
@@ -25,19 +29,34 @@ export class FileError extends Error {
   }
 }
 
+export const asFileError = (error: unknown) =>
+  error instanceof FileError ? error : new FileError('failed', undefined, error);
+
+export const hasProblem = (error: unknown, problem: FileProblem) =>
+  error instanceof FileError && error.problem === problem;
+
 export type Bytes = Uint8Array<ArrayBuffer>;
 
 /** The user's folder. Every method rejects with a `FileError`. */
 export interface Folder {
+  /** Whether replacing a whole file is all or nothing. */
+  readonly atomic: boolean;
   /** The names of the files in it, as the user sees them, downloaded or not. */
   list(): Promise<string[]>;
-  /** Null only when the file is known to be absent. Refuses a file over `MAX_FILE_BYTES` unread. */
-  read(name: string): Promise<Bytes | null>;
+  /** Null when the file is absent. Some providers give a stale size, or 0. */
+  size(name: string): Promise<number | null>;
   /**
-   * Replaces or creates the file, as atomically as the platform allows, provided that it still holds
-   * `expected` (null: it is still absent). Otherwise writes nothing and answers false.
+   * The bytes from the offset `from` on. Null only when the file is known to be absent. Refuses a file over
+   * `MAX_FILE_BYTES` unread.
    */
-  write(name: string, bytes: Bytes, expected: Bytes | null): Promise<boolean>;
+  read(name: string, from?: number): Promise<Bytes | null>;
+  /**
+   * Replaces the bytes from the offset `from` on, provided that they are still `expected` (null: the file is
+   * still absent). Otherwise writes nothing and answers false.
+   */
+  write(name: string, bytes: Bytes, expected: Bytes | null, from?: number): Promise<boolean>;
+  /** iCloud keeps the losers of a conflict as hidden versions. Each is marked resolved once `keep` has stored it. */
+  takeHiddenVersions?(name: string, keep: (bytes: Bytes) => Promise<void>): Promise<void>;
 }
 
 /** The app's own storage for the journal and earlier versions. Names are made of `[A-Za-z0-9._-]`. */
@@ -46,11 +65,13 @@ export interface PrivateStore {
   read(name: string): Promise<string | null>;
   /** All or nothing. Writes and removals start at once and take effect in the order of the calls. */
   write(name: string, text: string): Promise<void>;
+  /** For a large text under a new name. It is all or nothing too, but keeps no order and spares the interface thread. */
+  writeInBackground(name: string, text: string): Promise<void>;
   remove(name: string): Promise<void>;
   /** Takes a name until the answer is called or this process ends. Null if someone alive holds it. */
   claim(name: string): Promise<(() => void) | null>;
-  /** Runs `job` while no other process that shares the store (another browser tab) runs one. */
-  exclusively<T>(job: () => Promise<T>): Promise<T>;
+  /** Runs `job` while no other process that shares the store (another browser tab) runs one under this name. */
+  exclusively<T>(name: string, job: () => Promise<T>): Promise<T>;
 }
 
 const viewOf = (bytes: Bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

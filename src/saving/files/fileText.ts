@@ -1,4 +1,5 @@
 /** Between a file's bytes and its lines. */
+import { groupBy } from '../../lib/collections';
 import { splitLines } from '../../todotxt/line/taskLine';
 import { type Bytes, FileError } from './fileAccess';
 
@@ -23,12 +24,28 @@ export function decode(bytes: Bytes, fileName: string): string {
   return text;
 }
 
+export function isText(bytes: Bytes): boolean {
+  try {
+    decode(bytes, '');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export const encode = (text: string): Bytes => new TextEncoder().encode(text);
+
+function commonestLineEnd(text: string): string | undefined {
+  if (!text.includes('\r')) return text.includes('\n') ? '\n' : undefined;
+  const [commonest] = [...groupBy(text.match(/\r\n?|\n/g) ?? [], String).values()].sort(
+    (one, other) => other.length - one.length,
+  );
+  return commonest?.[0];
+}
 
 /** What the text itself does not show is taken from `earlier`. */
 export function formatOf(text: string, earlier: TextFormat): TextFormat {
-  if (!text) return earlier;
-  return { bom: text.startsWith(BOM), lineEnd: /\r\n?|\n/.exec(text)?.[0] ?? earlier.lineEnd };
+  return text ? { bom: text.startsWith(BOM), lineEnd: commonestLineEnd(text) ?? earlier.lineEnd } : earlier;
 }
 
 export const linesOf = (text: string) => splitLines(text.startsWith(BOM) ? text.slice(1) : text);

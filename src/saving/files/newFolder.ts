@@ -1,27 +1,35 @@
 /** Prepares a folder that the app is about to work in, without overwriting anything in it. */
 import { subtract } from '../../lib/collections';
 import { realTiming } from '../../lib/timing';
-import { advance } from '../doneMove';
+import { advanceArchiveStep, readTail } from './archiveFile';
 import { type Bytes, FileError, type Folder } from './fileAccess';
 import { PLAIN_FORMAT, decode, linesOf } from './fileText';
-import { TaskFile, nameAmong } from './taskFile';
+import { nameAmong } from './listNames';
+import { TaskFile, retryWhileLoading } from './taskFile';
 
-export const holdsTodo = async (folder: Folder) => !!nameAmong(await folder.list(), 'todo');
+export const fileNamesIn = (folder: Folder) => retryWhileLoading(() => folder.list(), realTiming);
 
-export async function createTodo(folder: Folder, bytes: Bytes = new Uint8Array()): Promise<void> {
-  if (!(await holdsTodo(folder))) await new TaskFile(folder, 'todo', realTiming).write(bytes, null);
+/** False if the folder has such a file already. */
+export async function createFile(
+  folder: Folder,
+  name: string,
+  bytes: Bytes = new Uint8Array(),
+): Promise<boolean> {
+  const file = new TaskFile(folder, name, realTiming);
+  const created = !nameAmong(await fileNamesIn(folder), name) && (await file.write(bytes, null));
+  // Waits for a provider that commits late, or the first read would find the file missing.
+  if (created) await file.read();
+  return created;
 }
 
-/** A done.txt that is already there keeps its lines, and gains those that it lacks. */
-export async function copyArchiveInto(
-  folder: Folder,
-  { name, bytes }: { name: string; bytes: Bytes | null },
-) {
-  if (!bytes) return;
-  const file = new TaskFile(folder, 'done', realTiming);
-  if (!(await file.read()) && (await file.write(bytes, null))) return;
-  const before = await file.readText();
-  const add = subtract(linesOf(decode(bytes, name)), linesOf(before));
-  const unfinished = await advance({ before, lineEnd: PLAIN_FORMAT.lineEnd, add, remove: [] }, file);
+/** An archive that is already there keeps its lines, and gains those that it lacks. */
+export async function copyArchiveInto(folder: Folder, name: string, bytes: Bytes | null): Promise<void> {
+  if (!bytes || (await createFile(folder, name, bytes))) return;
+  const file = new TaskFile(folder, name, realTiming);
+  const before = await readTail(file, 0);
+  const add = subtract(linesOf(decode(bytes, name)), linesOf(before.text));
+  const unfinished =
+    add.length &&
+    (await advanceArchiveStep({ before, lineEnd: PLAIN_FORMAT.lineEnd, add, remove: [] }, file));
   if (unfinished) throw new FileError('failed', file.name);
 }

@@ -1,144 +1,157 @@
 /**
- * Keeps a writer's state in private storage, so that it survives a kill. An edit rewrites one small record.
- * The large parts are files of their own, written before the record that names them and only when they change.
+ * Keeps a writer's state in private storage, so that it survives a kill. An edit or a save rewrites one small
+ * record. The whole text is stored only now and then, as a checkpoint that the record's changes lead on from.
  */
-import { parseLines } from '../../todotxt/line/taskLine';
+import { memoizeWeak, subtract } from '../../lib/collections';
+import { logged } from '../../lib/errorLog';
+import { readJson } from '../../lib/json';
+import { uniqueId } from '../../lib/text';
+import type { TaskLine } from '../../todotxt/line/taskLine';
 import type { PrivateStore } from '../files/fileAccess';
-import { type TextFormat, linesOf } from '../files/fileText';
-import { type Change, changesBetween, onTheirOwn, replay } from '../merge/changes';
-import { FRESH_STATE, type WriterState, snapshotOf } from '../writerState';
+import { type Change, changesBetween } from '../merge/changes';
+import { FRESH_STATE, type Notices, type WriterState, hasUnsavedWork } from '../writerState';
+import { HEADER_SCHEMA, PARTS, type Part, recordText, withTaskIds } from './journalSchema';
+import { type Checkpoint, readJournal } from './readJournal';
 
-const VERSION = 1;
 const RECORD_NAME = /^journal-[a-z0-9]+$/;
-const JSON_PARTS = ['doneMove', 'archiving', 'addedAt', 'notices'] as const;
+const MOST_CHANGES_SINCE_CHECKPOINT = 40;
 
-type Part = 'base' | (typeof JSON_PARTS)[number];
-
-interface JournalRecord {
-  version: number;
-  format: TextFormat;
-  parts: Partial<Record<Part, string>>;
-  /** From the base to the write in doubt. */
-  sent: Change[] | null;
-  /** From there, or from the base, to what the user sees. */
-  unsaved: Change[];
-  pendingUnarchive: readonly string[];
+interface StoredFile {
+  name: string;
+  written: Promise<void>;
 }
 
-const uniqueName = () => Date.now().toString(36) + Math.random().toString(36).slice(2, 10);
-
 export class Journal {
-  private readonly stored = new Map<Part, { value: unknown; name: string; written: Promise<void> }>();
+  private readonly parts = new Map<Part, StoredFile & { value: unknown }>();
+  private checkpoint: (StoredFile & Checkpoint) | null = null;
+  /** The changes from the checkpoint to this base. */
+  private saved: { lines: readonly TaskLine[]; changes: Change[] } | null = null;
+  /** Every file of this journal that may exist, apart from the record. */
+  private readonly files = new Set<string>();
 
   private constructor(
     private readonly store: PrivateStore,
-    private readonly name: string,
+    readonly id: string,
     readonly release: () => void,
   ) {}
 
   static async begin(store: PrivateStore): Promise<Journal> {
-    const name = `journal-${uniqueName()}`;
-    const release = await store.claim(name);
-    return release ? new Journal(store, name, release) : Journal.begin(store);
+    const id = `journal-${uniqueId()}`;
+    const release = await store.claim(id);
+    return release ? new Journal(store, id, release) : Journal.begin(store);
   }
 
-  /** Takes over a journal whose writer is gone. A live writer's is never touched, nor one we cannot read. */
+  /** Takes over a journal whose writer is gone. A live writer's is never touched, nor one from a later release. */
   static async adopt(store: PrivateStore): Promise<{ journal: Journal; state: WriterState } | null> {
     const names = await store.list();
-    for (const name of names.filter((candidate) => RECORD_NAME.test(candidate))) {
-      const release = await store.claim(name);
+    for (const id of names.filter((name) => RECORD_NAME.test(name))) {
+      const release = await store.claim(id);
       if (!release) continue;
-      const journal = new Journal(store, name, release);
-      const state = await journal.restore().catch(() => null);
-      if (!state) {
+      const stored = await readJournal(store, id).catch(logged('reading a journal'));
+      if (!stored) {
         release();
         continue;
       }
-      journal.removeParts(names, (part) => ![...journal.stored.values()].some((kept) => kept.name === part));
-      return { journal, state };
+      const journal = new Journal(store, id, release);
+      const written = Promise.resolve();
+      journal.checkpoint = stored.checkpoint && { ...stored.checkpoint, written };
+      for (const [part, file] of stored.parts) journal.parts.set(part, { ...file, written });
+      for (const name of names) if (name.startsWith(`${id}.`)) journal.files.add(name);
+      return { journal, state: stored.state };
     }
     return null;
   }
 
-  async keep(state: WriterState): Promise<void> {
-    const { base, sent, lines, pendingUnarchive } = state;
-    const earlier = [...this.stored.values()].map(({ name }) => name);
-    this.keepPart('base', base.text, null);
-    for (const part of JSON_PARTS) this.keepPart(part, state[part], FRESH_STATE[part]);
+  /** Whether any journal in the store, of a live writer or not, holds something that the files lack. */
+  static async anyHasUnsavedWork(store: PrivateStore): Promise<boolean> {
+    const records = await Promise.all(
+      (await store.list()).filter((name) => RECORD_NAME.test(name)).map(store.read),
+    );
+    return records.some((record) => readJson(HEADER_SCHEMA, record?.split('\n', 1)[0])?.hasUnsavedWork);
+  }
 
-    const parts = [...this.stored];
-    const record: JournalRecord = {
-      version: VERSION,
-      format: base.format,
-      parts: Object.fromEntries(parts.map(([part, { name }]) => [part, name])),
-      sent: sent && changesBetween(base.lines, sent.lines),
-      unsaved: changesBetween((sent ?? base).lines, lines),
-      pendingUnarchive,
-    };
-    await Promise.all([
-      ...parts.map(([, { written }]) => written),
-      this.store.write(this.name, JSON.stringify(record)),
-    ]);
-    this.removeParts(earlier, (name) => !Object.values(record.parts).includes(name));
+  async keep(state: WriterState): Promise<void> {
+    const { base, unconfirmedWrite, overtakenWrite, lines, notices } = state;
+    const earlier = [...this.files];
+    const saved = this.keepBase(base);
+    for (const part of PARTS) this.keepPart(part, state[part]);
+
+    const mentioned = idsIn(notices);
+    const text = recordText(
+      {
+        format: base.format,
+        checkpoint: this.checkpoint?.name ?? null,
+        parts: Object.fromEntries([...this.parts].map(([part, { name }]) => [part, name])),
+        isWriting: !!unconfirmedWrite,
+        hasUnsavedWork: hasUnsavedWork(state),
+        overtakenWrite,
+        pendingRemovals: [...state.pendingRemovals],
+        tokens: [...state.tokens],
+        places: mentioned.size
+          ? lines.flatMap(({ id }, index): [number, number][] => (mentioned.has(id) ? [[id, index]] : []))
+          : [],
+      },
+      {
+        saved,
+        writing: unconfirmedWrite ? changesBetween(base.lines, unconfirmedWrite.lines) : [],
+        unsaved: changesBetween((unconfirmedWrite ?? base).lines, lines),
+      },
+    );
+    const inUse = [...this.parts.values(), ...(this.checkpoint ? [this.checkpoint] : [])];
+    await Promise.all([...inUse.map(({ written }) => written), this.store.write(this.id, text)]);
+    this.removeFiles(
+      subtract(
+        earlier,
+        inUse.map(({ name }) => name),
+      ),
+    );
   }
 
   async erase(): Promise<void> {
-    await this.store.remove(this.name);
-    this.removeParts(await this.store.list(), () => true);
+    this.checkpoint = null;
+    this.parts.clear();
+    const removal = this.store.remove(this.id);
+    this.removeFiles([...this.files]);
+    await removal;
   }
 
-  private keepPart(part: Part, value: unknown, blank: unknown) {
-    if (value === blank) return void this.stored.delete(part);
-    if (this.stored.get(part)?.value === value) return;
-    const name = `${this.name}.${part}-${uniqueName()}`;
-    const written = this.store.write(name, typeof value === 'string' ? value : JSON.stringify(value));
-    const entry = { value, name, written };
-    this.stored.set(part, entry);
-    written.catch(() => (entry.value = undefined));
+  private keepBase({ text, lines }: WriterState['base']): Change[] {
+    if (text === null) return [];
+    if (this.checkpoint && this.saved?.lines !== lines)
+      this.saved = { lines, changes: changesBetween(this.checkpoint.lines, lines) };
+    if (this.checkpoint && this.saved && this.saved.changes.length <= MOST_CHANGES_SINCE_CHECKPOINT)
+      return this.saved.changes;
+
+    const checkpoint = { ...this.writeFile('checkpoint', text), lines };
+    checkpoint.written.catch(() => this.checkpoint === checkpoint && (this.checkpoint = null));
+    this.checkpoint = checkpoint;
+    this.saved = { lines, changes: [] };
+    return [];
   }
 
-  // One that is left behind only takes room, and goes at the next start.
-  private removeParts(names: string[], unwanted: (name: string) => boolean) {
-    for (const name of names) {
-      if (name.startsWith(`${this.name}.`) && unwanted(name)) this.store.remove(name).catch(() => {});
-    }
+  private keepPart(part: Part, value: unknown) {
+    if (value === FRESH_STATE[part]) return void this.parts.delete(part);
+    if (this.parts.get(part)?.value === value) return;
+    const file = { ...this.writeFile(part, JSON.stringify(value)), value };
+    this.parts.set(part, file);
+    file.written.catch(() => (file.value = undefined));
   }
 
-  private async readPart<T>(
-    part: Part,
-    record: JournalRecord,
-    parse: (text: string) => T,
-  ): Promise<T | null> {
-    const name = record.parts[part];
-    const text = name ? await this.store.read(name) : null;
-    if (!name || text === null) return null;
-    const value = parse(text);
-    this.stored.set(part, { value, name, written: Promise.resolve() });
-    return value;
+  private writeFile(kind: Part | 'checkpoint', text: string): StoredFile {
+    const name = `${this.id}.${kind}-${uniqueId()}`;
+    this.files.add(name);
+    return { name, written: this.store[kind === 'checkpoint' ? 'writeInBackground' : 'write'](name, text) };
   }
 
-  private async restore(): Promise<WriterState | null> {
-    const record = JSON.parse((await this.store.read(this.name)) ?? '{}') as JournalRecord;
-    if (record.version !== VERSION) return null;
-    const json = async <P extends (typeof JSON_PARTS)[number]>(part: P) =>
-      (await this.readPart<WriterState[P]>(part, record, JSON.parse)) ?? FRESH_STATE[part];
-    const [text, doneMove, archiving, addedAt, notices] = await Promise.all([
-      this.readPart('base', record, String),
-      json('doneMove'),
-      json('archiving'),
-      json('addedAt'),
-      json('notices'),
-    ]);
-    const { format, pendingUnarchive, unsaved } = record;
-    const rest = { doneMove, archiving, addedAt, notices, pendingUnarchive };
-
-    if (text === null) {
-      const { from, to } = onTheirOwn([...(record.sent ?? []), ...unsaved]);
-      return { ...rest, base: { text, format, lines: from }, sent: null, lines: to };
-    }
-    const base = { text, format, lines: parseLines(linesOf(text)) };
-    const ids = new Map<number, number>();
-    const sent = record.sent && snapshotOf(replay(base.lines, record.sent, ids), format);
-    return { ...rest, base, sent, lines: replay((sent ?? base).lines, unsaved, ids) };
+  // One that is left behind only takes room, and goes after the next start.
+  private removeFiles(names: readonly string[]) {
+    for (const name of names)
+      if (this.files.delete(name)) this.store.remove(name).catch(logged('tidying the journal'));
   }
 }
+
+const idsIn = memoizeWeak((notices: Notices) => {
+  const ids = new Set<number>();
+  withTaskIds(notices, ({ id }) => ids.add(id) && id);
+  return ids;
+});

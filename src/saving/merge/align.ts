@@ -1,150 +1,145 @@
-/** Works out which line of a changed file is which known task, in linear time. */
-import { groupBy } from '../../lib/collections';
+/** Works out which line of a changed file is which known task. */
+import { addToGroup, indexById } from '../../lib/collections';
+import { type Sliced, eachInSlices, groupInSlices, runAtOnce } from '../../lib/slices';
+import { copyChainFinder, seriesKey, tickImpliedBy } from '../../todotxt/line/nextCopies';
 import { type TaskLine, parseLine, parseLines } from '../../todotxt/line/taskLine';
-import { keyIgnoringTokens, isRewording, keyIgnoringStatus } from './sameTask';
+import { matchByGuess, matchSurely } from './matching';
+import { UNMATCHED, chooseSurvivors, pairUnchanged, unmatched } from './pairing';
 
-const LOOK_AHEAD = 8;
-const CONVINCING_RUN = 3;
-const UNMATCHED = -1;
-
-/** For each line of the file, the index of its known line, and the other way round. */
-class Pairing {
-  readonly knownOf: Int32Array;
-  readonly lineOf: Int32Array;
-
-  constructor(known: number, lines: number) {
-    this.knownOf = new Int32Array(lines).fill(UNMATCHED);
-    this.lineOf = new Int32Array(known).fill(UNMATCHED);
-  }
-
-  join(known: number, line: number) {
-    this.knownOf[line] = known;
-    this.lineOf[known] = line;
-  }
-
-  /** Pairs what is left by a key, in order. With `onlyIfAlone`, a key that is not unique pairs nothing. */
-  joinBy(keyOfKnown: (index: number) => string, keyOfLine: (index: number) => string, onlyIfAlone = false) {
-    const spare = groupBy(unmatched(this.lineOf), keyOfKnown);
-    if (!spare.size) return;
-    for (const [key, lines] of groupBy(unmatched(this.knownOf), keyOfLine)) {
-      const known = spare.get(key) ?? [];
-      if (onlyIfAlone && known.length + lines.length > 2) continue;
-      known.slice(0, lines.length).forEach((index, nth) => this.join(index, lines[nth]!));
-    }
-  }
-}
-
-function unmatched(partners: Int32Array): number[] {
-  const indexes: number[] = [];
-  for (let at = partners.indexOf(UNMATCHED); at >= 0; at = partners.indexOf(UNMATCHED, at + 1))
-    indexes.push(at);
-  return indexes;
-}
-
-/** Walks both lists side by side, so that a duplicate is told from its twin by its neighbours. */
-function joinInStep(known: readonly TaskLine[], raws: readonly string[], pairing: Pairing) {
-  let knownEnd = known.length;
-  let lineEnd = raws.length;
-  const equal = (old: number, line: number) =>
-    old < knownEnd && line < lineEnd && known[old]?.raw === raws[line];
-
-  let old = 0;
-  let line = 0;
-  while (equal(old, line)) pairing.join(old++, line++);
-  while (knownEnd > old && lineEnd > line && equal(knownEnd - 1, lineEnd - 1))
-    pairing.join(--knownEnd, --lineEnd);
-
-  for (;;) {
-    let best = { score: 0, old, line };
-    for (let skipOld = 0; skipOld < LOOK_AHEAD; skipOld++) {
-      for (let skipLine = 0; skipLine < LOOK_AHEAD; skipLine++) {
-        let run = 0;
-        while (run < CONVINCING_RUN && equal(old + skipOld + run, line + skipLine + run)) run++;
-        // The longest run wins, then the nearest, then the one most like an edit in place.
-        const score = run * 1000 - Math.max(skipOld, skipLine) * 10 - Math.abs(skipOld - skipLine);
-        if (score > best.score) best = { score, old: old + skipOld, line: line + skipLine };
-      }
-    }
-    if (!best.score) return;
-    ({ old, line } = best);
-    while (equal(old, line)) pairing.join(old++, line++);
-  }
-}
-
-/** When one of a run of identical lines is gone, nothing says which. Those ranked lowest are taken to be. */
-function chooseSurvivors(known: readonly TaskLine[], pairing: Pairing, rank: (line: TaskLine) => number) {
-  let end = 0;
-  for (const gone of unmatched(pairing.lineOf)) {
-    if (gone < end) continue;
-    let start = gone;
-    while (known[start - 1]?.raw === known[gone]?.raw) start--;
-    for (end = gone + 1; known[end]?.raw === known[gone]?.raw;) end++;
-
-    const run = Array.from({ length: end - start }, (_, offset) => start + offset);
-    const lines = pairing.lineOf.slice(start, end).filter((line) => line !== UNMATCHED);
-    pairing.lineOf.fill(UNMATCHED, start, end);
-    run
-      .sort((one, other) => rank(known[other]!) - rank(known[one]!))
-      .slice(0, lines.length)
-      .sort((one, other) => one - other)
-      .forEach((index, nth) => pairing.join(index, lines[nth]!));
-  }
+/** A known line that has no sure successor in the file. */
+export interface Departure {
+  was: TaskLine;
+  /** Its line in done.txt. */
+  archivedAs?: TaskLine;
+  /** For a repeat whose next copy is in the file, the done line that must be on its way to done.txt. */
+  impliedTick?: TaskLine;
+  /** A guess: a line, in the file or in done.txt, that may be this task reworded. */
+  lookalike?: TaskLine;
 }
 
 export interface Alignment {
-  /** The file's lines. An unchanged line keeps its object, and an edited one its id. */
+  /** The file's lines. An unchanged line keeps its object, and a line that is surely an edit keeps its id. */
   lines: TaskLine[];
-  /** Those of them that are new or edited. */
-  fresh: TaskLine[];
-  /** The ids of the edited ones. */
-  edited: Set<number>;
-  /** The known lines that have no successor. */
-  gone: TaskLine[];
+  /** Lines with a new id. */
+  added: TaskLine[];
+  edited: Map<number, { was: TaskLine; now: TaskLine }>;
+  gone: Map<number, Departure>;
 }
 
-export function align(
+export interface AlignmentHints {
+  /** Lines that have reached done.txt and are not yet accounted for. */
+  archived?: readonly TaskLine[];
+  /** Other lines that a task has had, which an out-of-date writer may have started from. */
+  otherVersions?(id: number): readonly TaskLine[];
+  /** Which of several identical lines to keep, when some are gone. */
+  rank?(line: TaskLine): number;
+}
+
+export function* alignInSlices(
   known: readonly TaskLine[],
   raws: readonly string[],
-  rank = (_: TaskLine) => 0,
-): Alignment {
+  hints: AlignmentHints = {},
+): Sliced<Alignment> {
+  const { archived = [], otherVersions = () => [], rank = () => 0 } = hints;
   if (!known.length) {
     const lines = parseLines(raws);
-    return { lines, fresh: lines, edited: new Set(), gone: [] };
+    return { lines, added: lines, edited: new Map(), gone: new Map() };
   }
-  const pairing = new Pairing(known.length, raws.length);
-  const oldAt = (index: number) => known[index]!;
-  joinInStep(known, raws, pairing);
-  pairing.joinBy(
-    (old) => oldAt(old).raw,
-    (line) => raws[line]!,
+  const pairing = yield* pairUnchanged(known, raws);
+  const parsed: TaskLine[] = [];
+  const places = new Map<TaskLine, number>();
+  yield* eachInSlices(unmatched(pairing.knownOf), (index) =>
+    places.set((parsed[index] = parseLine(raws[index]!)), index),
   );
+  const leftOver = unmatched(pairing.lineOf);
+  const olds = leftOver.map((index) => known[index]!);
+  const versions = olds.flatMap(({ id }) => otherVersions(id));
 
-  const parsed = new Map(unmatched(pairing.knownOf).map((line) => [line, parseLine(raws[line]!)]));
-  for (const keyOf of [keyIgnoringStatus, keyIgnoringTokens]) {
-    pairing.joinBy(
-      (old) => keyOf(oldAt(old)),
-      (line) => keyOf(parsed.get(line)!),
-      keyOf === keyIgnoringTokens,
-    );
+  // done.txt comes first, so that a finished task is never taken for a similar line that is still open.
+  const fresh = [...archived, ...places.keys()];
+  const bystanders = olds.length ? known.filter((_, index) => pairing.lineOf[index] !== UNMATCHED) : [];
+  const copies = nextCopiesAmong(olds.length ? fresh : []);
+  yield;
+  const matches = new Map<number, TaskLine>();
+  // A repeat's next copy has its words and names, and would otherwise compete with its done line.
+  for (const candidates of copies.size ? [fresh.filter((line) => !copies.has(line)), fresh] : [fresh]) {
+    yield* matchSurely(olds.concat(versions), candidates, bystanders, matches);
   }
-  for (const line of unmatched(pairing.knownOf)) {
-    const above = pairing.knownOf[line - 1];
-    const old = above === undefined ? 0 : above + 1;
-    const vacant = above !== UNMATCHED && pairing.lineOf[old] === UNMATCHED;
-    if (vacant && isRewording(oldAt(old), parsed.get(line)!, old === known.length - 1))
-      pairing.join(old, line);
-  }
+
+  const archivedByRaw = new Map<string, TaskLine[]>();
+  yield* eachInSlices(leftOver, (index) => {
+    const match = matches.get(known[index]!.id);
+    const place = match && places.get(match);
+    if (place !== undefined) pairing.join(index, place);
+    else if (match) addToGroup(archivedByRaw, known[index]!.raw, match);
+  });
   chooseSurvivors(known, pairing, rank);
 
-  const fresh: TaskLine[] = [];
-  const edited = new Set<number>();
-  const lines = raws.map((raw, index) => {
-    const old = known[pairing.knownOf[index]!];
-    if (old?.raw === raw) return old;
-    const line = old ? { ...parsed.get(index)!, id: old.id } : parsed.get(index)!;
-    fresh.push(line);
-    if (old) edited.add(old.id);
-    return line;
+  const alignment: Alignment = { lines: [], added: [], edited: new Map(), gone: new Map() };
+  yield* eachInSlices(raws, (raw) => {
+    const was = known[pairing.knownOf[alignment.lines.length]!];
+    let now = was?.raw === raw ? was : parsed[alignment.lines.length]!;
+    if (!was) alignment.added.push(now);
+    else if (now !== was) alignment.edited.set(was.id, { was, now: (now = { ...now, id: was.id }) });
+    alignment.lines.push(now);
   });
-  return { lines, fresh, edited, gone: unmatched(pairing.lineOf).map(oldAt) };
+  yield* eachInSlices(unmatched(pairing.lineOf), (index) => {
+    const was = known[index]!;
+    alignment.gone.set(was.id, { was, archivedAs: archivedByRaw.get(was.raw)?.shift() });
+  });
+
+  const matched = new Set(matches.values());
+  yield* explainDepartures(
+    [...alignment.gone.values()],
+    fresh.filter((line) => !matched.has(line) && !copies.has(line)),
+    versions,
+  );
+  return alignment;
 }
+
+function nextCopiesAmong(lines: readonly TaskLine[]): Set<TaskLine> {
+  const ticks = lines.filter(({ rec, completed }) => rec && completed);
+  const copies = new Set<TaskLine>();
+  if (!ticks.length) return copies;
+  const chainOf = copyChainFinder(lines, ticks);
+  for (const tick of ticks)
+    if (!copies.has(tick)) for (const copy of chainOf(tick).slice(1)) copies.add(copy);
+  return copies;
+}
+
+function* explainDepartures(
+  departures: readonly Departure[],
+  fresh: readonly TaskLine[],
+  versions: readonly TaskLine[],
+): Sliced<void> {
+  const unexplained = departures.filter(({ archivedAs }) => !archivedAs);
+  if (!unexplained.length || !fresh.length) return;
+  const repeats = yield* groupInSlices(
+    fresh.filter(({ rec }) => rec),
+    seriesKey,
+  );
+  const implying = new Set<TaskLine>();
+  yield* eachInSlices(
+    unexplained.filter(({ was }) => was.rec),
+    (departure) => {
+      const copy = repeats
+        .get(seriesKey(departure.was))
+        ?.find((line) => !implying.has(line) && tickImpliedBy(departure.was, line));
+      if (copy && implying.add(copy)) departure.impliedTick = tickImpliedBy(departure.was, copy)!;
+    },
+  );
+
+  const doubtful = indexById(unexplained.flatMap(({ was, impliedTick }) => (impliedTick ? [] : was)));
+  // Tasks that were changed here come first, since a guess matters most for those.
+  const olds = new Set([
+    ...versions.flatMap((version) => (doubtful.has(version.id) ? [doubtful.get(version.id)!, version] : [])),
+    ...doubtful.values(),
+  ]);
+  const guesses = matchByGuess(
+    [...olds],
+    fresh.filter((line) => !implying.has(line)),
+  );
+  for (const departure of unexplained) departure.lookalike = guesses.get(departure.was.id);
+}
+
+export const align = (...args: Parameters<typeof alignInSlices>) => runAtOnce(alignInSlices(...args));

@@ -1,5 +1,6 @@
-/** The difference between two lists, in a form that outlives the app. */
+/** The difference between two lists, in a form that can be stored. */
 import { groupBy } from '../../lib/collections';
+import type { LineChange } from '../../todotxt/commands/edits';
 import { type TaskLine, newTaskId, parseLine } from '../../todotxt/line/taskLine';
 
 /** With no `was`, a line added before `index`. With no `raw`, a line deleted. The id only links changes. */
@@ -64,7 +65,7 @@ export function replay(
 }
 
 /** Two lists of only the changed lines, so that the changes can be merged into any file. */
-export function onTheirOwn(changes: readonly Change[]): { from: TaskLine[]; to: TaskLine[] } {
+export function changedLinesOnly(changes: readonly Change[]): { from: TaskLine[]; to: TaskLine[] } {
   const from: TaskLine[] = [];
   const to: TaskLine[] = [];
   for (const history of groupBy(changes, ([, id]) => id).values()) {
@@ -75,4 +76,20 @@ export function onTheirOwn(changes: readonly Change[]): { from: TaskLine[]; to: 
     if (raw) to.push(parseLine(raw, id));
   }
   return { from, to: changes.length ? to : from };
+}
+
+/** The same difference as the history keeps it. A line that only moved is no change. */
+export function lineChangesBetween(from: readonly TaskLine[], to: readonly TaskLine[]): LineChange[] {
+  const changes = new Map<number, LineChange>();
+  eachDifference(from, to, (at, was, now) => {
+    const { id } = (was ?? now)!;
+    const known = changes.get(id);
+    changes.set(id, {
+      id,
+      at,
+      before: was?.raw ?? known?.before ?? null,
+      after: now?.raw ?? known?.after ?? null,
+    });
+  });
+  return [...changes.values()].filter(({ before, after }) => before !== after);
 }

@@ -1,40 +1,57 @@
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { dueTone } from '../../components/list/DueLabel';
+import { TOP_PRIORITIES } from '../../components/pickers/PriorityPicker';
 import { RepeatBasis } from '../../components/pickers/RepeatBasis';
+import { askWhereToMove, changeTasks, skipThisOne } from '../../data/actions/taskActions';
 import { hasPassed, useCalendar } from '../../data/calendar';
-import { editDraft } from '../../data/editing';
+import { listLabel, useListStates } from '../../data/listStates';
 import { useReminderPermission } from '../../data/reminderPermission';
-import { useSettings } from '../../data/settings';
+import { openLists } from '../../data/services';
 import { type LineField, openSheet } from '../../data/sheets';
-import { BellIcon, CalendarIcon, FlagIcon, HourglassIcon, RepeatIcon } from '../../icons/glyphs';
+import { useSettings } from '../../data/stored/settings';
+import {
+  AtSignIcon,
+  BellIcon,
+  CalendarIcon,
+  FlagIcon,
+  FolderInputIcon,
+  HourglassIcon,
+  RepeatIcon,
+  SkipForwardIcon,
+} from '../../icons/glyphs';
+import { clip } from '../../lib/text';
 import { ROW_INSET } from '../../theme/layout';
 import type { Day } from '../../todotxt/dates/days';
-import { clockLabel, fullDateLabel, intervalLabel, nearWord } from '../../todotxt/display/labels';
-import { priorityWhenOpen, setPriority, setRecurrence } from '../../todotxt/line/lineEdits';
-import type { TaskLine } from '../../todotxt/line/taskLine';
+import { setRecurrence } from '../../todotxt/dates/scheduleEdits';
+import { clockLabel, dateLabel, dayWithDate } from '../../todotxt/display/labels';
+import { intervalLabel } from '../../todotxt/display/repeatLabels';
+import { type LineEdit, priorityWhenOpen, setPriority } from '../../todotxt/line/lineEdits';
+import { type TaskLine, namesOf } from '../../todotxt/line/taskLine';
+import { reminderClockOf } from '../../todotxt/views/reminderPlan';
 import { RowCard } from '../../ui/Card';
 import { FieldRow } from '../../ui/FieldRow';
 import { Choices } from '../../ui/Pill';
 
-const TOP_PRIORITIES = [null, 'A', 'B', 'C'];
 const THE_REST = 'D–Z';
 
-export function FieldCards({ task }: { task: TaskLine }) {
+export function FieldCards({ task, onMoved }: { task: TaskLine; onMoved(): void }) {
   const { today, region } = useCalendar();
   const defaultReminder = useSettings((settings) => settings.defaultReminder);
   const remindersOff = useReminderPermission(({ permission }) => permission !== 'granted');
-  const { raw, due, start, rec, reminder } = task;
+  const { id, raw, due, start, rec, reminder, completed } = task;
+  const list = useListStates(({ all }) => (all.length > 1 ? openLists.listOf(id) : null));
 
+  const onEdit = (edit: LineEdit) => changeTasks([id], edit);
+  const onSkip = rec && !completed ? () => skipThisOne([id]) : undefined;
   const pick = (field: LineField) => (press: GestureResponderEvent) =>
-    openSheet({ kind: 'field', field, raw, onEdit: editDraft }, press);
-  const named = (day: Day) =>
-    [nearWord(day, today), fullDateLabel(day, today, region)].filter(Boolean).join(' · ');
+    openSheet({ kind: 'field', field, raw, onEdit, onSkip }, press);
+  const named = (day: Day) => dayWithDate(day, today, region);
 
   const priority = priorityWhenOpen(raw);
   const rest = TOP_PRIORITIES.includes(priority) ? THE_REST : priority;
-  const clock = reminder ?? (due && defaultReminder);
-  let reminderNote = due && !reminder ? 'Default time' : undefined;
-  if (due && remindersOff) reminderNote = 'Reminders are off';
+  const clock = reminder ?? reminderClockOf(task, defaultReminder);
+  let reminderNote = clock && !reminder ? 'Default time' : undefined;
+  if (due && clock && remindersOff) reminderNote = 'Reminders are off';
   if (due && clock && hasPassed(due, clock)) reminderNote = 'This time has passed';
 
   return (
@@ -46,7 +63,7 @@ export function FieldCards({ task }: { task: TaskLine }) {
             options={[...TOP_PRIORITIES, rest].map((each) => [each, each ?? 'None'] as const)}
             value={priority}
             onChoose={(chosen, press) =>
-              chosen === rest ? pick('priority')(press) : editDraft((line) => setPriority(line, chosen))
+              chosen === rest ? pick('priority')(press) : onEdit((line) => setPriority(line, chosen))
             }
           />
         </FieldRow>
@@ -76,6 +93,7 @@ export function FieldCards({ task }: { task: TaskLine }) {
           <FieldRow
             icon={RepeatIcon}
             label="Repeat"
+            note={rec?.until && `Until ${dateLabel(rec.until, today, region)}`}
             value={rec ? intervalLabel(rec) : 'Never'}
             onPress={pick('repeat')}
           />
@@ -84,11 +102,28 @@ export function FieldCards({ task }: { task: TaskLine }) {
               <RepeatBasis
                 raw={raw}
                 rec={rec}
-                onChange={(changed) => editDraft((line) => setRecurrence(line, changed))}
+                onChange={(changed) => onEdit((line) => setRecurrence(line, changed, today))}
               />
             </View>
           )}
         </View>
+        {onSkip && <FieldRow icon={SkipForwardIcon} label="Skip this one" onPress={onSkip} />}
+      </RowCard>
+      <RowCard>
+        <FieldRow
+          icon={AtSignIcon}
+          label="Names"
+          value={clip(namesOf(task).join(' '), 80) || 'None'}
+          onPress={(press) => openSheet({ kind: 'names', raws: [raw], onEdit }, press)}
+        />
+        {list && (
+          <FieldRow
+            icon={FolderInputIcon}
+            label="Move to another list"
+            value={listLabel(list)}
+            onPress={() => askWhereToMove([task], onMoved)}
+          />
+        )}
       </RowCard>
     </>
   );

@@ -1,14 +1,25 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Warning } from '../../components/Chip';
+import { Reading } from '../../components/Reading';
 import { Ring } from '../../components/Ring';
+import { RepairNote } from '../../components/editor/RepairNote';
 import { ROW } from '../../components/list/TaskBody';
+import { removeTasks, setCompleted } from '../../data/actions/taskActions';
 import { useCalendar } from '../../data/calendar';
-import { finishEditing, useEditing } from '../../data/editing';
-import { LAYOUT } from '../../theme/layout';
-import { clip, displayOf } from '../../todotxt/display/display';
+import { cancelEditing, finishEditing, typeInDraft, useDraft } from '../../data/editing';
+import { useDetailTaskId } from '../../data/selection';
+import { dispatcher, openLists } from '../../data/services';
+import { GitMergeIcon } from '../../icons/glyphs';
+import { clip } from '../../lib/text';
+import { CONTROL_RADIUS, GUTTER, LAYOUT } from '../../theme/layout';
+import { type RefusalReason, refusalForMissing } from '../../todotxt/commands/command';
+import { displayOf } from '../../todotxt/display/display';
 import { fullDateLabel } from '../../todotxt/display/labels';
-import { parseLine } from '../../todotxt/line/taskLine';
-import { expandTypedDays } from '../../todotxt/line/typing';
+import { mergeLine } from '../../todotxt/line/lineMerge';
+import { type TaskLine, parseLine } from '../../todotxt/line/taskLine';
+import { editedLines, withLineBreaks } from '../../todotxt/line/typing';
+import { Banner } from '../../ui/Banner';
 import { Button, TextButton } from '../../ui/Button';
 import { Card, CardSlice } from '../../ui/Card';
 import { Label } from '../../ui/Label';
@@ -17,52 +28,106 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { TickBox } from '../../ui/TickBox';
 import { FieldCards } from './FieldCards';
 import { WordsField } from './WordsField';
+import { type TaskRoute, useRoutedTask } from './useRoutedTask';
 
 const LONGEST_RAW_LINE = 5000;
 
-const save = () => finishEditing();
-const toggle = () => finishEditing('toggle');
+const WHY_GONE: Partial<Record<RefusalReason, string>> = {
+  completedElsewhere: 'This task was completed and archived elsewhere.',
+  changedElsewhere: 'This line was changed elsewhere. Go back to see it as it is now.',
+  removedElsewhere: 'This task was removed elsewhere.',
+};
 
-export function TaskDetail({ kind }: { kind: 'page' | 'pane' }) {
+function GoneBanner({ id }: { id: number }) {
+  const list = openLists.listOf(id);
+  const text = list && WHY_GONE[refusalForMissing(dispatcher.contextOf(list), id).refusal];
+  return !!text && <Banner tone="warning" icon={GitMergeIcon} text={text} style={styles.banner} />;
+}
+
+interface FormProps {
+  kind: 'page' | 'pane';
+  saved: TaskLine;
+  isGone: boolean;
+  onClose(): void;
+}
+
+/** A picker's choice is saved at once. The words are saved by Save, by leaving, or before any other action. */
+function TaskForm({ kind, saved, isGone, onClose }: FormProps) {
   const { today, region } = useCalendar();
-  const draft = useEditing((state) => state.draft);
-  const task = parseLine(expandTypedDays(draft, today), 0);
-  const { completed, creationDate, completionDate } = task;
+  const { id } = saved;
+  const draft = useDraft((state) =>
+    state.draft?.taskId === id && state.draft.place === 'detail' ? state.draft : null,
+  );
+  const [seenAt, setSeenAt] = useState(Date.now);
+
+  useEffect(() => {
+    if (kind !== 'pane') return;
+    useDetailTaskId.setState(id);
+    return () => useDetailTaskId.setState(null);
+  }, [kind, id]);
+
+  const typedLine = draft && editedLines(draft.typed, draft.base, today)[0];
+  const task = typedLine ? parseLine(mergeLine(draft.base, typedLine, saved.raw).raw, id) : saved;
+  const { completed, creationDate, completionDate } = saved;
   const { title, warnings } = displayOf(task);
+
+  const save = () => finishEditing() && onClose();
+  const toggle = () => {
+    setCompleted([id], !completed);
+    save();
+  };
+  const remove = () => {
+    cancelEditing();
+    if (removeTasks([id], seenAt) || isGone) onClose();
+    else setSeenAt(Date.now());
+  };
 
   const created = creationDate ? `Created ${fullDateLabel(creationDate, today, region)}` : 'No creation date';
   const finished = completionDate ? `Completed ${fullDateLabel(completionDate, today, region)}` : 'Completed';
   const actions = (
     <ScreenActions>
-      <Button label="Delete" tone="danger" onPress={() => finishEditing('delete')} style={LAYOUT.grow} />
+      <Button label="Delete" tone="danger" onPress={remove} style={LAYOUT.grow} />
       <Button solid label={completed ? 'Reopen' : 'Complete'} onPress={toggle} style={styles.main} />
     </ScreenActions>
   );
 
   return (
-    <Screen kind={kind} footer={actions}>
+    <Screen
+      kind={kind}
+      footer={
+        <>
+          {isGone && <GoneBanner id={id} />}
+          {actions}
+        </>
+      }
+    >
       <TitleBar title="Task" onBack={save}>
         <TextButton label="Save" onPress={save} />
       </TitleBar>
       <ScreenScroll>
         <View style={styles.cards}>
-          <CardSlice first last style={ROW.row}>
-            <TickBox
-              checked={completed}
-              aria-label={title || 'Completed'}
-              onPress={toggle}
-              style={[ROW.ring, styles.ring]}
-            >
-              <Ring completed={completed} priority={task.priority} />
-            </TickBox>
-            <WordsField task={parseLine(draft, 0)} />
+          <CardSlice first last>
+            <View style={ROW.row}>
+              <TickBox
+                checked={completed}
+                aria-label={title || 'Completed'}
+                onPress={toggle}
+                style={[ROW.ring, styles.ring]}
+              >
+                <Ring completed={completed} priority={task.priority} />
+              </TickBox>
+              <WordsField task={saved} typed={draft?.typed} onFinish={save} />
+            </View>
+            {draft && (
+              <RepairNote typed={draft.typed} original={draft.base} saved={task.raw} onChange={typeInDraft} />
+            )}
           </CardSlice>
-          <FieldCards task={task} />
+          <FieldCards task={task} onMoved={onClose} />
         </View>
-        <SectionTitle title="In todo.txt" />
+        <SectionTitle title={`In ${openLists.listOf(id)?.name}`} />
         <Card>
           <Label kind="data" selectable>
-            {clip(task.raw, LONGEST_RAW_LINE)}
+            {clip(withLineBreaks(task.raw), LONGEST_RAW_LINE)}
           </Label>
           {warnings.map((text) => (
             <Warning key={text} text={text} />
@@ -74,8 +139,20 @@ export function TaskDetail({ kind }: { kind: 'page' | 'pane' }) {
   );
 }
 
+export function TaskDetail({ kind, ...route }: TaskRoute & Pick<FormProps, 'kind'>) {
+  const { task, isGone } = useRoutedTask(route);
+  if (task)
+    return <TaskForm key={task.id} kind={kind} saved={task} isGone={isGone} onClose={route.onClose} />;
+  return (
+    <Screen kind={kind}>
+      <Reading />
+    </Screen>
+  );
+}
+
 const styles = StyleSheet.create({
   cards: { gap: 8, paddingVertical: 4 },
   ring: { paddingTop: 17 },
   main: { flexGrow: 2, flexShrink: 1 },
+  banner: { marginHorizontal: GUTTER, marginTop: 8, borderRadius: CONTROL_RADIUS },
 });

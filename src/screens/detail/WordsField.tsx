@@ -1,31 +1,80 @@
-import { useRef, useState } from 'react';
+import { Fragment, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
-import { TOKEN_TONES } from '../../components/Chip';
+import { TOKEN_TONES, Warning } from '../../components/Chip';
 import { GrowingField } from '../../components/editor/GrowingField';
-import { finishEditing, typeInDraft } from '../../data/editing';
+import { currentDay } from '../../data/calendar';
+import { isWithinLimit, startEditing, tooLongMessage, typeInDraft } from '../../data/editing';
+import { clip } from '../../lib/text';
 import { LAYOUT } from '../../theme/layout';
+import { UNSEEN } from '../../theme/palette';
 import { TYPE } from '../../theme/type';
-import { markTokens } from '../../todotxt/display/display';
-import type { TaskLine } from '../../todotxt/line/taskLine';
+import { type TaskLine, parseLine } from '../../todotxt/line/taskLine';
+import { LINE_BREAK, tokensOf } from '../../todotxt/line/tokens';
+import {
+  LONGEST_EDITED_LINE,
+  type TypedText,
+  untouchedText,
+  withLineBreaks,
+  withText,
+} from '../../todotxt/line/typing';
 import { reworded, wordsToEdit } from '../../todotxt/line/words';
 import { Label } from '../../ui/Label';
 
 const LONGEST_COLOURED = 500;
-const finish = () => finishEditing();
+interface Props {
+  task: TaskLine;
+  /** The whole line as it is being typed, if it is. */
+  typed: TypedText | undefined;
+  onFinish(): void;
+}
 
-export function WordsField({ task }: { task: TaskLine }) {
+function ColouredWords({ words }: { words: string }) {
+  const tokens = tokensOf(words);
+  return (
+    <Label kind="lead" style={styles.words}>
+      {tokens.map(({ type, start, end }, index) => (
+        <Fragment key={start}>
+          {words.slice(tokens[index - 1]?.end ?? 0, start)}
+          <Label kind="lead" tone={TOKEN_TONES[type].text}>
+            {words.slice(start, end)}
+          </Label>
+        </Fragment>
+      ))}
+      {words.slice(tokens.at(-1)?.end)}
+    </Label>
+  );
+}
+
+export function WordsField({ task, typed, onFinish }: Props) {
   const field = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   // A tag that is being typed must stay in the field, so the words are not read back from the line meanwhile.
-  const [typing, setTyping] = useState<{ from: TaskLine; words: string; raw: string } | null>(null);
-  const { from, words } = typing?.raw === task.raw ? typing : { from: task, words: wordsToEdit(task) };
+  const [typing, setTyping] = useState<{ from: TaskLine; words: string; text: string } | null>(null);
+  const line = typed ? parseLine(typed.text.replaceAll('\n', LINE_BREAK), task.id) : task;
+  const { from, words } =
+    typed && typing?.text === typed.text ? typing : { from: line, words: withLineBreaks(wordsToEdit(line)) };
 
-  const onChangeText = (typed: string) => {
-    const oneLine = typed.replace(/[\r\n]+/g, ' ');
-    const raw = reworded(from, oneLine);
-    setTyping({ from, words: oneLine, raw });
-    typeInDraft(raw);
+  const onChangeText = (next: string) => {
+    const saved = from.raw.includes(LINE_BREAK)
+      ? next.replace(/\r?\n/g, LINE_BREAK)
+      : next.replace(/[\r\n]+/g, ' ');
+    const text = withLineBreaks(reworded(from, saved, currentDay()));
+    if (!isWithinLimit(text, LONGEST_EDITED_LINE)) return;
+    setTyping({ from, words: withLineBreaks(saved), text });
+    startEditing(task, 'detail');
+    typeInDraft(withText(typed ?? untouchedText(''), text, currentDay()));
   };
+
+  if (task.raw.length > LONGEST_EDITED_LINE) {
+    return (
+      <View style={[styles.frame, styles.words]}>
+        <Label kind="lead" numberOfLines={4}>
+          {clip(words, LONGEST_COLOURED)}
+        </Label>
+        <Warning text={tooLongMessage(LONGEST_EDITED_LINE)} />
+      </View>
+    );
+  }
 
   // A text field has one colour, so at rest a coloured copy is drawn in its place.
   const coloured = !focused && words.length < LONGEST_COLOURED;
@@ -39,23 +88,13 @@ export function WordsField({ task }: { task: TaskLine }) {
         onChangeText={onChangeText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        onSubmit={finish}
-        onEscape={finish}
+        onSubmit={onFinish}
+        onEscape={onFinish}
         style={[TYPE.lead, styles.words, coloured && styles.unseen]}
       />
       {coloured && (
         <View aria-hidden style={[StyleSheet.absoluteFill, LAYOUT.untouchable]}>
-          <Label kind="lead" style={styles.words}>
-            {markTokens({ text: words }).map(({ text, type }, index) =>
-              type ? (
-                <Label key={index} kind="lead" tone={TOKEN_TONES[type].text}>
-                  {text}
-                </Label>
-              ) : (
-                text
-              ),
-            )}
-          </Label>
+          <ColouredWords words={words} />
         </View>
       )}
     </View>
@@ -65,6 +104,5 @@ export function WordsField({ task }: { task: TaskLine }) {
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   words: { maxHeight: 320, paddingTop: 15, paddingBottom: 15, paddingLeft: 0, paddingRight: 14 },
-  // Android takes 'transparent' for no colour, and draws black.
-  unseen: { color: '#FFFFFF00' },
+  unseen: { color: UNSEEN },
 });

@@ -1,73 +1,119 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Reading } from '../../components/Reading';
 import { CaptureField } from '../../components/editor/CaptureField';
 import { FilterStrip } from '../../components/list/FilterPills';
-import { TaskSections } from '../../components/list/TaskSections';
-import { focusCapture } from '../../data/capture';
-import { type TabId, setFilters } from '../../data/settings';
-import { useTaskList } from '../../data/taskList';
-import { input } from '../../device/input';
+import { type AgendaScrolling, TaskSections } from '../../components/list/TaskSections';
+import { useArranged } from '../../data/arrangedTasks';
+import { useDraft } from '../../data/editing';
+import { useCurrentListId, useIsLoaded } from '../../data/listStates';
+import { useIsSelecting } from '../../data/selection';
+import { openSheet } from '../../data/sheets';
+import { useShortcuts } from '../../data/shortcuts';
+import { countedIn, useSearch } from '../../data/tabView';
 import { useIsWide } from '../../theme/layout';
+import type { Day } from '../../todotxt/dates/days';
+import { nameKey } from '../../todotxt/line/names';
+import type { AgendaLine } from '../../todotxt/views/agenda';
+import { soleNames } from '../../todotxt/views/query';
 import type { Section } from '../../todotxt/views/sections';
-import { Screen, useInView } from '../../ui/Screen';
-import type { Action } from '../../ui/SectionTitle';
-import { useAfterPaint } from '../../ui/afterPaint';
-import { NoMatches } from './NoMatches';
-import { Notices } from './Notices';
+import { Screen } from '../../ui/Screen';
+import { type Action, SectionTitle } from '../../ui/SectionTitle';
+import { Banners } from './Banners';
+import { HiddenByFilters, NoMatches } from './NoMatches';
+import { QueryTerms } from './QueryTerms';
+import { SelectionBar, SelectionHeader } from './SelectionBar';
 import { TabHeader } from './TabHeader';
-import { useSections } from './useSections';
+import { taskShortcuts } from './taskShortcuts';
+import type { TabContent } from './useTabContent';
 
 const MOST_FILTER_PILLS = 24;
 
 interface Props {
-  list: TabId;
+  content: TabContent;
+  sections: readonly Section<AgendaLine>[];
   title: string;
-  note: string;
+  /** Beside the title, unless a search or filter has a count to give. */
+  note?: string;
+  /** The day that a task added here is due. */
+  day?: Day;
   empty: ReactNode;
-  actionFor(section: Section): Action | undefined;
+  actionFor?(section: Section): Action | undefined;
+  /** For Upcoming. */
+  calendar?: ReactNode;
+  agenda?: AgendaScrolling;
 }
 
-function Rows({
-  list,
-  query,
-  onQuery,
+/** Tasks, Today and Upcoming are all this. */
+export function ListScreen({
+  content,
+  sections,
+  title,
+  note,
+  day,
   empty,
   actionFor,
-}: Omit<Props, 'title' | 'note'> & { query: string; onQuery(query: string): void }) {
-  const { filtered, ...arranged } = useSections(list, query);
-  const showAll = () => {
-    onQuery('');
-    setFilters(list, []);
-  };
-  return (
-    <TaskSections
-      {...arranged}
-      list={list}
-      searching={!!query}
-      actionFor={actionFor}
-      empty={query || filtered ? <NoMatches query={query} onShowAll={showAll} /> : empty}
-    />
-  );
-}
-
-/** Tasks and Today are both this. */
-export function ListScreen({ list, title, note, empty, actionFor }: Props) {
-  const inView = useInView();
+  calendar,
+  agenda,
+}: Props) {
+  const { tab, view, query, filters, tasks, found, isNarrowed, arrangement, today } = content;
   const wide = useIsWide();
-  const loaded = useTaskList((state) => state.loaded);
-  const [typed, setTyped] = useState('');
-  const query = useAfterPaint(typed.trim());
+  const loaded = useIsLoaded();
+  const listId = useCurrentListId();
+  const isSelecting = useIsSelecting();
+  const isSearching = useSearch((search) => search[tab] !== null);
+  const isEditing = useDraft(({ draft }) => draft?.place === tab);
+  const newestId = useArranged(({ newest }) => newest);
+  const [isCramped, setIsCramped] = useState(false);
+  const makesWay = isEditing && isCramped;
+  useShortcuts(taskShortcuts(tab));
 
-  useEffect(() => (inView ? input.onKeys({ n: () => focusCapture(list) }) : undefined), [inView, list]);
+  const names = soleNames(view, { query, filters });
+  const total = countedIn(tab, tasks, today).length;
+  const count = isNarrowed ? `${countedIn(tab, found, today).length} of ${total}` : undefined;
+  const saveView =
+    tab === 'tasks'
+      ? { label: 'Save view', onPress: () => openSheet({ kind: 'saveView', viewId: view?.id }) }
+      : undefined;
+
+  let footer: ReactNode = (
+    <>
+      {isSearching && <QueryTerms tab={tab} />}
+      {!(isSearching && isCramped) && <CaptureField tab={tab} view={view} day={day} names={names} />}
+    </>
+  );
+  if (isSelecting) footer = <SelectionBar />;
 
   return (
-    <Screen kind="tab" footer={<CaptureField list={list} />}>
-      <TabHeader title={title} note={note} list={list} query={typed} onQuery={setTyped} />
+    <Screen kind="tab" footer={!makesWay && footer} onCramped={setIsCramped}>
+      {isSelecting ? (
+        <SelectionHeader sections={sections} />
+      ) : (
+        <TabHeader
+          tab={tab}
+          viewId={view?.id}
+          title={title}
+          note={loaded ? (count ?? note ?? String(total)) : ''}
+        />
+      )}
       {loaded ? (
         <>
-          <Notices />
-          <FilterStrip list={list} most={list === 'tasks' && !wide ? MOST_FILTER_PILLS : 0} />
-          <Rows list={list} query={query} onQuery={setTyped} empty={empty} actionFor={actionFor} />
+          {!makesWay && <Banners coversOtherLists={tab !== 'tasks'} />}
+          {!isCramped && !query && calendar}
+          {!makesWay && <FilterStrip tab={tab} view={view} most={wide || calendar ? 0 : MOST_FILTER_PILLS} />}
+          <TaskSections
+            tab={tab}
+            view={view}
+            sections={sections}
+            arrangement={JSON.stringify([listId, view?.id, arrangement, query, filters])}
+            searching={!!query}
+            implied={names.map(nameKey)}
+            newest={newestId === null ? undefined : tasks.findLast(({ id }) => id === newestId)}
+            actionFor={actionFor}
+            agenda={agenda}
+            header={isSearching && count ? <SectionTitle title={count} action={saveView} /> : undefined}
+            footer={query && filters.length ? <HiddenByFilters content={content} /> : undefined}
+            empty={isNarrowed ? <NoMatches content={content} /> : empty}
+          />
         </>
       ) : (
         <Reading />

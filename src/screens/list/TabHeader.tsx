@@ -1,46 +1,54 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import type { TabId } from '../../data/settings';
+import { startSelecting } from '../../data/selection';
 import { openSheet } from '../../data/sheets';
-import { input } from '../../device/input';
+import { useShortcuts } from '../../data/shortcuts';
+import { setSearch, useSearch } from '../../data/tabView';
 import { Icon } from '../../icons/Icon';
-import { SearchIcon, SettingsIcon, SlidersHorizontalIcon } from '../../icons/glyphs';
+import {
+  CircleHelpIcon,
+  ListChecksIcon,
+  SearchIcon,
+  SettingsIcon,
+  SlidersHorizontalIcon,
+} from '../../icons/glyphs';
 import { CONTROL_RADIUS, TOUCH, useIsWide } from '../../theme/layout';
 import { TYPE } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
+import type { TabId } from '../../todotxt/views/tabs';
 import { IconButton, TextButton } from '../../ui/Button';
-import { TitleBar, useInView } from '../../ui/Screen';
+import { TitleBar } from '../../ui/Screen';
+import { useCloseOnBack } from '../../ui/backButton';
+import { shieldTaps } from '../../ui/underTheFinger';
 import { usePages } from '../routes';
 
 interface Props {
   title: string;
   note: string;
-  /** The list whose view options it offers, if any. */
-  list?: TabId;
-  query: string;
-  onQuery(query: string): void;
+  tab: TabId | 'archive';
+  viewId?: string;
 }
 
 /** A tab's title and tools, which turn into a search field. */
-export function TabHeader({ title, note, list, query, onQuery }: Props) {
+export function TabHeader({ title, note, tab, viewId }: Props) {
   const { card, accent, text, quiet } = usePalette();
   const pages = usePages();
   const wide = useIsWide();
-  const inView = useInView();
   const field = useRef<TextInput>(null);
-  const [searching, setSearching] = useState(false);
+  const query = useSearch((search) => search[tab]);
 
   const stopSearching = () => {
-    setSearching(false);
-    onQuery('');
+    setSearch(tab, null);
+    shieldTaps();
   };
   const startSearching = () => {
-    setSearching(true);
+    setSearch(tab, query ?? '');
     field.current?.focus();
   };
-  useEffect(() => (inView ? input.onKeys({ '/': startSearching, Escape: stopSearching }) : undefined));
+  useCloseOnBack('search', query !== null && stopSearching);
+  useShortcuts({ search: startSearching });
 
-  if (searching) {
+  if (query !== null) {
     return (
       <TitleBar>
         <View style={[styles.box, { backgroundColor: card, borderColor: accent }]}>
@@ -57,7 +65,7 @@ export function TabHeader({ title, note, list, query, onQuery }: Props) {
             autoCorrect={false}
             enterKeyHint="search"
             value={query}
-            onChangeText={onQuery}
+            onChangeText={(typed) => setSearch(tab, typed)}
             onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && stopSearching()}
             style={[TYPE.field, styles.field, { color: text }]}
           />
@@ -67,16 +75,28 @@ export function TabHeader({ title, note, list, query, onQuery }: Props) {
     );
   }
   return (
-    <TitleBar title={title} note={note}>
+    <TitleBar
+      title={title}
+      note={note}
+      menu={{
+        label: 'Views and lists',
+        onPress: (press) => openSheet({ kind: 'viewsAndLists', viewId }, press),
+      }}
+    >
       <IconButton label="Search" icon={SearchIcon} onPress={startSearching} />
-      {list && (
+      {tab !== 'archive' && (
+        <IconButton label="Select tasks" icon={ListChecksIcon} onPress={startSelecting} />
+      )}
+      {tab !== 'archive' && (tab !== 'upcoming' || wide) && (
         <IconButton
           label="View options"
           icon={SlidersHorizontalIcon}
-          onPress={(press) => openSheet({ kind: 'view', list }, press)}
+          onPress={(press) => openSheet({ kind: 'view', tab, viewId }, press)}
         />
       )}
-      {!wide && (
+      {wide ? (
+        <IconButton label="Help" icon={CircleHelpIcon} onPress={() => pages.navigate('Help')} />
+      ) : (
         <IconButton label="Settings" icon={SettingsIcon} onPress={() => pages.navigate('Settings')} />
       )}
     </TitleBar>

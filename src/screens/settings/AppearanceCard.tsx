@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useScheme } from '../../components/Themed';
-import { changeSettings, useSettings } from '../../data/settings';
+import { changeSettings, useSettings } from '../../data/stored/settings';
 import { MoonIcon, PaletteIcon } from '../../icons/glyphs';
+import { capitalised } from '../../lib/text';
 import { LAYOUT, TOUCH } from '../../theme/layout';
 import { COLOR_MODES, THEME_NAMES, paletteOf } from '../../theme/palette';
 import { RowCard } from '../../ui/Card';
@@ -9,7 +10,6 @@ import { FieldRow } from '../../ui/FieldRow';
 import { Choices } from '../../ui/Pill';
 import { Tap } from '../../ui/Tap';
 
-const capitalised = (name: string) => name.charAt(0).toUpperCase() + name.slice(1);
 const MODES = COLOR_MODES.map((mode) => [mode, capitalised(mode)] as const);
 
 export function AppearanceCard() {

@@ -1,23 +1,45 @@
 import { StyleSheet } from 'react-native';
-import { changeFolder } from '../../data/folderActions';
-import { useArchive, useVersions } from '../../data/otherFiles';
+import { changeFolder } from '../../data/actions/folderActions';
+import { exportFile, importFile } from '../../data/actions/importExport';
+import { addList } from '../../data/actions/listActions';
+import { useVersions } from '../../data/fileQueries';
+import { useCurrentList, useListStates } from '../../data/listStates';
 import { useSaveStatus } from '../../data/saveStatus';
-import { useTaskList } from '../../data/taskList';
-import { exportFile, importFile } from '../../data/transferActions';
 import { folders } from '../../device/folders';
-import { DownloadIcon, FolderIcon, HistoryIcon, ShareIcon } from '../../icons/glyphs';
-import { plural } from '../../todotxt/display/labels';
+import {
+  DownloadIcon,
+  FilesIcon,
+  FolderIcon,
+  GitMergeIcon,
+  HistoryIcon,
+  PlusIcon,
+  ShareIcon,
+  UndoIcon,
+} from '../../icons/glyphs';
+import { plural } from '../../lib/text';
+import type { Tail } from '../../saving/files/archiveFile';
+import { linesOf } from '../../saving/files/fileText';
+import type { FileKind } from '../../saving/files/listNames';
 import { TextButton } from '../../ui/Button';
 import { RowCard } from '../../ui/Card';
 import { FieldRow } from '../../ui/FieldRow';
-import { useInView } from '../../ui/Screen';
+import { copyName } from '../CopiesScreen';
 import { usePages } from '../routes';
+
+/** Only the end of a large archive is ever read unasked, so its size has to do for a count. */
+function sizeOfArchive({ from, text }: Tail): string {
+  const bytes = from + text.length;
+  if (!from) return plural(linesOf(text).length, 'task');
+  return bytes < 1e6 ? `${Math.round(bytes / 1000)} KB` : `${(bytes / 1e6).toFixed(1)} MB`;
+}
 
 export function FilesCard() {
   const pages = usePages();
   const status = useSaveStatus();
-  const taskCount = useTaskList((state) => state.tasks.length);
-  const archived = useArchive(useInView()).data?.lines;
+  const { record, lines, archiveTail, copies } = useCurrentList((list) => list);
+  const listCount = useListStates(({ all }) => all.length);
+  const exportLabel = (kind: FileKind) =>
+    `Export ${record[kind]?.name.replace(/^(todo|done)\.txt$/i, `${kind}.txt`)}`;
   const versions = useVersions().data;
   return (
     <RowCard>
@@ -31,26 +53,48 @@ export function FilesCard() {
           />
         )}
       </FieldRow>
+      {listCount > 1 && (
+        <FieldRow
+          icon={FilesIcon}
+          label="Lists"
+          aria-label="Lists"
+          value={String(listCount)}
+          onPress={() => pages.navigate('Lists')}
+        />
+      )}
+      <FieldRow icon={PlusIcon} label="Add a list" onPress={addList} />
+      <FieldRow icon={UndoIcon} label="Recent changes" onPress={() => pages.navigate('Changes')} />
       <FieldRow
         icon={HistoryIcon}
         label="Earlier versions"
         value={versions && String(versions.length)}
         onPress={() => pages.navigate('Versions')}
       />
+      {copies.map((copy) => (
+        <FieldRow
+          key={copy.key + copy.name}
+          icon={GitMergeIcon}
+          label="Conflict copy"
+          note={copyName(copy)}
+          onPress={() => pages.navigate('Copies', { key: copy.key })}
+        />
+      ))}
       <FieldRow
         icon={ShareIcon}
-        label="Export todo.txt"
-        aria-label="Export todo.txt"
-        value={plural(taskCount, 'task')}
+        label={exportLabel('todo')}
+        aria-label={exportLabel('todo')}
+        value={plural(lines.length, 'task')}
         onPress={() => exportFile('todo')}
       />
-      <FieldRow
-        icon={ShareIcon}
-        label="Export done.txt"
-        aria-label="Export done.txt"
-        value={archived && plural(archived.length, 'task')}
-        onPress={() => exportFile('done')}
-      />
+      {record.done && (
+        <FieldRow
+          icon={ShareIcon}
+          label={exportLabel('done')}
+          aria-label={exportLabel('done')}
+          value={archiveTail ? sizeOfArchive(archiveTail) : undefined}
+          onPress={() => exportFile('done')}
+        />
+      )}
       <FieldRow icon={DownloadIcon} label="Import tasks from a file" onPress={importFile} />
     </RowCard>
   );

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { turnRemindersOn, useReminderPermission } from '../../data/reminderPermission';
-import { changeSettings, useSettings } from '../../data/settings';
+import { changeSettings, useSettings } from '../../data/stored/settings';
 import { openSheet } from '../../data/sheets';
 import { reminders } from '../../device/reminders';
 import { AlarmClockIcon, AppWindowIcon, BellIcon, BellOffIcon, ClockIcon } from '../../icons/glyphs';
@@ -48,7 +48,7 @@ export function RemindersCard() {
         icon={ClockIcon}
         label="Default time"
         note={Platform.OS === 'web' ? 'Only while this page is open' : undefined}
-        value={clockLabel(defaultReminder, region)}
+        value={defaultReminder ? clockLabel(defaultReminder, region) : 'Off'}
         onPress={(press) => openSheet({ kind: 'defaultReminder' }, press)}
       />
       <FieldRow icon={AppWindowIcon} label="Badge">

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { changeSettings, useSettings } from '../../data/settings';
 import type { Glyph } from '../../icons/glyphs';
 import { usePalette } from '../../theme/usePalette';
 import { FieldRow } from '../../ui/FieldRow';
@@ -7,20 +6,15 @@ import { FieldRow } from '../../ui/FieldRow';
 interface Props {
   icon: Glyph;
   label: string;
-  setting: 'addCreationDate' | 'autoArchive';
+  'aria-label'?: string;
+  on: boolean;
+  onChange(on: boolean): void;
 }
 
-export function SwitchRow({ icon, label, setting }: Props) {
+export function SwitchRow({ on, onChange, ...row }: Props) {
   const { accent, ring, onFill } = usePalette();
-  const on = useSettings((settings) => settings[setting]);
   return (
-    <FieldRow
-      role="switch"
-      aria-checked={on}
-      icon={icon}
-      label={label}
-      onPress={() => changeSettings({ [setting]: !on })}
-    >
+    <FieldRow {...row} role="switch" aria-checked={on} onPress={() => onChange(!on)}>
       <View
         style={[
           styles.track,

@@ -24,7 +24,7 @@ export const clockOf = (date: Date): Clock => makeClock(date.getHours(), date.ge
 /** That day and time in the device's zone. Noon is the default because no clock change skips it. */
 export function instantOf(day: Day, clock: Clock = '12:00'): Date {
   const date = new Date(2000, 0, 1, 12);
-  date.setFullYear(Number(day.slice(0, -6)), Number(day.slice(-5, -3)) - 1, Number(day.slice(-2)));
+  date.setFullYear(yearOf(day), monthOf(day) - 1, dateOf(day));
   date.setHours(Number(clock.slice(0, 2)), Number(clock.slice(3)));
   return date;
 }
@@ -51,3 +51,26 @@ export const nextWeekday = (day: Day, weekday: number): Day =>
 
 /** The day on which the clock next shows that time. */
 export const nextDayAt = (clock: Clock, now: Date): Day => shiftDay(dayOf(now), clock > clockOf(now) ? 0 : 1);
+
+const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+
+/** 0 for a month that does not exist. */
+export function monthLength(year: number, month: number): number {
+  const isLeapYear = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+  return month === 2 && isLeapYear ? 29 : (MONTH_LENGTHS[month - 1] ?? 0);
+}
+
+export const yearOf = (day: Day) => Number(day.slice(0, -6));
+export const monthOf = (day: Day) => Number(day.slice(-5, -3));
+export const dateOf = (day: Day) => Number(day.slice(-2));
+
+/** That date in the month of `day`, or the month's last day if it is shorter. */
+export const withDate = (day: Day, date: number): Day =>
+  makeDay(yearOf(day), monthOf(day), Math.min(date, monthLength(yearOf(day), monthOf(day))));
+
+/** The last day, up to `day`, that falls on `firstWeekday`. */
+export const startOfWeek = (day: Day, firstWeekday: number): Day =>
+  shiftDay(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
+
+export const MONDAY = 1;
+export const SATURDAY = 6;

@@ -1,7 +1,15 @@
-/** Reads the values of `due:`, `t:`, `rem:` and `rec:` as files and people spell them. */
-import { type Clock, type Day, type Unit, makeClock, makeDay, nextWeekday, shiftDay } from './days';
+/** Reads days and times as files and people spell them. */
+import {
+  type Clock,
+  type Day,
+  type Unit,
+  makeClock,
+  makeDay,
+  monthLength,
+  nextWeekday,
+  shiftDay,
+} from './days';
 
-const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const MONTHS = 'january february march april may june july august september october november december';
 const WEEKDAYS = 'sunday monday tuesday wednesday thursday friday saturday';
 
@@ -12,11 +20,25 @@ const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?|[a-z]{3,9})\2(\d{4})$/i;
 const placeIn = (names: string, start: string) =>
   start.length < 3 ? -1 : names.split(' ').findIndex((name) => name.startsWith(start.toLowerCase()));
 
-function realDay(year: number, month: number, date: number): Day[] {
-  const leapDay = month === 2 && year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
-  const length = leapDay ? 29 : (MONTH_LENGTHS[month - 1] ?? 0);
-  return year >= 1000 && date >= 1 && date <= length ? [makeDay(year, month, date)] : [];
+/** January is 1, and 0 means that the word is no month. Three letters are enough. */
+export const monthNamed = (word: string) => placeIn(MONTHS, word) + 1;
+
+/** Sunday is 0, and -1 means that the word is no weekday. Three letters are enough. */
+export const weekdayNamed = (word: string) => placeIn(WEEKDAYS, word);
+
+export const weekdayName = (weekday: number) => WEEKDAYS.split(' ')[weekday] ?? '';
+
+/** That day, if the calendar has it. */
+export function realDay(year: number, month: number, date: number): Day[] {
+  return year >= 1000 && year <= 9999 && date >= 1 && date <= monthLength(year, month)
+    ? [makeDay(year, month, date)]
+    : [];
 }
+
+const TIME_SUFFIX = /T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d)?$/i;
+
+/** The `T12:30` that some tools put after a date, or an empty string. */
+export const timeSuffixOf = (text = '') => (text.length > 10 && TIME_SUFFIX.exec(text)?.[0]) || '';
 
 /** Every day that the text could mean: two for 01/02/2030. */
 export function possibleDays(text: string): Day[] {
@@ -25,7 +47,7 @@ export function possibleDays(text: string): Day[] {
 
   const [, left, separator, middle, year] = YEAR_LAST.exec(text) ?? [];
   if (!middle) return [];
-  const dayFirst = realDay(Number(year), Number(middle) || placeIn(MONTHS, middle) + 1, Number(left));
+  const dayFirst = realDay(Number(year), Number(middle) || monthNamed(middle), Number(left));
   // Those who write dots put the day first.
   if (separator === '.') return dayFirst;
   return [...new Set([...dayFirst, ...realDay(Number(year), Number(left), Number(middle))])];
@@ -34,7 +56,7 @@ export function possibleDays(text: string): Day[] {
 export function readDay(text: string | undefined): Day | null {
   if (text === undefined) return null;
   if (SURELY_A_DAY.test(text)) return text;
-  const [day, other] = possibleDays(text);
+  const [day, other] = possibleDays(text.replace(TIME_SUFFIX, ''));
   return day && !other ? day : null;
 }
 
@@ -47,33 +69,13 @@ export function readClock(text: string | undefined): Clock | null {
   return hour >= 1 && hour <= 12 ? makeClock((hour % 12) + (/p/i.test(match[3]) ? 12 : 0), minute) : null;
 }
 
-export const MAX_REPEAT_COUNT = 999;
-
-export interface Recurrence {
-  count: number;
-  unit: Unit;
-  /** Counted from the old due date instead of the completion day. */
-  strict: boolean;
-}
-
-export function readRecurrence(text: string | undefined): Recurrence | null {
-  const match = text && /^(\+?)(\d*)([dbwmy])$/.exec(text.toLowerCase());
-  if (!match) return null;
-  const count = Number(match[2] || 1);
-  return count >= 1 && count <= MAX_REPEAT_COUNT
-    ? { count, unit: match[3] as Unit, strict: !!match[1] }
-    : null;
-}
-
-export const spellRecurrence = ({ count, unit, strict }: Recurrence) => `${strict ? '+' : ''}${count}${unit}`;
-
 /** Shorthand that only means something at the moment it is typed: today, tomorrow, fri, 3d. */
 export function readTypedDay(text: string, today: Day): Day | null {
   if (/^(tod|today|0d)$/i.test(text)) return today;
-  if (/^tom(orrow)?$/i.test(text)) return shiftDay(today, 1);
+  if (/^(tom|tomorrow|tmrw?)$/i.test(text)) return shiftDay(today, 1);
   if (/^yesterday$/i.test(text)) return shiftDay(today, -1);
-  const weekday = placeIn(WEEKDAYS, text);
+  const weekday = weekdayNamed(text);
   if (weekday >= 0) return nextWeekday(today, weekday);
-  const step = /\d/.test(text) ? readRecurrence(text) : null;
-  return step && shiftDay(today, step.count, step.unit);
+  const step = /^\+?(\d{1,3})([dbwmy])$/.exec(text.toLowerCase());
+  return step && shiftDay(today, Number(step[1]), step[2] as Unit);
 }

@@ -1,18 +1,27 @@
-/** Dates, times and repeats in words, in the device's formats. */
+/** Dates and times in words, in the device's formats. */
 import { memoizeWeak } from '../../lib/collections';
-import { type Clock, type Day, type Unit, daysBetween, instantOf } from '../dates/days';
-import type { Recurrence } from '../dates/spelling';
+import { type Clock, type Day, dateOf, daysBetween, monthOf, yearOf } from '../dates/days';
 
 export interface Region {
   locale: string;
   /** Undefined leaves it to the locale. */
   hour12?: boolean;
-  weekStartsOnMonday: boolean;
+  /** Sunday is 0. */
+  firstWeekday: number;
 }
+
+/**
+ * The file's dates are Gregorian, in Western digits, and so are the days that the calendars draw. A locale's
+ * own calendar would put another month's name over them.
+ */
+export const gregorianLocale = (tag: string) => `${tag.replace(/-[ux]-.*/, '')}-u-ca-gregory-nu-latn`;
 
 const DATE = { day: 'numeric', month: 'short' } as const;
 const SHAPES = {
   weekday: { weekday: 'short' },
+  initial: { weekday: 'narrow' },
+  month: { month: 'short' },
+  monthYear: { month: 'short', year: 'numeric' },
   date: DATE,
   dateYear: { ...DATE, year: 'numeric' },
   full: { ...DATE, weekday: 'short' },
@@ -35,10 +44,12 @@ function format(region: Region, shape: keyof typeof SHAPES, day: Day, clock: Clo
     formatter = new Intl.DateTimeFormat(region.locale, { ...SHAPES[shape], hourCycle, timeZone: 'UTC' });
     formatters.set(shape, formatter);
   }
-  return formatter.format(new Date(`${day}T${clock}:00Z`));
+  return formatter.format(
+    Date.UTC(yearOf(day), monthOf(day) - 1, dateOf(day), Number(clock.slice(0, 2)), Number(clock.slice(3))),
+  );
 }
 
-const sameYear = (day: Day, today: Day) => instantOf(day).getFullYear() === instantOf(today).getFullYear();
+const sameYear = (day: Day, today: Day) => yearOf(day) === yearOf(today);
 
 /** Yesterday, Today or Tomorrow. */
 export const nearWord = (day: Day, today: Day) =>
@@ -68,15 +79,17 @@ export const hourLabel = (clock: Clock, region: Region) => format(region, 'hour'
 export function relativeLabel(day: Day, today: Day, region: Region): string {
   const ahead = daysBetween(today, day);
   if (ahead < -13 || ahead > 6) return dateLabel(day, today, region);
-  return nearWord(day, today) ?? (ahead < 0 ? `${-ahead} days ago` : format(region, 'weekday', day));
+  return nearWord(day, today) ?? (ahead < 0 ? `${-ahead} days ago` : weekdayLabel(day, region));
 }
 
-export const plural = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** Jan, with the year when it differs. */
+export const monthLabel = (day: Day, today: Day, region: Region) =>
+  format(region, sameYear(day, today) ? 'month' : 'monthYear', day);
 
-export const UNIT_NOUNS: Record<Unit, string> = { d: 'day', b: 'weekday', w: 'week', m: 'month', y: 'year' };
+export const weekdayLabel = (day: Day, region: Region) => format(region, 'weekday', day);
 
-export const intervalLabel = ({ count, unit }: Pick<Recurrence, 'count' | 'unit'>) =>
-  `Every ${count === 1 ? UNIT_NOUNS[unit] : plural(count, UNIT_NOUNS[unit])}`;
+export const weekdayInitial = (day: Day, region: Region) => format(region, 'initial', day);
 
-export const repeatLabel = (rec: Recurrence) =>
-  rec.strict ? intervalLabel(rec) : `${plural(rec.count, UNIT_NOUNS[rec.unit])} after completion`;
+/** "Tomorrow · Tue 15 Jan". */
+export const dayWithDate = (day: Day, today: Day, region: Region) =>
+  [nearWord(day, today), fullDateLabel(day, today, region)].filter(Boolean).join(' · ');

@@ -1,8 +1,8 @@
 /** Each edit changes one token of a raw line and leaves every other byte alone. */
-import { type Clock, type Day, nextDayAt } from '../dates/days';
-import { type Recurrence, spellRecurrence } from '../dates/spelling';
+import type { Day } from '../dates/days';
+import { sameName } from './names';
 import { DATE_WIDTH, PRIORITY_WIDTH, isCompleted, parseLine, priorityAt } from './taskLine';
-import { tokensOf, withoutTokens } from './tokens';
+import { type Token, tokensOf, withoutTokens } from './tokens';
 
 export type LineEdit = (raw: string) => string;
 
@@ -16,20 +16,34 @@ export function appendWord(raw: string, word: string): string {
   return `${raw.slice(0, end)}${end ? ' ' : ''}${word}${raw.slice(end)}`;
 }
 
+/** Sets the first tag with this key, or removes them all. */
 export function setTag(raw: string, key: string, value: string | null): string {
   const tags = tagsCalled(raw, key);
-  if (value === null) return keepingState(raw, withoutTokens(raw, tags));
+  if (value === null) return replaceTokens(raw, tags, []);
   const [tag] = tags;
   if (!tag) return appendWord(raw, `${key}:${value}`);
   return raw.slice(0, tag.end - tag.value.length) + value + raw.slice(tag.end);
 }
 
+/** Puts each word where the token of the same rank stands. Spare tokens go, and spare words are appended. */
+export function replaceTokens(raw: string, tokens: readonly Token[], words: readonly string[]): string {
+  const shortened = withoutTokens(raw, tokens.slice(words.length));
+  let edited = '';
+  let from = 0;
+  tokens.slice(0, words.length).forEach(({ start, end }, rank) => {
+    edited += shortened.slice(from, start) + words[rank];
+    from = end;
+  });
+  return keepingState(raw, words.slice(tokens.length).reduce(appendWord, edited + shortened.slice(from)));
+}
+
 const keepingState = (before: string, after: string) => (isCompleted(before) ? after : keptOpen(after));
 
-export function setText(raw: string, text: string): string {
-  const head = raw.slice(0, raw.length - parseLine(raw).text.length);
-  return keepingState(raw, head.replace(/\S$/, '$& ') + text);
-}
+/** The marks and dates that stand before a line's text, with a space after them. */
+const headOf = (raw: string, text: string) => raw.slice(0, raw.length - text.length).replace(/\S$/, '$& ');
+
+export const setText = (raw: string, text: string) =>
+  keepingState(raw, headOf(raw, parseLine(raw).text) + text);
 
 export function setPriority(raw: string, priority: string | null): string {
   const { completed, completionDate } = parseLine(raw);
@@ -38,10 +52,13 @@ export function setPriority(raw: string, priority: string | null): string {
   return priority ? `(${priority}) ${rest}` : keptOpen(rest);
 }
 
-/** For open lines. */
-export function setCreationDate(raw: string, day: Day): string {
-  const { priority, text } = parseLine(raw);
-  return `${raw.slice(0, priority ? PRIORITY_WIDTH : 0)}${day} ${text}`;
+export function setCreationDate(raw: string, day: Day | null): string {
+  const { creationDate, text } = parseLine(raw);
+  const head = headOf(raw, text);
+  return keepingState(
+    raw,
+    `${creationDate ? head.slice(0, -DATE_WIDTH) : head}${day ? `${day} ` : ''}${text}`,
+  );
 }
 
 export function complete(raw: string, day: Day | null): string {
@@ -64,17 +81,17 @@ export function reopen(raw: string): string {
 /** The priority that a line has, or will have again when it is unticked. */
 export const priorityWhenOpen = (raw: string) => priorityAt(isCompleted(raw) ? reopen(raw) : raw, 0);
 
-export function setDue(raw: string, day: Day | null): string {
-  const { start } = parseLine(raw);
-  const dated = setTag(raw, 'due', day);
-  return day && start && start > day ? setTag(dated, 't', day) : dated;
-}
+/** `name` has its sign, and matches in any letter case. */
+const tokensNamed = (raw: string, name: string) =>
+  tokensOf(raw).filter(({ type, start, end }) => type !== 'tag' && sameName(raw.slice(start, end), name));
 
-export const setRecurrence = (raw: string, rec: Recurrence | null) =>
-  setTag(raw, 'rec', rec && spellRecurrence(rec));
+export const addName = (raw: string, name: string) =>
+  tokensNamed(raw, name).length ? raw : appendWord(raw, name);
 
-/** A reminder needs a day, so an undated task becomes due when that time next comes. */
-export function setReminder(raw: string, clock: Clock | null, now: Date): string {
-  const dated = clock && !tagsCalled(raw, 'due').length ? setDue(raw, nextDayAt(clock, now)) : raw;
-  return setTag(dated, 'rem', clock);
+export const removeName = (raw: string, name: string) => replaceTokens(raw, tokensNamed(raw, name), []);
+
+export function renameName(raw: string, from: string, to: string): string {
+  const tokens = tokensNamed(raw, from);
+  const hasBoth = !sameName(from, to) && tokensNamed(raw, to).length > 0;
+  return tokens.length ? replaceTokens(raw, tokens, hasBoth ? [] : [to]) : raw;
 }

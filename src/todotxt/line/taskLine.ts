@@ -1,5 +1,6 @@
 import type { Clock, Day } from '../dates/days';
-import { type Recurrence, readClock, readDay, readRecurrence } from '../dates/spelling';
+import { type Recurrence, readRecurrence } from '../dates/repeatRule';
+import { readClock, readDay, timeSuffixOf } from '../dates/spelling';
 import { tokensOf } from './tokens';
 
 /** One line of a file. Only `raw` is ever written; the rest is read from it. */
@@ -18,7 +19,11 @@ export interface TaskLine {
   readonly due: Day | null;
   readonly start: Day | null;
   readonly rec: Recurrence | null;
+  /** The date that a postponed repeat had, from which its series goes on. */
+  readonly was: Day | null;
+  /** From `rem:`, or else from a time in `due:`. */
   readonly reminder: Clock | null;
+  readonly reminderOff: boolean;
   readonly hidden: boolean;
 }
 
@@ -65,7 +70,7 @@ export function parseLine(raw: string, id = newTaskId()): TaskLine {
 
   let projects: string[] | undefined;
   let contexts: string[] | undefined;
-  let due, start, rec, reminder, hidden;
+  let due, start, rec, on, was, until, reminder, hidden;
   const tokens = tokensOf(text);
   for (let nth = 0; nth < tokens.length; nth++) {
     const { type, key, value } = tokens[nth]!;
@@ -76,7 +81,12 @@ export function parseLine(raw: string, id = newTaskId()): TaskLine {
     else if (key === 'rec') rec ??= value;
     else if (key === 'rem') reminder ??= value;
     else if (key === 'h') hidden ??= value;
+    else if (key === 'on') on ??= value;
+    else if (key === 'was') was ??= value;
+    else if (key === 'until') until ??= value;
   }
+  const dueTime = timeSuffixOf(due);
+  const recurrence = readRecurrence(rec, on, until);
 
   return {
     id,
@@ -90,8 +100,10 @@ export function parseLine(raw: string, id = newTaskId()): TaskLine {
     contexts: contexts ?? NO_NAMES,
     due: readDay(due),
     start: readDay(start),
-    rec: readRecurrence(rec),
-    reminder: readClock(reminder),
+    rec: recurrence,
+    was: recurrence?.strict ? readDay(was) : null,
+    reminder: readClock(reminder ?? dueTime.slice(1, 6)),
+    reminderOff: reminder?.toLowerCase() === 'off',
     hidden: hidden === '1',
   };
 }

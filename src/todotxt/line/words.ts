@@ -1,8 +1,11 @@
 /** The text field of Task detail holds a line's text without the tags that have controls of their own. */
+import type { Day } from '../dates/days';
 import { hasOwnControl } from '../display/display';
+import { faultOf } from '../display/warnings';
 import { appendWord, setText } from './lineEdits';
 import { type TaskLine, parseLine } from './taskLine';
-import { tokensOf, withoutTokens } from './tokens';
+import { LINE_BREAK, tokensOf, withoutTokens } from './tokens';
+import { editedLines, untouchedText } from './typing';
 
 const controlledTags = (task: TaskLine) => tokensOf(task.text).filter((token) => hasOwnControl(token, task));
 
@@ -11,10 +14,16 @@ export const wordsToEdit = (task: TaskLine) => withoutTokens(task.text, controll
 export const hasWords = (raw: string) => wordsToEdit(parseLine(raw)).trim() !== '';
 
 /** The line with other words. Each tag keeps its place if the words before it, or those after it, still stand. */
-export function reworded(task: TaskLine, words: string): string {
+export function reworded(task: TaskLine, words: string, today: Day): string {
   const tags = controlledTags(task);
   const old = wordsToEdit(task);
-  const typedKeys = tokensOf(words).map(({ key }) => key);
+  if (words === old) return task.raw;
+  // Only a value that can be read takes the place of the line's own. A bad one stands after it, with a warning.
+  const typedTags = tokensOf(
+    editedLines(untouchedText(words.replaceAll(LINE_BREAK, ' ')), '', today)[0] ?? '',
+  );
+  const typedKeys = typedTags.filter((tag) => !faultOf(tag)).map(({ key }) => key);
+  const firstFaulty = tokensOf(words).find((tag) => faultOf(tag) && !typedKeys.includes(tag.key))?.start;
   let text = words;
   let ending = '';
   let limit = words.length;
@@ -28,6 +37,8 @@ export function reworded(task: TaskLine, words: string): string {
     if (after.trim() && words.startsWith(before)) at = before.length;
     else if (after.trim() && words.endsWith(` ${after}`)) at = words.length - after.length;
 
+    if (firstFaulty !== undefined && (at < 0 || at > Math.min(limit, firstFaulty)))
+      at = Math.min(limit, firstFaulty);
     if (at < 0 || at > limit) ending = `${spelled} ${ending}`.trim();
     else text = `${text.slice(0, (limit = at))}${spelled} ${text.slice(at)}`;
   }

@@ -1,6 +1,7 @@
-import { groupBy } from '../../lib/collections';
+import { groupBy, memoizeWeak } from '../../lib/collections';
 import type { Day } from '../dates/days';
-import { completionDateOf } from '../line/taskLine';
+import { completionDateOf, parseLine } from '../line/taskLine';
+import { findLines } from './query';
 import type { Section } from './sections';
 
 /** A line of done.txt. There may be 100,000, so only those that come into view are parsed. */
@@ -21,3 +22,8 @@ export function archiveSections(lines: readonly ArchivedLine[]): Section<Archive
     .reverse()
     .map((day) => ({ key: day, title: day || 'No date', lines: days.get(day)?.reverse() ?? [] }));
 }
+
+const taskOf = memoizeWeak(({ raw }: ArchivedLine) => parseLine(raw, 0));
+
+export const findArchived = (lines: readonly ArchivedLine[], query: string, today: Day) =>
+  findLines(lines, { query, filters: [] }, today, taskOf);

@@ -1,14 +1,18 @@
+import { clip } from '../../lib/text';
 import { type Day, shiftDay } from '../dates/days';
-import { clip, displayOf } from '../display/display';
+import { displayOf } from '../display/display';
 import { type Region, clockLabel, relativeLabel } from '../display/labels';
+import { keyOfTask } from '../line/taskKeys';
 import type { TaskLine } from '../line/taskLine';
-import { todaySections } from './sections';
+import { OVERDUE, isForToday, todaySections } from './sections';
 import type { SortOrder } from './sorting';
 
 const DAYS_COVERED = 14;
 const TASKS_SHOWN = 5;
 
 export interface OutlookTask {
+  /** Finds the task again, for a tap or a tick. */
+  key: string;
   title: string;
   /** A to Z, or empty. */
   priority: string;
@@ -26,10 +30,11 @@ export interface DayOutlook {
   tasks: OutlookTask[];
 }
 
-function outlookTaskOf(task: TaskLine, day: Day, region: Region): OutlookTask {
+function outlookTaskOf(task: TaskLine, key: string, day: Day, region: Region): OutlookTask {
   const { due, reminder } = task;
   const dueLabel = due ? relativeLabel(due, day, region) : '';
   return {
+    key,
     title: clip(displayOf(task).title, 100),
     priority: task.priority ?? '',
     label: due === day && reminder ? clockLabel(reminder, region) : dueLabel,
@@ -44,25 +49,17 @@ export function outlookOf(
   today: Day,
   region: Region,
 ): DayOutlook[] {
-  // The last day's list holds every earlier day's, in the same order.
-  const ordered = todaySections(tasks, order, shiftDay(today, DAYS_COVERED - 1)).flatMap(
-    ({ lines }) => lines,
-  );
-  const undated = ordered.filter(({ due }) => !due);
-  let dated = 0;
-  const countDueBefore = (day: Day) => {
-    while ((ordered[dated]?.due ?? day) < day) dated++;
-    return dated;
-  };
+  const lastDay = shiftDay(today, DAYS_COVERED - 1);
+  const candidates = tasks.filter((task) => isForToday(task, lastDay));
   return Array.from({ length: DAYS_COVERED }, (_, ahead) => {
     const day = shiftDay(today, ahead);
-    const overdueCount = countDueBefore(day);
-    const listed = ordered.slice(0, countDueBefore(shiftDay(day, 1))).concat(undated);
+    const sections = todaySections(candidates, order, day);
+    const first = sections.flatMap(({ lines }) => lines.slice(0, TASKS_SHOWN)).slice(0, TASKS_SHOWN);
     return {
       day,
-      count: listed.length,
-      overdueCount,
-      tasks: listed.slice(0, TASKS_SHOWN).map((task) => outlookTaskOf(task, day, region)),
+      count: sections.reduce((sum, { lines }) => sum + lines.length, 0),
+      overdueCount: sections.find(({ key }) => key === OVERDUE)?.lines.length ?? 0,
+      tasks: first.map((task) => outlookTaskOf(task, keyOfTask(task, first), day, region)),
     };
   });
 }

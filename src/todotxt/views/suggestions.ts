@@ -1,58 +1,30 @@
+import { groupBy } from '../../lib/collections';
+import { nameKey } from '../line/names';
 import type { TaskLine } from '../line/taskLine';
 import { wordEnd, wordStart } from '../line/tokens';
-import { fold, nameKey, namesIn } from './matching';
+import { fold } from './fold';
+import { namesIn } from './nameGroups';
 
 const MOST_SHOWN = 8;
-const MOST_KEPT = 2000;
 const LONGEST_NAME = 100;
 
-export interface IndexEntry {
-  /** With its sign, which gives its type. */
-  token: string;
-  useCount: number;
-  lastUsed: number;
-}
+/** When each name was last typed here, by its key. */
+export type NameRecency = Readonly<Record<string, number>>;
 
-/** Ranked by use, then by recency. */
-export type SuggestionIndex = readonly IndexEntry[];
-
-type Update = (known: IndexEntry, uses: number) => IndexEntry;
-
-function updated(index: SuggestionIndex, uses: [token: string, count: number][], update: Update) {
-  const entries = new Map(index.map((entry) => [nameKey(entry.token), entry]));
-  let changed = false;
-  for (const [token, count] of uses) {
-    if (token.length > LONGEST_NAME) continue;
-    const known = entries.get(nameKey(token)) ?? { token, useCount: 0, lastUsed: 0 };
-    const entry = update(known, count);
-    changed ||= entry !== known;
-    entries.set(nameKey(token), entry);
-  }
-  if (!changed) return index;
-  return [...entries.values()]
-    .sort((one, other) => other.useCount - one.useCount || other.lastUsed - one.lastUsed)
-    .slice(0, MOST_KEPT);
-}
-
-/** A name was used at least as often as the file holds it, so reading the file again adds nothing. */
-export function learnFromFile(index: SuggestionIndex, tasks: readonly TaskLine[]): SuggestionIndex {
-  return updated(
-    index,
-    namesIn(tasks).map((group) => [group.name, group.tasks.length]),
-    (known, useCount) => (useCount > known.useCount ? { ...known, useCount } : known),
+/** The names that these tasks carry, most used first, then most recently used. */
+export function rankedNames(sources: readonly (readonly TaskLine[])[], recency: NameRecency): string[] {
+  const byKey = groupBy(
+    sources.flatMap(namesIn).filter(({ name }) => name.length <= LONGEST_NAME),
+    ({ name }) => nameKey(name),
   );
-}
-
-export function learnFromTyping(
-  index: SuggestionIndex,
-  names: readonly string[],
-  now: number,
-): SuggestionIndex {
-  return updated(
-    index,
-    names.map((name) => [name, 1]),
-    (known, uses) => ({ ...known, useCount: known.useCount + uses, lastUsed: now }),
-  );
+  return [...byKey]
+    .map(([key, groups]) => ({
+      name: groups.sort((one, other) => other.tasks.length - one.tasks.length)[0]!.name,
+      uses: groups.reduce((sum, { tasks }) => sum + tasks.length, 0),
+      lastUsed: recency[key] ?? 0,
+    }))
+    .sort((one, other) => other.uses - one.uses || other.lastUsed - one.lastUsed)
+    .map(({ name }) => name);
 }
 
 const DAY_CHOICES = ['today', 'tomorrow', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun', '1w', '2w', '1m'];
@@ -62,14 +34,14 @@ const TAG_CHOICES = [
 ];
 
 /** Whole words that could finish the one at the caret. */
-export function suggest(text: string, caret: number, index: SuggestionIndex): string[] {
+export function suggest(text: string, caret: number, names: readonly string[]): string[] {
   const typed = fold(wordBeforeCaret({ text, caret }));
   if (/^(due|t|rec):/.test(typed))
     return TAG_CHOICES.filter((tag) => tag.startsWith(typed)).slice(0, MOST_SHOWN);
   if (!/^[+@]/.test(typed)) return [];
   const found: string[] = [];
-  for (const { token } of index) {
-    if (fold(token).startsWith(typed) && found.push(token) === MOST_SHOWN) break;
+  for (const name of names) {
+    if (fold(name).startsWith(typed) && found.push(name) === MOST_SHOWN) break;
   }
   return found;
 }
@@ -98,9 +70,8 @@ export function beginWord({ text, caret }: Typed, sign: string): Typed {
   return { text: before + text.slice(at).replace(/^\S/, ' $&'), caret: before.length };
 }
 
-/** Applies a picker's edit, and leaves the caret where typing can go on without running into a tag. */
-export function editTyped({ text, caret }: Typed, edit: (raw: string) => string): Typed {
-  const edited = edit(text);
+/** Puts a picker's result in place of the text, and leaves the caret where typing can go on without running into a tag. */
+export function replaceText({ text, caret }: Typed, edited: string): Typed {
   if (text.trim() && edited.endsWith(text.slice(wordStart(text, caret)))) {
     return { text: edited, caret: Math.max(0, caret + edited.length - text.length) };
   }

@@ -1,0 +1,58 @@
+/** The open lists, as screens see them. */
+import { create } from 'zustand';
+import type { ListState, OpenList } from '../lists/openList';
+import { sameFileName } from '../saving/files/listNames';
+import { openLists } from './services';
+
+interface ListStates {
+  all: readonly ListState[];
+  /** Null until a list has been chosen. It then keeps the last one, for screens that are on their way out. */
+  current: ListState | null;
+}
+
+export const useListStates = create<ListStates>(() => ({ all: [], current: null }));
+
+/** For the screens that exist only while there is a list. */
+export const useCurrentList = <T>(select: (list: ListState) => T) =>
+  useListStates(({ current }) => select(current!));
+
+export const useCurrentListId = () => useListStates(({ current }) => current?.record.id ?? '');
+
+export const useIsLoaded = () =>
+  useListStates(({ current }) => !!current && current.status.kind !== 'loading');
+
+export function mirrorListStates(): void {
+  let stops: (() => void)[] = [];
+  const publish = () =>
+    useListStates.setState(({ current }) => ({
+      all: openLists.lists.map(({ state }) => state.getState()),
+      current: openLists.current?.state.getState() ?? current,
+    }));
+  openLists.state.subscribe(({ lists }) => {
+    stops.forEach((stop) => stop());
+    stops = lists.map(({ state }) => state.subscribe(publish));
+    publish();
+  });
+}
+
+export function currentList(): OpenList {
+  if (!openLists.current) throw new Error('No list is open');
+  return openLists.current;
+}
+
+export const listWithId = (id: string) => openLists.lists.find((list) => list.id === id);
+
+const taskAmong = (lists: readonly ListState[], id: number) => {
+  for (const { lines } of lists) for (const task of lines) if (task.id === id) return task;
+  return undefined;
+};
+
+export const findTask = (id: number) => taskAmong(useListStates.getState().all, id);
+
+export const useTask = (id: number) => useListStates(({ all }) => taskAmong(all, id));
+
+/** Its file's name, with the folder's where another list has the same. */
+export function listLabel(list: OpenList): string {
+  const isShared = openLists.lists.some((other) => other !== list && sameFileName(other.name, list.name));
+  return isShared ? `${list.folders.todo.label}/${list.name}` : list.name;
+}

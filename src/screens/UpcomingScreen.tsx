@@ -1,0 +1,115 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import type { AgendaScrolling } from '../components/list/TaskSections';
+import { useCalendar } from '../data/calendar';
+import { useDraft } from '../data/editing';
+import { currentCapture } from '../data/stored/captureDrafts';
+import { CalendarDaysIcon } from '../icons/glyphs';
+import { realTiming } from '../lib/timing';
+import { type Day, daysBetween, shiftDay } from '../todotxt/dates/days';
+import { readDay } from '../todotxt/dates/spelling';
+import { dayWithDate, monthLabel } from '../todotxt/display/labels';
+import { agendaOf, agendaSections, daysInViewFrom } from '../todotxt/views/agenda';
+import type { Section } from '../todotxt/views/sections';
+import { EmptyState } from '../ui/EmptyState';
+import { Label } from '../ui/Label';
+import { type Action, SectionTitle } from '../ui/SectionTitle';
+import { ListScreen } from './list/ListScreen';
+import { useTabContent } from './list/useTabContent';
+import { WeekStrip } from './upcoming/WeekStrip';
+
+// The list reports its position on the way to a chosen day, and that must not change the choice.
+const JUMP_MS = 400;
+
+const NOTHING_AHEAD = (
+  <EmptyState
+    icon={CalendarDaysIcon}
+    title="Nothing coming up"
+    text="Choose a day above, and add a task for it below."
+  />
+);
+
+interface Position {
+  chosen: Day;
+  /** The agenda begins tomorrow, until today is asked for. */
+  showsToday: boolean;
+  /** The first of the days for which later occurrences are worked out. It moves in steps, not at every scroll. */
+  viewFrom: Day;
+  jumpTo: Day | null;
+}
+
+function DayTitle({ section, action }: { section: Section; action?: Action }) {
+  const { today, region } = useCalendar();
+  return (
+    <>
+      <SectionTitle title={dayWithDate(section.key, today, region)} action={action} />
+      {!section.lines.length && (
+        <Label kind="small" tone="quiet" style={styles.nothing}>
+          Nothing is due.
+        </Label>
+      )}
+    </>
+  );
+}
+
+export function UpcomingScreen() {
+  const region = useCalendar((calendar) => calendar.region);
+  const { height } = useWindowDimensions();
+  const content = useTabContent('upcoming');
+  const { found, arrangement, query, today } = content;
+  const tomorrow = shiftDay(today, 1);
+  const [position, setPosition] = useState<Position>(() => {
+    const { tab, day, typed } = currentCapture();
+    const resumed = (tab === 'upcoming' && typed.text && day) || useDraft.getState().draft?.section;
+    const chosen = readDay(resumed) ?? tomorrow;
+    return {
+      chosen,
+      showsToday: chosen === today,
+      viewFrom: chosen,
+      jumpTo: chosen === tomorrow ? null : chosen,
+    };
+  });
+  const { jumpTo, viewFrom, showsToday } = position;
+  const chosen = position.chosen < today ? today : position.chosen;
+
+  useEffect(() => {
+    if (jumpTo) return realTiming.after(JUMP_MS, () => setPosition((now) => ({ ...now, jumpTo: null })));
+  }, [jumpTo]);
+
+  const agenda = agendaOf(found, today);
+  const inView = daysInViewFrom(agenda, viewFrom);
+  const first = showsToday || chosen === today || query ? today : tomorrow;
+  const isEmpty = !agenda.byDay.size && !agenda.repeats.length;
+  const sections = isEmpty ? [] : agendaSections(agenda, first, query ? null : viewFrom, inView, arrangement);
+
+  const choose = (day: Day) =>
+    setPosition({ chosen: day, showsToday: showsToday || day === today, viewFrom: day, jumpTo: day });
+  const scrolling: AgendaScrolling = {
+    jumpTo,
+    onTopItem({ section: { key: day } }) {
+      if (jumpTo || day === chosen) return;
+      const isWellInView =
+        day >= viewFrom && daysBetween(viewFrom, day) * 3 < daysBetween(viewFrom, inView.to);
+      setPosition({ ...position, chosen: day, viewFrom: isWellInView ? viewFrom : day });
+    },
+    renderTitle: (section, action) => <DayTitle section={section} action={action} />,
+    // Room for the last day to reach the top.
+    footer: <View style={{ height: Math.max(0, height - 460) }} />,
+  };
+  return (
+    <ListScreen
+      content={content}
+      sections={sections}
+      title="Upcoming"
+      note={monthLabel(chosen, today, region)}
+      day={chosen}
+      empty={NOTHING_AHEAD}
+      calendar={<WeekStrip agenda={agenda} chosen={chosen} onChoose={choose} />}
+      agenda={scrolling}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  nothing: { paddingHorizontal: 18, paddingBottom: 4 },
+});
