@@ -3,6 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 import { version } from './package.json';
+import type { AndroidShortcuts } from './plugins/withAndroidShortcuts';
 import { WIDGET_NAME } from './src/device/widgets/identity';
 import { paletteOf } from './src/theme/palette';
 
@@ -47,11 +48,13 @@ const DEVELOPMENT_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
 ];
 
+const appGroup = `group.${id}`;
+
 const widget = { name: WIDGET_NAME, description: 'What is due today, and what is overdue.' };
 
 const iosWidgets = {
   bundleIdentifier: `${id}.widgets`,
-  groupIdentifier: `group.${id}`,
+  groupIdentifier: appGroup,
   widgets: [
     {
       ...widget,
@@ -81,6 +84,37 @@ const androidWidgets: WithAndroidWidgetsParams = {
       updatePeriodMillis: 30 * 60 * 1000,
     },
   ],
+};
+
+const sharingIn = {
+  ios: {
+    enabled: true,
+    extensionBundleIdentifier: `${id}.share`,
+    appGroupId: appGroup,
+    activationRule: { supportsText: true, supportsWebUrlWithMaxCount: 1 },
+  },
+  android: { enabled: true, singleShareMimeTypes: ['text/plain'] },
+};
+
+/** Each id is the path of the address that the shortcut opens. */
+const SHORTCUTS = [
+  { id: 'add', title: 'Add a task', symbol: 'plus', iconPath: 'M5 12H19M12 5V19' },
+  {
+    id: 'today',
+    title: 'Today',
+    symbol: 'sun.max',
+    iconPath:
+      'M8 12a4 4 0 1 0 8 0a4 4 0 1 0 -8 0M12 2V4M12 20V22M2 12H4M20 12H22M5 5L6.4 6.4M17.6 17.6L19 19M5 19L6.4 17.6M17.6 6.4L19 5',
+  },
+  { id: 'upcoming', title: 'Upcoming', symbol: 'calendar', iconPath: 'M4 5H20V21H4ZM4 10H20M8 3V7M16 3V7' },
+];
+
+const iosActions = SHORTCUTS.map(({ id, title, symbol }) => ({ id, title, icon: `symbol:${symbol}` }));
+
+const androidShortcuts: AndroidShortcuts = {
+  shortcuts: SHORTCUTS,
+  color: light.accent,
+  backgroundColor: light.page,
 };
 
 const config: ExpoConfig = {
@@ -126,10 +160,15 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   plugins: [
     './plugins/withoutPush.ts',
+    './plugins/withoutReplayedIntents.ts',
+    './plugins/withShareExtensionName.js',
+    ['./plugins/withAndroidShortcuts.ts', androidShortcuts],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     ['expo-notifications', { icon: './assets/notification.png', color: light.accent }],
+    ['expo-quick-actions', { iosActions }],
+    ['expo-sharing', sharingIn],
     [
       'expo-splash-screen',
       {

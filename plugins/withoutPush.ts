@@ -1,8 +1,8 @@
 import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 /**
- * expo-notifications and expo-widgets claim push and Live Activities whatever their options say.
- * Plugins change files in the reverse of their order, so list this one before both.
+ * expo-notifications, expo-widgets and expo-task-manager claim push, Live Activities and background fetch whatever
+ * their options say. Plugins change files in the reverse of their order, so list this one first.
  */
 const withoutPush: ConfigPlugin = (config) => {
   config = withEntitlementsPlist(config, (mod) => {
@@ -10,6 +10,7 @@ const withoutPush: ConfigPlugin = (config) => {
     return mod;
   });
   return withInfoPlist(config, (mod) => {
+    delete mod.modResults.UIBackgroundModes;
     delete mod.modResults.NSSupportsLiveActivities;
     delete mod.modResults.NSSupportsLiveActivitiesFrequentUpdates;
     return mod;

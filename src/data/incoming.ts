@@ -40,7 +40,7 @@ function whenThereIsAList(run: () => void) {
 }
 
 /** Takes any text that the address carries, and answers the address for the navigator. */
-export function receiveAddress(address: string): string {
+function receiveAddress(address: string): string {
   const shared = incoming.takeText(address);
   if (shared) whenThereIsAList(() => fillAddField(shared));
   return shared ? 'plaindue://tasks' : address;
@@ -51,4 +51,13 @@ export let firstAddress: string | null = null;
 export async function receiveFirstAddress(): Promise<void> {
   const address = await incoming.firstAddress().catch(logged('reading the first address'));
   firstAddress = address && receiveAddress(address);
+}
+
+/** For a navigator that has started. One that is made later must not start from the same address. */
+export function followAddresses(navigate: (address: string) => void): () => void {
+  firstAddress = null;
+  return incoming.onAddress((received) => {
+    const address = receiveAddress(received);
+    if (openLists.current) navigate(address);
+  });
 }

@@ -1,8 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { firstAddress, receiveAddress } from '../data/incoming';
+import { firstAddress, followAddresses } from '../data/incoming';
 import type { StackRoutes } from '../data/navigation';
-import { incoming } from '../device/incoming';
 
 /** An address for each screen. Following one only navigates: none of them changes the file. */
 export const linking: LinkingOptions<StackRoutes> = {
@@ -10,7 +9,7 @@ export const linking: LinkingOptions<StackRoutes> = {
   // The navigator's own way gives up on the first address after 150 ms, which a slow cold start can take.
   ...(Platform.OS !== 'web' && {
     getInitialURL: () => firstAddress,
-    subscribe: (listener) => incoming.onAddress((address) => listener(receiveAddress(address))),
+    subscribe: followAddresses,
   }),
   config: {
     initialRouteName: 'Home',
