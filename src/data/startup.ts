@@ -86,7 +86,10 @@ function followAppState(setFocused: (focused: boolean) => void) {
 let app: Promise<void> | undefined;
 
 export function startApp(): void {
+  // A background task may have opened the lists long ago.
+  if (!app) openLists.lists.forEach((list) => void list.refresh());
   app ??= Promise.all([startCore().catch(showError), prepareFrame()]).then(async () => {
+    currentDay();
     keepTasksArranged();
     giveFeedback();
     await receiveFirstAddress();

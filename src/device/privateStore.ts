@@ -4,7 +4,6 @@ import { device } from '../../modules/plaindue-device';
 import { realTiming } from '../lib/timing';
 import type { PrivateStore } from '../saving/files/fileAccess';
 import { writeWholeFile } from './writeWholeFile';
-// The only write that expo-file-system makes off the JavaScript thread.
 
 // A move deletes its target first, so one temporary name could not tell a finished file from a cut-off
 // one. Text is written as PARTIAL, renamed to COMPLETE, and only then moved over the target.
@@ -56,6 +55,7 @@ export const privateStore: PrivateStore = {
   async writeInBackground(name, text) {
     const partial = fileNamed(name + PARTIAL);
     beingWritten.add(name + PARTIAL);
+    // The only write that expo-file-system makes off the JavaScript thread.
     await writeAsStringAsync(partial.uri, text).finally(() => beingWritten.delete(name + PARTIAL));
     promote(partial, name);
   },

@@ -1,10 +1,11 @@
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { androidDevice } from '../../../modules/plaindue-device';
 import { CHANNEL, createChannel } from './androidChannel';
+import { reminderContent } from './buttons';
 import { scheduleAt } from './scheduleAt';
 
-const setAlarm = (id: string, fireAt: number, title: string | null) =>
-  scheduleAt(id, new Date(fireAt), { title, sound: true, data: { fireAt } }, CHANNEL);
+const setAlarm = async (id: string, fireAt: number, title: string | null) =>
+  scheduleAt(id, new Date(fireAt), { ...(await reminderContent(title)), data: { fireAt } }, CHANNEL);
 
 export async function schedule(id: string, fireAt: Date, title: string): Promise<void> {
   // Before Android 13 permission needs no question, so nothing else has made the channel.
@@ -25,13 +26,13 @@ let wereSetExact: boolean | undefined;
 /**
  * The library lists its own records, which outlive the alarms when the app is force-stopped or loses the
  * right to exact ones. An inexact alarm also stays so once that right is given. So the alarms are set
- * again once a launch, and whenever the right changes.
+ * again once a launch, and whenever the right changes. That also gives buttons to those that release 1.0 set.
  */
 async function restoreAlarms() {
   const areExact = await androidDevice.exactAlarmsAllowed();
   if (areExact === wereSetExact) return;
   const coming = (await storedReminders()).filter(({ fireAt }) => fireAt > Date.now());
-  await Promise.all(coming.map(({ id, fireAt, title }) => setAlarm(id, fireAt, title)));
+  for (const { id, fireAt, title } of coming) await setAlarm(id, fireAt, title);
   wereSetExact = areExact;
 }
 

@@ -8,6 +8,7 @@ import {
 import { Linking, Platform } from 'react-native';
 import { CHANNEL } from './androidChannel';
 import { androidReminders } from './androidReminders';
+import { registerButtonTask } from './buttonTask';
 import { isBadgeId } from './iosBadge';
 import { iosReminders } from './iosReminders';
 import { NOTE_ID, onResponse } from './taps';
@@ -26,15 +27,20 @@ setNotificationHandler({
   },
 });
 
+// Android also lists the summary that it puts over several reminders, whose id is an address. Withdrawing that
+// would take them all away.
+const isReminderId = (id: string) => id !== NOTE_ID && !id.includes(':');
+
 export const reminders: DeviceReminders = {
   ...(Platform.OS === 'ios' ? iosReminders : androidReminders),
   cancel: cancelScheduledNotificationAsync,
   openPermissionPage: () => Linking.openSettings(),
   onResponse,
+  register: registerButtonTask,
   withdraw: dismissNotificationAsync,
   async delivered() {
     const shown = await getPresentedNotificationsAsync();
-    return shown.map(({ request }) => request.identifier).filter((id) => id !== NOTE_ID && !isBadgeId(id));
+    return shown.map(({ request }) => request.identifier).filter(isReminderId);
   },
   async showNote(body) {
     await scheduleNotificationAsync({

@@ -4,6 +4,8 @@ import type { OutlookTask } from '../../todotxt/views/outlook';
 import type { WidgetSnapshot } from './types';
 
 export interface FaceRow {
+  /** Empty in what release 1.0 stored. Such a row is drawn, and takes no tap of its own. */
+  key: string;
   title: string;
   label: string;
   ringTone: Tone;
@@ -34,7 +36,8 @@ const notice = (state: Face['state'], caption: string): Face => ({
   rows: [],
 });
 
-const rowOf = ({ title, priority, label, overdue }: OutlookTask): FaceRow => ({
+const rowOf = ({ key = '', title, priority, label, overdue }: OutlookTask): FaceRow => ({
+  key,
   title,
   label,
   ringTone: priorityTones(priority).ring,

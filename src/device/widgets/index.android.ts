@@ -9,6 +9,7 @@ import { type Scheme, paletteOf } from '../../theme/palette';
 import { dayOf } from '../../todotxt/dates/days';
 import { TodayWidget } from './android/TodayWidget';
 import { readSnapshot, storeSnapshot } from './android/storedSnapshot';
+import { tickIn } from './android/tick';
 import { faceOn } from './face';
 import { WIDGET_NAME } from './identity';
 import { widgetLinks } from './links';
@@ -16,7 +17,8 @@ import type { WidgetSnapshot, Widgets } from './types';
 
 function draw(snapshot: WidgetSnapshot, size: WidgetInfo): WidgetRepresentation {
   const { theme, colorMode } = snapshot;
-  const face = faceOn(dayOf(new Date()), snapshot);
+  const now = new Date();
+  const face = faceOn(dayOf(now), snapshot);
   const inScheme = (scheme: Scheme) =>
     TodayWidget({
       face,
@@ -24,6 +26,7 @@ function draw(snapshot: WidgetSnapshot, size: WidgetInfo): WidgetRepresentation 
       links: widgetLinks(),
       size,
       fontScale: PixelRatio.getFontScale(),
+      drawnAt: now.getTime(),
     });
 
   // Given both, the launcher follows the system's mode without waking the app.
@@ -31,9 +34,15 @@ function draw(snapshot: WidgetSnapshot, size: WidgetInfo): WidgetRepresentation 
 }
 
 export const widgets: Widgets = {
-  register() {
-    registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
+  register({ onAction, onRefresh }) {
+    registerWidgetTaskHandler(async (event) => {
+      const { widgetAction, widgetInfo, renderWidget } = event;
+      const tick = tickIn(event);
+      if (tick) await onAction(tick);
+      if (widgetAction === 'WIDGET_CLICK' || widgetAction === 'WIDGET_DELETED') return;
+      // What is stored comes first, since the lists may be slow or out of reach.
       renderWidget(draw(await readSnapshot(), widgetInfo));
+      if (widgetAction !== 'WIDGET_RESIZED') await onRefresh();
     });
   },
 

@@ -1,4 +1,5 @@
 import { createWidget } from 'expo-widgets';
+import { logged } from '../../lib/errorLog';
 import { NO_SNAPSHOT } from './face';
 import { SNAPSHOT_VERSION, WIDGET_NAME } from './identity';
 import { TodayWidget } from './ios/TodayWidget';
@@ -21,7 +22,7 @@ async function ensureTimeline() {
 
 export const widgets: Widgets = {
   register() {
-    ensureTimeline().catch(console.warn);
+    ensureTimeline().catch(logged('starting the widget'));
   },
   show,
 };

@@ -1,5 +1,6 @@
 import type { ColorMode, ThemeName } from '../../theme/palette';
 import type { DayOutlook } from '../../todotxt/views/outlook';
+import type { BackgroundHandlers } from '../outsideAction';
 
 export interface WidgetSnapshot {
   theme: ThemeName;
@@ -10,6 +11,6 @@ export interface WidgetSnapshot {
 
 export interface Widgets {
   /** Called once from the entry file, because Android runs widgets without the app's screens. */
-  register(): void;
+  register(handlers: BackgroundHandlers): void;
   show(snapshot: WidgetSnapshot): Promise<void>;
 }

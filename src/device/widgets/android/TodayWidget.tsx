@@ -11,6 +11,7 @@ import {
 import type { Palette, Tone } from '../../../theme/palette';
 import type { Face, FaceRow } from '../face';
 import type { WidgetLinks } from '../links';
+import { ticks } from './tick';
 
 interface Props {
   face: Face;
@@ -18,6 +19,7 @@ interface Props {
   links: WidgetLinks;
   size: { width: number; height: number };
   fontScale: number;
+  drawnAt: number;
 }
 
 type Colors = Record<Tone, HexColor>;
@@ -37,9 +39,10 @@ const HEADER = 44;
 /** The header is as tall as its touch target, so the rows tuck in under it. */
 const TUCK = 8;
 const FOOT = 12;
-const ROW = { least: 18, most: 32 };
+/** A row takes taps, so it is never lower than WCAG's least target. */
+const ROW = { least: 24, most: 44 };
 
-export function TodayWidget({ face, palette, links, size, fontScale }: Props) {
+export function TodayWidget({ face, palette, links, size, fontScale, drawnAt }: Props) {
   const colors = palette as Colors;
   const card = { ...styles.card, backgroundColor: colors.card };
 
@@ -70,7 +73,7 @@ export function TodayWidget({ face, palette, links, size, fontScale }: Props) {
     <FlexWidget style={{ ...card, paddingBottom: FOOT }} {...opens(links.today, spoken)}>
       <Header face={face} colors={colors} addLink={links.add} />
       {rows.map((row, index) => (
-        <Row key={index} row={row} colors={colors} height={rowHeight} />
+        <Row key={index} row={row} colors={colors} height={rowHeight} links={links} drawnAt={drawnAt} />
       ))}
       {face.state !== 'tasks' && (
         <FlexWidget style={{ ...styles.middle, alignItems: 'center', flexGap: 6 }}>
@@ -97,15 +100,26 @@ function Header({ face, colors, addLink }: PartProps & { addLink: string }) {
   );
 }
 
-function Row({ row, colors, height }: { row: FaceRow; colors: Colors; height: number }) {
+interface RowProps extends Pick<Props, 'links' | 'drawnAt'> {
+  row: FaceRow;
+  colors: Colors;
+  height: number;
+}
+
+function Row({ row, colors, height, links, drawnAt }: RowProps) {
   return (
-    <FlexWidget style={{ ...styles.line, height, paddingHorizontal: 16 }}>
-      <Icon
-        shapes='<circle cx="12" cy="12" r="10.3" stroke-width="3"/>'
-        size={13}
-        color={colors[row.ringTone]}
-      />
-      <FlexWidget style={styles.stretch}>
+    <FlexWidget
+      style={{ ...styles.line, height, paddingRight: 16 }}
+      {...(row.key ? opens(links.task + row.key, row.spoken) : {})}
+    >
+      <FlexWidget style={{ ...styles.tick, height }} {...(row.key ? ticks(row, drawnAt) : {})}>
+        <Icon
+          shapes='<circle cx="12" cy="12" r="10.3" stroke-width="3"/>'
+          size={15}
+          color={colors[row.ringTone]}
+        />
+      </FlexWidget>
+      <FlexWidget style={styles.title}>
         <TextWidget
           text={row.title}
           maxLines={1}
@@ -182,6 +196,8 @@ const styles = {
   card: { width: 'match_parent', height: 'match_parent', borderRadius: 22 },
   line: { width: 'match_parent', flexDirection: 'row', alignItems: 'center' },
   stretch: { width: 0, flex: 1, marginHorizontal: 8 },
+  tick: { width: 44, alignItems: 'center', justifyContent: 'center' },
+  title: { width: 0, flex: 1, marginRight: 8 },
   middle: { width: 'match_parent', height: 0, flex: 1, justifyContent: 'center' },
   add: {
     width: HEADER,

@@ -96,6 +96,15 @@ export function TodayWidget(props: Partial<EntryProps>, environment: Environment
     </HStack>
   );
 
+  const linkedRow = (task: FaceRow, index: number) =>
+    task.key ? (
+      <Link key={index} destination={links.task + task.key}>
+        {row(task, index)}
+      </Link>
+    ) : (
+      row(task, index)
+    );
+
   const small = () => (
     <VStack
       alignment="leading"
@@ -151,7 +160,7 @@ export function TodayWidget(props: Partial<EntryProps>, environment: Environment
       </HStack>
       {face.state === 'tasks' ? (
         <VStack spacing={0} modifiers={[padding({ horizontal: 16 })]}>
-          {face.rows.map(row)}
+          {face.rows.map(linkedRow)}
         </VStack>
       ) : (
         <VStack spacing={8} modifiers={[frame({ maxHeight: Infinity }), accessibilityHidden()]}>
