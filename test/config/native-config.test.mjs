@@ -6,6 +6,7 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
+import { syntaxErrors } from './syntaxErrors.mjs';
 
 const require = createRequire(import.meta.url);
 const { IOSConfig, XML } = require('expo/config-plugins');
@@ -15,6 +16,8 @@ const { version } = require('../../package.json');
 const ROOT = path.resolve(import.meta.dirname, '../..');
 const INPUTS = ['package.json', 'app.config.ts', 'assets', 'plugins', 'src'];
 const APP_GROUPS = 'com.apple.security.application-groups';
+const SHARE_TARGET = 'expo-sharing-extension';
+const SHORTCUTS = Object.entries({ add: 'Add a task', today: 'Today', upcoming: 'Upcoming' });
 const PERMISSIONS = ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'];
 
 const VARIANTS = [
@@ -54,9 +57,11 @@ const run = (command, args, cwd, env) =>
 const autolinked = (command, platform) =>
   JSON.parse(run('autolinking', [command, '--platform', platform, '--json'], ROOT));
 
+const linked = { apple: autolinked('resolve', 'apple'), android: autolinked('resolve', 'android') };
+
 function libraryManifests() {
   const folders = [
-    ...autolinked('resolve', 'android').modules.flatMap(({ projects = [] }) => projects),
+    ...linked.android.modules.flatMap(({ projects = [] }) => projects),
     ...Object.values(autolinked('react-native-config', 'android').dependencies).flatMap(
       ({ platforms }) => platforms.android ?? [],
     ),
@@ -73,6 +78,19 @@ for (const { variant, name, id, schemes, permissions, removed, icons } of VARIAN
     let project, manifest, application, info;
     const read = (file) => readText(project, file);
     const readPlist = (file) => structuredClone(plist.parse(read(`ios/${file}`)));
+    const bundleIdOf = (targetName) =>
+      IOSConfig.BundleIdentifier.getBundleIdentifierFromPbxproj(project, { targetName });
+    const xmlResource = (reference) =>
+      XML.parseXMLAsync(read(`android/app/src/main/res/${reference.slice(1)}.xml`));
+    const stringResource = (reference) =>
+      read('android/app/src/main/res/values/strings.xml').match(
+        `name="${reference.split('/')[1]}".*?>(.*)<`,
+      )[1];
+    const accepted = (action, attribute) =>
+      application.activity[0]['intent-filter']
+        .filter((filter) => filter.action.map(shortName).includes(action))
+        .flatMap((filter) => filter.data ?? [])
+        .map(({ $ }) => $[`android:${attribute}`]);
 
     before(async () => {
       project = mkdtempSync(path.join(tmpdir(), 'plaindue-prebuild-'));
@@ -95,10 +113,84 @@ for (const { variant, name, id, schemes, permissions, removed, icons } of VARIAN
       assert.deepEqual(new Set(iosSchemes), new Set([...schemes, id]));
 
       assert.equal(read('android/app/build.gradle').match(/applicationId '(.+)'/)[1], id);
-      const links = application.activity[0]['intent-filter'].flatMap((filter) => filter.data ?? []);
+      assert.deepEqual(accepted('VIEW', 'scheme'), schemes);
+    });
+
+    test('Android: takes shared plain text, and nothing else, in its one activity', () => {
+      assert.deepEqual(accepted('SEND', 'mimeType'), ['text/plain']);
+      assert.deepEqual(accepted('SEND_MULTIPLE', 'mimeType'), []);
+      assert.equal(application.activity[0].$['android:launchMode'], 'singleTask');
+      assert.equal(stringResource('@string/share_into_scheme'), schemes[0]);
+    });
+
+    test('Android: has three shortcuts, each a link with a title and an icon', async () => {
       assert.deepEqual(
-        links.map((link) => link.$['android:scheme']),
-        schemes,
+        application.activity[0]['meta-data'].map(({ $ }) => [$['android:name'], $['android:resource']]),
+        [['android.app.shortcuts', '@xml/shortcuts']],
+      );
+      const { shortcuts } = await xmlResource('@xml/shortcuts');
+      assert.deepEqual(
+        shortcuts.shortcut.map(({ $ }) => [
+          $['android:shortcutId'],
+          stringResource($['android:shortcutShortLabel']),
+        ]),
+        SHORTCUTS,
+      );
+      for (const { $, intent } of shortcuts.shortcut) {
+        assert.ok((await xmlResource($['android:icon'])).vector.group[0].path[0].$['android:pathData']);
+        assert.deepEqual(
+          { ...intent[0].$ },
+          {
+            'android:action': 'android.intent.action.VIEW',
+            'android:data': `${schemes[0]}://${$['android:shortcutId']}`,
+            'android:targetPackage': id,
+            'android:targetClass': id + application.activity[0].$['android:name'],
+          },
+        );
+      }
+    });
+
+    test('Android: a restored activity drops its old intent before any library reads it', () => {
+      const source = read(`android/app/src/main/java/${id.replaceAll('.', '/')}/MainActivity.kt`);
+      assert.match(source, /savedInstanceState != null[^]*makeMainActivity[^]*super\.onCreate\(/);
+      assert.deepEqual(syntaxErrors('kotlin', source), []);
+    });
+
+    test('iOS: has a share extension for text and one link, under the name of the app', () => {
+      const extension = readPlist(`${SHARE_TARGET}/Info.plist`);
+      assert.equal(bundleIdOf(SHARE_TARGET), `${id}.share`);
+      assert.equal(extension.CFBundleDisplayName, name);
+      assert.equal(extension.MainTargetUrlScheme, schemes[0]);
+      assert.deepEqual([extension.AppGroupId, info.ExpoShareIntoAppGroupId], [`group.${id}`, `group.${id}`]);
+      assert.deepEqual(extension.NSExtension.NSExtensionAttributes.NSExtensionActivationRule, {
+        NSExtensionActivationSupportsText: true,
+        NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+      });
+      assert.match(
+        read(`ios/${SHARE_TARGET}/ShareIntoViewController.swift`),
+        /attributedContentText[^]*"text\/x-title"/,
+      );
+    });
+
+    test('iOS: embeds both extensions in the app', () => {
+      const { objects } = IOSConfig.XcodeUtils.getPbxproj(project).hash.project;
+      const app = Object.values(objects.PBXNativeTarget).find((each) => each.name === target);
+      const embedded = app.buildPhases.flatMap(
+        ({ value }) => objects.PBXCopyFilesBuildPhase[value]?.files ?? [],
+      );
+      assert.deepEqual(embedded.map(({ comment }) => comment.split('.')[0]).sort(), [
+        'ExpoWidgetsTarget',
+        SHARE_TARGET,
+      ]);
+    });
+
+    test('iOS: has three shortcuts', () => {
+      assert.deepEqual(
+        info.UIApplicationShortcutItems.map((item) => [
+          item.UIApplicationShortcutItemType,
+          item.UIApplicationShortcutItemTitle,
+        ]),
+        SHORTCUTS,
       );
     });
 
@@ -139,6 +231,7 @@ for (const { variant, name, id, schemes, permissions, removed, icons } of VARIAN
       const entitlements = { [APP_GROUPS]: [`group.${id}`] };
       assert.deepEqual(readPlist(`${target}/${target}.entitlements`), entitlements);
       assert.deepEqual(readPlist('ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements'), entitlements);
+      assert.deepEqual(readPlist(`${SHARE_TARGET}/${SHARE_TARGET}.entitlements`), entitlements);
       assert.equal(info.UIBackgroundModes, undefined);
       assert.equal(info.NSSupportsLiveActivities, undefined);
     });
@@ -161,10 +254,8 @@ for (const { variant, name, id, schemes, permissions, removed, icons } of VARIAN
     });
 
     test('iOS: has a widget target in two sizes', () => {
-      const idOf = (targetName) =>
-        IOSConfig.BundleIdentifier.getBundleIdentifierFromPbxproj(project, { targetName });
-      assert.equal(idOf(target), id);
-      assert.equal(idOf('ExpoWidgetsTarget'), `${id}.widgets`);
+      assert.equal(bundleIdOf(target), id);
+      assert.equal(bundleIdOf('ExpoWidgetsTarget'), `${id}.widgets`);
       const source = read('ios/ExpoWidgetsTarget/TodayWidget.swift');
       assert.match(source, /supportedFamilies\(\[\.systemSmall, \.systemMedium\]\)/);
       assert.match(source, /contentMarginsDisabled/);
@@ -199,13 +290,36 @@ for (const { variant, name, id, schemes, permissions, removed, icons } of VARIAN
   });
 }
 
-test("the iOS widget's libraries are linked on iOS alone", () => {
-  const linked = (platform) =>
-    autolinked('resolve', platform)
-      .modules.map(({ packageName }) => packageName)
-      .filter((name) => ['@expo/ui', 'expo-widgets'].includes(name));
-  assert.equal(linked('apple').length, 2);
-  assert.deepEqual(linked('android'), []);
+test('a library that one platform needs is linked on that one alone', () => {
+  const onlyOn = (platform, other) =>
+    linked[platform].modules
+      .map(({ packageName }) => packageName)
+      .filter((name) => !linked[other].modules.some(({ packageName }) => packageName === name));
+  assert.deepEqual(onlyOn('apple', 'android'), [
+    '@expo/ui',
+    'expo-modules-jsi',
+    'expo-quick-actions',
+    'expo-widgets',
+  ]);
+  assert.deepEqual(onlyOn('android', 'apple'), ['expo-status-bar', 'expo-task-manager']);
+});
+
+test('Android builds each patched library from its source, since a prebuilt one lacks the patch', () => {
+  const patched = readdirSync(path.join(ROOT, 'patches')).map((file) => file.split('+')[0]);
+  const prebuilt = linked.android.modules.filter(({ projects = [] }) =>
+    projects.some(({ publication }) => publication),
+  );
+  assert.deepEqual(
+    linked.android.configuration.buildFromSource,
+    prebuilt.map(({ packageName }) => packageName).filter((name) => patched.includes(name)),
+  );
+});
+
+// The buttons' category is registered at run time, and test/phone checks it.
+test("Android has the private receivers that a reminder's buttons need with the app closed", () => {
+  const receivers = libraries.flatMap(({ application }) => application?.[0].receiver ?? []);
+  for (const name of ['NotificationsService', 'TaskBroadcastReceiver'])
+    assert.equal(receivers.find((receiver) => shortName(receiver) === name).$['android:exported'], 'false');
 });
 
 test("the patch that hides the Android widget's picture from other apps is applied", () => {
