@@ -31,10 +31,12 @@ export const joinLines = (lists: readonly { lines: readonly TaskLine[] }[]): rea
 
 let shownOnWidgets = '';
 
-async function update(tasks: readonly TaskLine[], settings: OutsideSettings) {
+async function update({ lists }: OpenLists, settings: OutsideSettings) {
   const { theme, colorMode, badgeSource, defaultReminder, region } = settings;
   const now = new Date();
-  const days = outlookOf(tasks, settings, dayOf(now), region);
+  const tasks = tasksInToday(lists);
+  // With no list yet, the widget asks to be opened, and does not call the day clear.
+  const days = lists.length ? outlookOf(tasks, settings, dayOf(now), region) : [];
 
   async function updateWidgets() {
     const snapshot = { theme, colorMode, days };
@@ -58,4 +60,4 @@ async function update(tasks: readonly TaskLine[], settings: OutsideSettings) {
 const queue = pLimit(1);
 
 export const syncRemindersAndWidgets = (lists: OpenLists, settings: () => OutsideSettings) =>
-  queue(() => (lists.areAllOpen ? update(tasksInToday(lists.lists), settings()) : undefined));
+  queue(() => (lists.areAllOpen ? update(lists, settings()) : undefined));
