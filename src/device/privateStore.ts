@@ -27,14 +27,19 @@ function promote(partial: File, name: string) {
   finishWrite(name);
 }
 
-const beingWritten = new Set<string>();
+/** One that is claimed is still being written, here or in another runtime. */
+function deleteIfAbandoned(partial: File | Directory) {
+  if (!device.claim(partial.name)) return;
+  device.release(partial.name);
+  partial.delete();
+}
 
 export const privateStore: PrivateStore = {
   async list() {
     const names = new Set<string>();
     for (const file of new Directory(directory()).list()) {
-      if (!file.name.endsWith(PARTIAL)) names.add(file.name.replace(COMPLETE, ''));
-      else if (!beingWritten.has(file.name)) file.delete();
+      if (file.name.endsWith(PARTIAL)) deleteIfAbandoned(file);
+      else names.add(file.name.replace(COMPLETE, ''));
     }
     return [...names];
   },
@@ -52,13 +57,14 @@ export const privateStore: PrivateStore = {
     promote(partial, name);
   },
 
-  async writeInBackground(name, text) {
-    const partial = fileNamed(name + PARTIAL);
-    beingWritten.add(name + PARTIAL);
-    // The only write that expo-file-system makes off the JavaScript thread.
-    await writeAsStringAsync(partial.uri, text).finally(() => beingWritten.delete(name + PARTIAL));
-    promote(partial, name);
-  },
+  writeInBackground: (name, text) =>
+    privateStore.exclusively(name + PARTIAL, async () => {
+      const partial = fileNamed(name + PARTIAL);
+      // The only write that expo-file-system makes off the JavaScript thread.
+      await writeAsStringAsync(partial.uri, text);
+      finishWrite(name);
+      promote(partial, name);
+    }),
 
   async remove(name) {
     // The oldest text goes first, so that a kill part-way cannot bring it back.
