@@ -16,11 +16,6 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'bare', expoConfig: require('../../app.config').default },
 }));
 
-jest.mock('@react-native-async-storage/async-storage', () => {
-  mockHome.storage ??= require('@react-native-async-storage/async-storage/jest/async-storage-mock');
-  return mockHome.storage;
-});
-
 // Only the iOS widget's own runtime calls these.
 jest.mock('@expo/ui/swift-ui', () => ({}));
 jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
@@ -66,6 +61,22 @@ export const androidWidget = () => mockHome.drawn;
 export function wakeAndroidWidget(widgetAction = 'WIDGET_UPDATE', size = mockHome.size) {
   mockHome.size = size;
   return mockHome.headlessTask({ widgetAction, widgetId: 1, ...size });
+}
+
+const nodesOf = (node) => [node, ...node.children.flatMap(nodesOf)];
+
+/** Android: what the launcher sends for a tap on the area with this label. It can be sent more than once. */
+export function androidWidgetTap(label) {
+  const { clickAction, clickActionData } = nodesOf(mockHome.drawn.light).find(
+    ({ props }) => props.accessibilityLabel === label,
+  ).props;
+  if (clickAction === 'OPEN_URI') return { link: clickActionData.uri };
+  const event = {
+    widgetAction: 'WIDGET_CLICK',
+    clickAction,
+    clickActionData: JSON.stringify(clickActionData),
+  };
+  return { send: () => mockHome.headlessTask({ ...event, widgetId: 1, ...mockHome.size }) };
 }
 
 /** Either platform: what a screen reader would hear from the wide widget now, or null if it is blank. */

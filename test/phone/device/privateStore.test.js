@@ -1,16 +1,27 @@
 import { phone } from '../../stand-ins/native';
+import { liveRuntimes } from '../../stand-ins/native/bridge';
 import { privateStore as store } from '../../../src/device/privateStore';
 
 const STEPS = [0, 1, 2, 3, 4, 5, 6, 7];
 
-/** The store keeps nothing of its files in memory, so a disk that works again is as good as a restart. */
-async function killedAfter(steps, job) {
-  phone.disk.killAfter(steps);
-  await job().catch(() => {});
-  phone.disk.killAfter(Infinity);
+const [runtime] = liveRuntimes();
+
+/** The store keeps nothing of its files in memory, so this is as good as a restart. */
+function revive() {
+  runtime.isAlive = true;
+  phone.killAfter(Infinity);
 }
 
-beforeEach(() => phone.reset());
+async function killedAfter(steps, job) {
+  phone.killAfter(steps);
+  await job().catch(() => {});
+  revive();
+}
+
+beforeEach(() => {
+  phone.reset();
+  revive();
+});
 
 test.each(['', '\uFEFF', '\uFEFFRake\r\n', 'a\0b', '+Küche @庭 🌱'])(
   '%j comes back exactly',
@@ -33,12 +44,6 @@ test('calls take effect at once and in order, without being awaited', async () =
 test('an unknown name reads as null, and can be removed', async () => {
   await store.remove('nothing');
   expect(await store.read('nothing')).toBeNull();
-});
-
-test('text outlasts the process', async () => {
-  await store.write('journal', 'Rake');
-  phone.relaunch();
-  expect(await require('../../../src/device/privateStore').privateStore.read('journal')).toBe('Rake');
 });
 
 describe.each(STEPS)('killed after %i steps', (steps) => {
@@ -76,15 +81,48 @@ test('a write that stops short on a full disk fails, and keeps the old text', as
   expect(await store.read('journal')).toBe('old text');
 });
 
-test('a name has one holder, and an old release does not free the next', async () => {
-  const release = await store.claim('journal');
-  expect(await store.claim('journal')).toBeNull();
-  release();
-  expect(await store.claim('journal')).toEqual(expect.any(Function));
-  release();
-  expect(await store.claim('journal')).toBeNull();
-});
+describe('across runtimes', () => {
+  function storeInNewRuntime() {
+    phone.startRuntime();
+    return require('../../../src/device/privateStore').privateStore;
+  }
 
-test('an exclusive job gives its answer', async () => {
-  expect(await store.exclusively(async () => 7)).toBe(7);
+  test('a text that was written in the background outlasts the process', async () => {
+    await storeInNewRuntime().writeInBackground('checkpoint', '\uFEFF+Küche\r\n');
+    phone.endProcess();
+    expect(await storeInNewRuntime().read('checkpoint')).toBe('\uFEFF+Küche\r\n');
+  });
+
+  test('a listing leaves alone what another runtime is writing', async () => {
+    const [one, other] = [storeInNewRuntime(), storeInNewRuntime()];
+    const writing = one.writeInBackground('checkpoint', 'Rake');
+    expect(await other.list()).toEqual([]);
+    await writing;
+    expect(await other.read('checkpoint')).toBe('Rake');
+  });
+
+  test('a name has one holder, until it lets go or ends, and an old release does not free the next', async () => {
+    const [one, other] = [storeInNewRuntime(), storeInNewRuntime()];
+    const release = await one.claim('journal');
+    expect([await one.claim('journal'), await other.claim('journal')]).toEqual([null, null]);
+    release();
+    expect(await one.claim('journal')).toEqual(expect.any(Function));
+    release();
+    expect(await other.claim('journal')).toBeNull();
+    phone.endProcess();
+    expect(await storeInNewRuntime().claim('journal')).toEqual(expect.any(Function));
+  });
+
+  test('exclusive jobs take turns, even if one fails', async () => {
+    const [one, other] = [storeInNewRuntime(), storeInNewRuntime()];
+    let hasEnded = false;
+    const first = one.exclusively('files', async () => {
+      await new Promise((resolve) => setTimeout(resolve, 80));
+      hasEnded = true;
+      throw new Error('Refused');
+    });
+    const second = other.exclusively('files', async () => hasEnded);
+    await expect(first).rejects.toThrow('Refused');
+    expect(await second).toBe(true);
+  });
 });

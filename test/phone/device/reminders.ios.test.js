@@ -1,16 +1,18 @@
 import { phone } from '../../stand-ins/native';
-import { reminders } from '../../../src/device/reminders';
-import * as calendar from '../../../src/todotxt/dates/days';
+import { shiftDay } from '../../../src/todotxt/dates/days';
 
 const { notifications } = phone;
 
-const days = (...counts) =>
-  counts.map((count, index) => ({ day: calendar.shiftDay('2030-01-14', index), count }));
+const days = (...counts) => counts.map((count, index) => ({ day: shiftDay('2030-01-14', index), count }));
 const midnights = () => notifications.scheduled().map(({ fireAt, badge }) => [fireAt, badge]);
 
+let reminders;
+
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2030, 0, 14, 12) });
   phone.reset();
+  phone.relaunch();
+  jest.useFakeTimers({ now: new Date(2030, 0, 14, 12) });
+  ({ reminders } = require('../../../src/device/reminders'));
   notifications.setPermission('granted');
 });
 
@@ -26,9 +28,12 @@ test('each midnight that changes the count gets a notification, which is no remi
 
 test('midnight changes the badge with no sound and no banner', async () => {
   await reminders.showBadge(days(1, 2));
-  const [{ id, sound }] = notifications.scheduled();
+  const [{ fireAt, sound }] = notifications.scheduled();
   expect(sound).toBe(false);
-  await notifications.deliver(id);
+  phone.setAppState('active');
+  jest.setSystemTime(fireAt);
+  notifications.deliverDue();
+  await jest.advanceTimersByTimeAsync(0);
   expect(notifications.badge()).toBe(2);
   expect(notifications.shown()).toEqual([]);
 });
@@ -42,12 +47,10 @@ test('only the midnights that changed are touched', async () => {
 });
 
 test('a midnight moves with the time zone', async () => {
-  const sameDays = days(1, 2);
-  await reminders.showBadge(sameDays);
-  const midnightFurtherWest = new Date(2030, 0, 15, 5);
-  jest.spyOn(calendar, 'instantOf').mockReturnValueOnce(midnightFurtherWest);
-  await reminders.showBadge(sameDays);
-  expect(midnights()).toEqual([[midnightFurtherWest, 2]]);
+  await reminders.showBadge(days(1, 2));
+  globalThis.setTimeZone('America/New_York');
+  await reminders.showBadge(days(1, 2));
+  expect(midnights()).toEqual([[new Date('2030-01-15T00:00-05:00'), 2]]);
 });
 
 test('a midnight that has just passed is skipped', async () => {

@@ -10,6 +10,13 @@ function launch() {
   ({ reminders } = require('../../../src/device/reminders'));
 }
 
+async function fallDue() {
+  phone.setAppState('active');
+  jest.setSystemTime(NINE);
+  notifications.deliverDue();
+  await jest.advanceTimersByTimeAsync(0);
+}
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2030, 0, 14, 12) });
   phone.reset();
@@ -28,7 +35,7 @@ test('a reminder is held for its instant until it is cancelled', async () => {
 
 test('a reminder shows while the app is in front', async () => {
   await reminders.schedule('rake-1', NINE, 'Rake');
-  await notifications.deliver('rake-1');
+  await fallDue();
   expect(notifications.shown()).toEqual(['Rake']);
 });
 
@@ -37,7 +44,7 @@ test.each([[[{ day: '2030-01-14', count: 0 }]], [[]]])(
   async (days) => {
     notifications.setPermission('granted');
     await reminders.schedule('rake-1', NINE, 'Rake');
-    await notifications.deliver('rake-1');
+    await fallDue();
     await reminders.showBadge([{ day: '2030-01-14', count: 3 }]);
     expect(notifications.badge()).toBe(3);
     await reminders.showBadge(days);
@@ -70,32 +77,18 @@ describe('permission', () => {
   });
 });
 
-describe('taps', () => {
-  test('each is reported until the listener stops', () => {
-    const listener = jest.fn();
-    const stop = reminders.onTap(listener);
-    notifications.tap('rake-1');
-    notifications.tap('weed-1');
-    stop();
-    notifications.tap('prune-1');
-    expect(listener.mock.calls).toEqual([['rake-1'], ['weed-1']]);
-  });
-
-  test('the one that started the app is reported once, even if its event follows', () => {
-    const listener = jest.fn();
-    notifications.tap('rake-1', NINE.getTime());
-    reminders.onTap(listener);
-    expect(listener.mock.calls).toEqual([['rake-1']]);
-    notifications.tap('rake-1', NINE.getTime());
-    expect(listener).toHaveBeenCalledTimes(1);
-  });
-
-  test('a later listener does not hear one that was handled', () => {
-    const stop = reminders.onTap(() => {});
-    notifications.tap('rake-1');
-    stop();
-    const later = jest.fn();
-    reminders.onTap(later);
-    expect(later).not.toHaveBeenCalled();
-  });
+test('each tap is reported once, the one that started the app included, until the listener stops', async () => {
+  for (const title of ['Rake', 'Weed', 'Prune']) await reminders.schedule(`${title}-1`, NINE, title);
+  await fallDue();
+  const listener = jest.fn();
+  notifications.tap('Rake');
+  const stop = reminders.onResponse(listener);
+  notifications.tap('Weed', 'Tomorrow');
+  stop();
+  reminders.onResponse(listener)();
+  notifications.tap('Prune');
+  expect(listener.mock.calls.flat()).toEqual([
+    { action: 'open', taskKey: 'Rake-1' },
+    { action: 'tomorrow', taskKey: 'Weed-1', title: 'Weed', source: 'reminder', token: 'Weed-1' },
+  ]);
 });

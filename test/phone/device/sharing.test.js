@@ -1,9 +1,14 @@
 import { phone } from '../../stand-ins/native';
 import { toBytes } from '../../stand-ins/native/bridge';
-import { sharing } from '../../../src/device/sharing';
 import { MAX_FILE_BYTES } from '../../../src/saving/files/fileAccess';
 
-beforeEach(() => phone.reset());
+let sharing;
+
+beforeEach(() => {
+  phone.reset();
+  phone.relaunch();
+  ({ sharing } = require('../../../src/device/sharing'));
+});
 afterEach(() => jest.useRealTimers());
 
 test('an export hands over exactly its bytes under its name, an empty file too', async () => {
@@ -28,7 +33,7 @@ test('an export clears old copies, but not one that another app may still be rea
 });
 
 test('a picked file can be read, and leaves no copy', async () => {
-  phone.willPickFile('Todo.txt', 'Rake\n');
+  phone.willImport('Todo.txt', 'Rake\n');
   const file = await sharing.pickFile();
   expect(phone.disk.cachedFiles()).toEqual([]);
   expect(file).toMatchObject({ name: 'Todo.txt', size: 5 });
@@ -36,7 +41,7 @@ test('a picked file can be read, and leaves no copy', async () => {
 });
 
 test('a picked file over the limit gives its size and is not read', async () => {
-  phone.willPickFile('huge.txt', new Uint8Array(MAX_FILE_BYTES + 1));
+  phone.willImport('huge.txt', new Uint8Array(MAX_FILE_BYTES + 1));
   const file = await sharing.pickFile();
   expect(file.size).toBe(MAX_FILE_BYTES + 1);
   await expect(file.read()).rejects.toMatchObject({ problem: 'tooLarge', fileName: 'huge.txt' });

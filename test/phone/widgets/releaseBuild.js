@@ -1,4 +1,4 @@
-// Jest's own transform has no React Compiler, so the layouts under test are compiled as a release is.
+// Jest compiles for development, so the layouts under test are compiled here, as a release is.
 import { readFileSync } from 'node:fs';
 import { transformSync } from '@babel/core';
 

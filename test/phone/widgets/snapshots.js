@@ -3,7 +3,13 @@ export const BEFORE_MIDNIGHT = new Date(2030, 0, 10, 23, 59, 59);
 export const MIDNIGHT = new Date(2030, 0, 11);
 export const DAYS_RUN_OUT = new Date(2030, 0, 12);
 
-const task = (title, priority, label, overdue = false) => ({ title, priority, label, overdue });
+const task = (title, priority, label, overdue = false) => ({
+  key: `${title.split(' ')[0]}-0`,
+  title,
+  priority,
+  label,
+  overdue,
+});
 
 export const TASKS = [
   task('Send the meter reading', '', '3 days ago', true),

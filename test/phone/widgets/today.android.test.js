@@ -1,7 +1,7 @@
 import { androidWidget, resetWidget, wakeAndroidWidget, widgetWords } from '../../stand-ins/widgets';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { phone } from '../../stand-ins/native';
 import { paletteOf } from '../../../src/theme/palette';
-import { compileForRelease, evaluate } from './releaseBuild';
+import { compileForRelease } from './releaseBuild';
 import {
   BEFORE_MIDNIGHT,
   BUSY,
@@ -16,19 +16,20 @@ import {
 } from './snapshots';
 
 const LAYOUT = require.resolve('../../../src/device/widgets/android/TodayWidget');
-const RELEASE = compileForRelease(LAYOUT, 'android');
 const SMALL = { width: 170, height: 170 };
 const light = paletteOf('cobalt', 'light');
 const dark = paletteOf('cobalt', 'dark');
 
+const { storage } = phone;
+const onRefresh = jest.fn();
+
 let widgets;
 
 function launch({ fontScale = 1 } = {}) {
-  jest.resetModules();
-  jest.doMock(LAYOUT, () => evaluate(RELEASE));
+  phone.relaunch();
   jest.spyOn(require('react-native').PixelRatio, 'getFontScale').mockReturnValue(fontScale);
   ({ widgets } = require('../../../src/device/widgets'));
-  widgets.register();
+  widgets.register({ onRefresh });
 }
 
 const nodes = (node = androidWidget().light) => [node, ...node.children.flatMap((child) => nodes(child))];
@@ -46,7 +47,7 @@ async function wakeAt(time) {
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
   delete process.env.APP_VARIANT;
-  await AsyncStorage.clear();
+  await storage.clear();
   resetWidget();
   launch();
 });
@@ -74,9 +75,9 @@ test('the small size shows the counts alone', async () => {
 });
 
 test.each([
-  [110, 1, 3],
-  [140, 1, 5],
-  [170, 2, 3],
+  [110, 1, 2],
+  [170, 1, 5],
+  [170, 2, 2],
   [400, 1, 5],
 ])('at %i dp high and text scale %i, %i whole rows fit', async (height, fontScale, count) => {
   launch({ fontScale });
@@ -142,14 +143,33 @@ test.each([
   ['that is cut short', (text) => text.slice(0, 40)],
 ])('sets aside a stored snapshot %s', async (_, damage) => {
   await widgets.show(BUSY);
-  const [key] = await AsyncStorage.getAllKeys();
-  await AsyncStorage.setItem(key, damage(await AsyncStorage.getItem(key)));
+  const [key] = await storage.getAllKeys();
+  await storage.setItem(key, damage(await storage.getItem(key)));
   await wakeAndroidWidget();
   expect(words()).toEqual(['Today', 'Open Plaindue']);
 });
 
+test('a snapshot that release 1.0 stored is drawn, and its rows take no taps of their own', async () => {
+  const withoutKeys = (name, value) => (name === 'key' ? undefined : value);
+  await storage.setItem('widget-snapshot', JSON.stringify({ version: 1, snapshot: BUSY }, withoutKeys));
+  await wakeAndroidWidget();
+  expect(words()).toEqual(WORDS_TODAY);
+  expect(nodes().filter(({ props }) => props.clickAction)).toHaveLength(2);
+});
+
+test.each([
+  ['WIDGET_ADDED', 1],
+  ['WIDGET_UPDATE', 1],
+  ['WIDGET_RESIZED', 0],
+  ['WIDGET_DELETED', 0],
+])('%s has the lists read %i times', async (action, times) => {
+  onRefresh.mockClear();
+  await wakeAndroidWidget(action);
+  expect(onRefresh).toHaveBeenCalledTimes(times);
+});
+
 test('still draws when the snapshot cannot be stored', async () => {
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+  storage.setItem.mockRejectedValueOnce(new Error('Disk full'));
   await expect(widgets.show(BUSY)).rejects.toThrow('Disk full');
   expect(words()).toEqual(WORDS_TODAY);
 });
@@ -157,19 +177,24 @@ test('still draws when the snapshot cannot be stored', async () => {
 test.each([
   ['production', 'plaindue'],
   ['development', 'plaindue-dev'],
-])('in %s, a tap opens Today and the + opens the add field', async (variant, scheme) => {
-  process.env.APP_VARIANT = variant;
-  launch();
-  await widgets.show(BUSY);
-  expect(nodes().flatMap(({ props }) => (props.clickAction ? props : []))).toMatchObject([
-    { clickAction: 'OPEN_URI', clickActionData: { uri: `${scheme}://today` } },
-    {
-      clickAction: 'OPEN_URI',
-      clickActionData: { uri: `${scheme}://add` },
-      accessibilityLabel: 'Add a task',
-    },
-  ]);
-});
+])(
+  'in %s, a tap opens Today, the + the add field and a row its task, and a ring ticks',
+  async (variant, scheme) => {
+    process.env.APP_VARIANT = variant;
+    launch();
+    await widgets.show(ON_TIME);
+    expect(nodes().flatMap(({ props }) => (props.clickAction ? props : []))).toMatchObject([
+      { clickAction: 'OPEN_URI', clickActionData: { uri: `${scheme}://today` } },
+      {
+        clickAction: 'OPEN_URI',
+        clickActionData: { uri: `${scheme}://add` },
+        accessibilityLabel: 'Add a task',
+      },
+      { clickAction: 'OPEN_URI', clickActionData: { uri: `${scheme}://task/Call-0` } },
+      { clickAction: 'TICK', accessibilityLabel: 'Complete Call plumber', width: 44 },
+    ]);
+  },
+);
 
 test('says in words what its picture shows', async () => {
   await widgets.show(ON_TIME);
@@ -184,5 +209,5 @@ test('has no ListWidget, whose pictures the library serves under guessable names
 test('the release build needs the layout to opt out of the React Compiler', () => {
   const optedIn = compileForRelease(LAYOUT, 'android', (source) => source.replace("'use no memo';", ''));
   expect(optedIn).toContain('react/compiler-runtime');
-  expect(RELEASE).not.toContain('react/compiler-runtime');
+  expect(compileForRelease(LAYOUT, 'android')).not.toContain('react/compiler-runtime');
 });

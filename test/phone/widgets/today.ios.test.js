@@ -185,13 +185,25 @@ test('a snapshot shown during launch is not overwritten', async () => {
 test.each([
   ['production', 'plaindue'],
   ['development', 'plaindue-dev'],
-])('in %s, a tap opens Today and the + opens the add field', async (variant, scheme) => {
+])('in %s, a tap opens Today, the + the add field and a row its task', async (variant, scheme) => {
   process.env.APP_VARIANT = variant;
   launch();
-  await widgets.show(BUSY);
+  await widgets.show(ON_TIME);
   const tree = render();
   expect(modifier(tree, 'widgetURL').url).toBe(`${scheme}://today`);
-  expect(ofType(tree, 'LinkView').map((link) => link.props.destination)).toEqual([`${scheme}://add`]);
+  expect(ofType(tree, 'LinkView').map((link) => link.props.destination)).toEqual([
+    `${scheme}://add`,
+    `${scheme}://task/Call-0`,
+  ]);
+});
+
+test('a timeline that release 1.0 stored is drawn, and its rows take no taps of their own', async () => {
+  await widgets.show(BUSY);
+  const { face, links } = iosPropsAt(NOW);
+  delete links.task;
+  for (const row of face.rows) delete row.key;
+  expect(words(render())).toEqual(WORDS_TODAY);
+  expect(ofType(render(), 'LinkView')).toHaveLength(1);
 });
 
 test('says in words what its colours mean', async () => {

@@ -1,22 +1,16 @@
 // The native half of expo-file-system, over the app's own storage in memory.
-import { nativeError, nativeModule, toBytes } from './bridge';
+import { defineNativeModule, nativeError, step, toBytes } from './bridge';
+import { checkOwner } from './claims';
+import { androidPickers } from './folders';
 
 export const CACHE = 'file:///app/cache/';
 export const PRIVATE = 'file:///app/private/';
 
 const files = new Map();
 const directories = new Set();
-let stepsLeft;
 let isFull;
 
 const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/') + 1);
-
-/** One change to the disk. When the steps run out, `torn` happens instead, and nothing after it. */
-function step(change, torn) {
-  if (stepsLeft-- > 0) return change();
-  if (stepsLeft === -1) torn?.();
-  throw nativeError('ERR_KILLED');
-}
 
 export function putFile(uri, bytes) {
   if (!directories.has(parentOf(uri))) throw nativeError('ERR_UNABLE_TO_CREATE');
@@ -90,13 +84,31 @@ class FileSystemDirectory {
   }
 }
 
-export const fileSystemModule = (pickDirectoryAsync) =>
-  nativeModule('FileSystem', {
-    FileSystemFile,
-    FileSystemDirectory,
-    cacheDirectory: CACHE,
-    pickDirectoryAsync,
-  });
+defineNativeModule('FileSystem', (runtime) => ({
+  FileSystemFile: class extends FileSystemFile {
+    moveSync(target, options) {
+      checkOwner(target.uri, runtime);
+      super.moveSync(target, options);
+    }
+    delete() {
+      checkOwner(this.uri, runtime);
+      super.delete();
+    }
+  },
+  FileSystemDirectory,
+  cacheDirectory: CACHE,
+  async: androidPickers,
+}));
+
+jest.unmock('expo-file-system/legacy');
+defineNativeModule('ExponentFileSystem', () => ({
+  async: {
+    writeAsStringAsync(uri, text) {
+      if (isFull) throw nativeError('ERR_UNEXPECTED');
+      new FileSystemFile(uri).write(toBytes(text));
+    },
+  },
+}));
 
 const pathsUnder = (root) =>
   [...files.keys()].filter((uri) => uri.startsWith(root)).map((uri) => uri.slice(root.length));
@@ -104,13 +116,10 @@ const pathsUnder = (root) =>
 export const disk = {
   privateFiles: () => pathsUnder(PRIVATE),
   cachedFiles: () => pathsUnder(CACHE),
-  /** Lets that many changes through, tears the next and refuses the rest, until `phone.relaunch`. */
-  killAfter(steps) {
-    stepsLeft = steps;
-  },
+  putPrivateFile: (name, text) => putFile(PRIVATE + name, text),
   /** Writes stop short without an error. */
-  fill() {
-    isFull = true;
+  fill(full = true) {
+    isFull = full;
   },
 };
 
@@ -118,6 +127,5 @@ export function resetDisk() {
   files.clear();
   directories.clear();
   directories.add(CACHE).add(`${CACHE}DocumentPicker/`).add(PRIVATE);
-  stepsLeft = Infinity;
   isFull = false;
 }

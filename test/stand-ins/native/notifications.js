@@ -1,8 +1,13 @@
 // The native half of expo-notifications, and the alarm and badge calls of modules/plaindue-device.
-import { isIos, nativeError, nativeModule } from './bridge';
+import { defineNativeModule, emit, isIos, nativeError, step } from './bridge';
+import { isInFront } from './system';
+import { runNotificationTasks } from './taskManager';
 
 const SYSTEM_CAP = isIos ? 64 : 500;
 const IMPORTANCE_NONE = 2;
+const DEFAULT_ACTION = 'expo.modules.notifications.actions.DEFAULT';
+/** Android groups an app's notifications under one of its own, and cancelling that cancels them all. */
+const SUMMARY = { id: 'expo-notifications://foreign_notifications?tag=ranker_group&id=2147483647' };
 
 let state;
 
@@ -12,14 +17,19 @@ export function resetNotifications() {
     answer: 'granted',
     timesAsked: 0,
     channels: new Map(),
+    categories: new Map(),
     held: new Map(),
-    shown: [],
+    /** Those that fell due with the app in front, until it says how to show them. */
+    arriving: new Map(),
+    shown: new Map(),
     badge: 0,
     lastResponse: null,
     exactAlarms: false,
     exactAlarmPageOpened: false,
   };
 }
+
+const defineAsyncModule = (name, async) => defineNativeModule(name, () => ({ async }));
 
 function permissionResponse() {
   const granted = state.permission === 'granted';
@@ -29,9 +39,9 @@ function permissionResponse() {
   return { granted, status, canAskAgain: status !== 'denied' };
 }
 
-const permissions = nativeModule('ExpoNotificationPermissionsModule', {
-  getPermissionsAsync: async () => permissionResponse(),
-  async requestPermissionsAsync() {
+defineAsyncModule('ExpoNotificationPermissionsModule', {
+  getPermissionsAsync: permissionResponse,
+  requestPermissionsAsync() {
     const { granted, canAskAgain } = permissionResponse();
     if (!granted && canAskAgain && (isIos || state.channels.size > 0)) {
       state.timesAsked++;
@@ -41,97 +51,106 @@ const permissions = nativeModule('ExpoNotificationPermissionsModule', {
   },
 });
 
-function requestOf({ id, title = null, badge = null, data }) {
+function requestOf({ id, title = null, body = null, badge = null, categoryIdentifier = null, data }) {
   const payload = isIos ? { data } : { dataString: JSON.stringify(data) };
-  return { identifier: id, content: { title, badge, ...payload } };
+  return { identifier: id, content: { title, body, badge, categoryIdentifier, ...payload } };
 }
 
-const scheduler = nativeModule('ExpoNotificationScheduler', {
-  getAllScheduledNotificationsAsync: async () => [...state.held.values()].map(requestOf),
-  async scheduleNotificationAsync(id, content, { timestamp, channelId }) {
-    const hasPassed = timestamp <= Date.now();
-    const isOverCap = !state.held.has(id) && state.held.size >= SYSTEM_CAP;
-    if (isOverCap || (isIos && hasPassed)) throw nativeError('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
-    const alarm = isIos || state.exactAlarms ? 'exact' : 'inexact';
-    if (!hasPassed)
-      state.held.set(id, { id, fireAt: new Date(timestamp), sound: true, ...content, channelId, alarm });
-    return id;
-  },
-  async cancelScheduledNotificationAsync(id) {
-    state.held.delete(id);
-  },
+const notificationOf = (shown) => ({ date: shown.shownAt, request: requestOf(shown) });
+
+function present(due, { shouldShowBanner, shouldSetBadge }) {
+  if (shouldShowBanner && (due.title || due.body)) state.shown.set(due.id, { ...due, shownAt: Date.now() });
+  if (shouldSetBadge) state.badge = due.badge ?? state.badge;
+}
+
+function fallDue(due) {
+  state.held.delete(due.id);
+  if (!isInFront()) return present(due, { shouldShowBanner: true, shouldSetBadge: true });
+  state.arriving.set(due.id, due);
+  emit('ExpoNotificationsHandlerModule', 'onHandleNotification', {
+    id: due.id,
+    notification: notificationOf(due),
+  });
+}
+
+defineAsyncModule('ExpoNotificationsHandlerModule', {
+  handleNotificationAsync: (id, behaviour) => present(state.arriving.get(id), behaviour),
 });
 
-const channels = nativeModule('ExpoNotificationChannelManager', {
-  getNotificationChannelAsync: async (id) => state.channels.get(id) ?? null,
-  async setNotificationChannelAsync(id, channel) {
+defineAsyncModule('ExpoNotificationScheduler', {
+  getAllScheduledNotificationsAsync: () => [...state.held.values()].map(requestOf),
+  scheduleNotificationAsync(id, content, trigger) {
+    const { timestamp, channelId } = trigger ?? {};
+    const request = { id, sound: true, ...content, channelId };
+    const hasPassed = timestamp <= Date.now();
+    const isOverCap = timestamp && !state.held.has(id) && state.held.size >= SYSTEM_CAP;
+    if (isOverCap || (isIos && hasPassed)) throw nativeError('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
+    const alarm = isIos || state.exactAlarms ? 'exact' : 'inexact';
+    if (!timestamp) step(() => fallDue(request));
+    else if (!hasPassed) step(() => state.held.set(id, { ...request, fireAt: new Date(timestamp), alarm }));
+    return id;
+  },
+  cancelScheduledNotificationAsync: (id) => void step(() => state.held.delete(id)),
+});
+
+defineAsyncModule('ExpoNotificationPresenter', {
+  getPresentedNotificationsAsync: () =>
+    [...state.shown.values(), ...(!isIos && state.shown.size > 1 ? [SUMMARY] : [])].map(notificationOf),
+  dismissNotificationAsync: (id) =>
+    void step(() => (id === SUMMARY.id ? state.shown.clear() : state.shown.delete(id))),
+});
+
+defineAsyncModule('ExpoNotificationCategoriesModule', {
+  setNotificationCategoryAsync: (id, actions) => void step(() => state.categories.set(id, actions)),
+});
+
+defineAsyncModule('ExpoNotificationChannelManager', {
+  getNotificationChannelAsync: (id) => state.channels.get(id) ?? null,
+  setNotificationChannelAsync(id, channel) {
     if (!state.channels.has(id)) state.channels.set(id, { id, ...channel });
     return state.channels.get(id);
   },
 });
 
-const badge = nativeModule('ExpoBadgeModule', {
-  async setBadgeCountAsync(count) {
+defineAsyncModule('ExpoBadgeModule', {
+  setBadgeCountAsync(count) {
     if (isIos && state.permission !== 'granted') return false;
-    if (!isIos && count === 0) state.shown = [];
+    if (!isIos && count === 0) state.shown.clear();
     else state.badge = count;
     return true;
   },
 });
 
-const emitter = nativeModule('ExpoNotificationsEmitter', {
-  getLastNotificationResponse: () => state.lastResponse,
-  clearLastNotificationResponse() {
-    state.lastResponse = null;
-  },
-});
-
-const handler = nativeModule('ExpoNotificationsHandlerModule');
-
-async function askAppHowToShow(held) {
-  if (handler.listenerCount('onHandleNotification') === 0) return {};
-  return new Promise((resolve) => {
-    handler.handleNotificationAsync = async (_id, behaviour) => resolve(behaviour);
-    handler.emit('onHandleNotification', { id: held.id, notification: { request: requestOf(held) } });
-  });
+export function forgetResponse() {
+  state.lastResponse = null;
 }
 
-export const notificationModules = [
-  permissions,
-  scheduler,
-  channels,
-  badge,
-  emitter,
-  handler,
-  nativeModule('NotificationsServerRegistrationModule', { getRegistrationInfoAsync: async () => null }),
-  // The library loads these too. They have no functions, so a call for a push token fails the test.
-  ...[
-    'ExpoPushTokenManager',
-    'ExpoTopicSubscriptionModule',
-    'ExpoNotificationPresenter',
-    'ExpoNotificationCategoriesModule',
-    'ExpoNotificationChannelGroupManager',
-    'ExpoBackgroundNotificationTasksModule',
-  ].map((name) => nativeModule(name)),
-];
+defineNativeModule('ExpoNotificationsEmitter', () => ({
+  getLastNotificationResponse: () => state.lastResponse,
+  clearLastNotificationResponse: forgetResponse,
+}));
+
+defineAsyncModule('NotificationsServerRegistrationModule', { getRegistrationInfoAsync: () => null });
+// The library loads these too. They have no functions, so a call for a push token fails the test.
+for (const name of [
+  'ExpoPushTokenManager',
+  'ExpoTopicSubscriptionModule',
+  'ExpoNotificationChannelGroupManager',
+])
+  defineNativeModule(name);
 
 export const androidReminderCalls = {
-  exactAlarmsAllowed: async () => state.exactAlarms,
-  async openExactAlarmPage() {
+  exactAlarmsAllowed: () => state.exactAlarms,
+  openExactAlarmPage() {
     state.exactAlarmPageOpened = true;
   },
-  async clearBadge() {
+  clearBadge() {
     state.badge = 0;
   },
 };
 
-export function dropNotificationListeners() {
-  emitter.removeAllListeners('onDidReceiveNotificationResponse');
-  handler.removeAllListeners('onHandleNotification');
-  state.lastResponse = null;
-}
-
-let taps = 0;
+const shownWithTitle = (title) => [...state.shown.values()].find((shown) => shown.title === title);
+const actionsOf = ({ categoryIdentifier }) => state.categories.get(categoryIdentifier) ?? [];
 
 export const notifications = {
   /** 'granted', 'unasked', or 'denied' for good. */
@@ -148,21 +167,31 @@ export const notifications = {
   reminders: () => notifications.scheduled().filter(({ title }) => title !== undefined),
   channels: () => [...state.channels.keys()],
   badge: () => state.badge,
-  /** The titles on screen. */
-  shown: () => state.shown,
-  /** Has a scheduled notification fall due while the app is in front. */
-  async deliver(id) {
-    const held = state.held.get(id);
-    state.held.delete(id);
-    const { shouldShowBanner, shouldSetBadge } = await askAppHowToShow(held);
-    if (shouldShowBanner) state.shown.push(held.title);
-    if (shouldSetBadge) state.badge = held.badge ?? state.badge;
+  /** The words on screen. */
+  shown: () => [...state.shown.values()].map(({ title, body }) => title ?? body),
+  buttonsOn: (title) => actionsOf(shownWithTitle(title)).map(({ buttonTitle }) => buttonTitle),
+
+  /** Nothing arrives by itself, so that a test can have an alarm run late. */
+  deliverDue() {
+    for (const held of notifications.scheduled()) if (held.fireAt <= Date.now()) fallDue(held);
   },
-  /** With nobody listening yet, this is the tap that starts the app. */
-  tap(id, date = ++taps) {
-    state.lastResponse = { notification: { date, request: requestOf({ id }) } };
-    emitter.emit('onDidReceiveNotificationResponse', state.lastResponse);
+
+  /** Taps a notification, or one of its buttons. Answers whether that brings the app to the front. */
+  tap(title, buttonTitle) {
+    const shown = shownWithTitle(title);
+    const button = buttonTitle && actionsOf(shown).find((action) => action.buttonTitle === buttonTitle);
+    const response = {
+      actionIdentifier: buttonTitle ? button.identifier : DEFAULT_ACTION,
+      notification: notificationOf(shown),
+    };
+    if (isIos || !button) state.shown.delete(shown.id);
+    else if (!isInFront()) runNotificationTasks(response);
+    // The listeners hear of it whether or not a task does.
+    state.lastResponse = response;
+    emit('ExpoNotificationsEmitter', 'onDidReceiveNotificationResponse', response);
+    return !button || button.options.opensAppToForeground;
   },
+
   blockChannels() {
     for (const channel of state.channels.values()) channel.importance = IMPORTANCE_NONE;
   },
@@ -173,5 +202,10 @@ export const notifications = {
   /** As a force stop on Android: the alarms go, and the library's records of them stay. */
   loseAlarms() {
     for (const held of state.held.values()) held.alarm = 'lost';
+  },
+  /** Leaves the reminders as release 1.0 scheduled them. */
+  dropButtons() {
+    state.categories.clear();
+    for (const held of state.held.values()) delete held.categoryIdentifier;
   },
 };

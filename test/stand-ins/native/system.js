@@ -1,29 +1,47 @@
-// What React Native's Jest preset leaves blank: the app's state and Android's version.
-import { isIos } from './bridge';
+// What React Native's Jest preset leaves blank: the app's state, links, the time zone and Android's version.
+import { defineNativeModule, emit, isIos } from './bridge';
 
 const ANDROID_14 = 34;
 
-const listeners = new Set();
+let appState;
+let timeZone;
 
-/** Required anew each time, since `jest.resetModules` makes a new React Native. */
-const reactNative = () => require('react-native');
+defineNativeModule('AppState');
 
-export function setAppState(state) {
-  reactNative().AppState.currentState = state;
-  for (const listener of [...listeners]) listener(state);
+defineNativeModule('ExpoLocalization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB' }],
+  getCalendars: () => [{ calendar: 'gregory', timeZone, uses24hourClock: true, firstWeekday: 2 }],
+}));
+
+export const isInFront = () => appState === 'active';
+
+export const systemControls = {
+  setAppState(state) {
+    if (state === appState) return;
+    // iOS passes through "inactive" on its way out.
+    for (appState of isIos && state === 'background' ? ['inactive', state] : [state])
+      emit('AppState', 'change', appState);
+  },
+  travelTo(zone) {
+    timeZone = zone;
+  },
+};
+
+export function resetSystem() {
+  appState = 'background';
+  timeZone = 'UTC';
 }
 
-export function resetAppState() {
-  reactNative().AppState.currentState = 'active';
-}
-
-export function startSystem() {
-  const { AppState, Platform } = reactNative();
-  listeners.clear();
-  resetAppState();
-  AppState.addEventListener = (event, listener) => {
-    if (event === 'change') listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  };
+/** Joins a new runtime, and the React Native that it has loaded, to the system. */
+export function connectToSystem(runtime) {
+  const { AppState, Linking, Platform } = require('react-native');
+  Object.defineProperty(AppState, 'currentState', { configurable: true, get: () => appState });
+  AppState.addEventListener = (event, listener) => runtime.module('AppState').addListener(event, listener);
+  Linking.addEventListener = (event, listener) => runtime.module('Linking').addListener(event, listener);
   if (!isIos) Object.defineProperty(Platform, 'Version', { configurable: true, get: () => ANDROID_14 });
+
+  globalThis.expo.modules.ExpoQuickActions = runtime.module('ExpoQuickActions');
+  globalThis.expo.reloadAppAsync = async () => void (runtime.wantsReload = true);
+  // Hermes keeps the zone that it starts in.
+  globalThis.setTimeZone(timeZone);
 }
