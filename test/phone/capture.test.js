@@ -122,7 +122,7 @@ test('the year list scrolls inside the date sheet, and the keyboard returns once
   ]);
 });
 
-test('a large phone on its side keeps the layout of a phone', async () => {
+test('a large phone on its side keeps the layout of a phone, and a tablet’s pickers avoid the keyboard', async () => {
   await app.openWith('Rake\n');
   const resize = (width, height) =>
     app.after(() =>
@@ -133,6 +133,9 @@ test('a large phone on its side keeps the layout of a phone', async () => {
   expect(hasRail()).toBe(false);
   await resize(1180, 820);
   expect(hasRail()).toBe(true);
+  await app.rowAction('Rake', 'Priority');
+  const { RisingSheet } = require('../../src/components/pickers/RisingSheet');
+  expect(app.screen.UNSAFE_queryAllByType(RisingSheet)).toHaveLength(1);
 });
 
 test('a screen that throws gives way to one that exports, reloads and discards drafts', async () => {

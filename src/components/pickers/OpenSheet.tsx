@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { type Anchor, type LineField, type Sheet, closeSheet } from '../../data/sheets';
 import { useIsWide } from '../../theme/layout';
@@ -46,7 +46,8 @@ function contentOf(sheet: Sheet): [title: string, body: ReactElement] {
 }
 
 export function OpenSheet({ sheet, anchor }: { sheet: Sheet; anchor: Anchor | null }) {
-  const wide = useIsWide();
+  // Only the sheet keeps clear of a tablet's keyboard and system bars.
+  const wide = useIsWide() && Platform.OS === 'web';
   const [title, body] = contentOf(sheet);
   const content = (
     <>
