@@ -10,21 +10,21 @@ export function groupBy<K, V>(values: Iterable<V>, keyOf: (value: V) => K): Map<
   return groups;
 }
 
-/** A test that answers true once for each copy of a text in `texts`, so that duplicates count. */
-export function multisetMatcher(texts: Iterable<string>): (text: string) => boolean {
-  const left = new Map<string, number>();
-  for (const text of texts) left.set(text, (left.get(text) ?? 0) + 1);
-  return (text) => {
-    const copies = left.get(text);
-    if (copies) left.set(text, copies - 1);
+/** A test that answers true once for each copy of an item in `items`, so that duplicates count. */
+export function multisetMatcher<T>(items: Iterable<T>): (item: T) => boolean {
+  const left = new Map<T, number>();
+  for (const item of items) left.set(item, (left.get(item) ?? 0) + 1);
+  return (item) => {
+    const copies = left.get(item);
+    if (copies) left.set(item, copies - 1);
     return !!copies;
   };
 }
 
-/** `texts` less one copy for each copy in `others`. */
-export function subtract(texts: readonly string[], others: Iterable<string>): string[] {
+/** `items` less one copy for each copy in `others`. */
+export function subtract<T>(items: readonly T[], others: Iterable<T>): T[] {
   const take = multisetMatcher(others);
-  return texts.filter((text) => !take(text));
+  return items.filter((item) => !take(item));
 }
 
 /** Computes once for each object, and lets go of the result with the object. */

@@ -26,6 +26,7 @@ export class ListHistory implements ChangeLog {
   private file = { name: '', text: '' };
   /** What was stored before this run: the files' names, the one that is carried on, and the list as it stood. */
   private earlier = { names: [] as string[], file: this.file, lines: [] as readonly TaskLine[] };
+  private readonly unwritten = new Set<typeof this.file>();
   private prefix = '';
 
   constructor(
@@ -72,8 +73,20 @@ export class ListHistory implements ChangeLog {
     if (!this.file.name || this.file.text.length > LONGEST_FILE)
       this.file = { name: this.prefix + time, text: '' };
     this.file.text += entryText(stored);
-    this.store.write(this.file.name, this.file.text).catch(logged('keeping the history'));
+    this.unwritten.add(this.file);
+    this.flush();
     return entry;
+  }
+
+  /** Also tries again whatever private storage refused before. */
+  flush(): void {
+    for (const file of [...this.unwritten]) {
+      this.unwritten.delete(file);
+      this.store.write(file.name, file.text).catch((error: unknown) => {
+        this.unwritten.add(file);
+        logError('keeping the history', error);
+      });
+    }
   }
 
   private keepVersion(text: string, now: Date): string {

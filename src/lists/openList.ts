@@ -293,6 +293,7 @@ export class OpenList {
   }
 
   private async write(): Promise<void> {
+    this.history.flush();
     const wasOwed = hasUnsavedWork(this.writer.state);
     try {
       await this.writer.save();

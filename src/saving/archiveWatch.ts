@@ -4,16 +4,25 @@ import { runAtOnce } from '../lib/slices';
 import { ONE_DAY_MS } from '../lib/timing';
 import { tasksWithIds } from '../todotxt/commands/command';
 import { ARCHIVE, refOf } from '../todotxt/commands/edits';
-import { type HistoryEntry, isExternal, stepsById, stepsOf } from '../todotxt/commands/historyEntry';
+import {
+  archivedIn,
+  formerLines,
+  hasArrived,
+  isExternal,
+  stepsById,
+  stepsOf,
+} from '../todotxt/commands/historyEntry';
 import { dayOf } from '../todotxt/dates/days';
 import { takeFields } from '../todotxt/line/fields';
-import { keyIgnoringStatus } from '../todotxt/line/likeness';
+import { keyOfTick } from '../todotxt/line/likeness';
 import { type TaskLine, completionDateOf, parseLine, parseLines, rawsOf } from '../todotxt/line/taskLine';
 import { type LineMove, type Tail, readTail, shortened } from './files/archiveFile';
 import { encode, linesOf } from './files/fileText';
 import type { TaskFile } from './files/taskFile';
-import { type LostChange, withoutFound } from './merge/lostChanges';
+import { latestIdFinder } from './merge/lastingIds';
+import type { LostChange } from './merge/lostChanges';
 import { matchSurely } from './merge/matching';
+import { joinLostChanges, withoutFound } from './merge/offers';
 import type { WriterContext } from './writerContext';
 import type { ArchiveMemory } from './writerState';
 
@@ -22,24 +31,42 @@ const MOST_REMEMBERED = 2000;
 export const withReturned = (archive: ArchiveMemory, raws: readonly string[]): ArchiveMemory =>
   raws.length ? { ...archive, returned: archive.returned.concat(raws).slice(-MOST_REMEMBERED) } : archive;
 
-const lastChanges = (history: readonly HistoryEntry[]) =>
-  [...stepsById(history).values()].map((steps) => steps.at(-1)!);
-
-/** `lines` less those whose task, ticked or not, is among `others`. */
+/** These done lines, less those whose tick is among `others`. */
 export function withoutTasksIn(lines: readonly TaskLine[], others: readonly TaskLine[]): TaskLine[] {
-  const isAmongOthers = multisetMatcher(lines.length ? others.map(keyIgnoringStatus) : []);
-  return lines.filter((line) => !isAmongOthers(keyIgnoringStatus(line)));
+  const isAmongOthers = multisetMatcher(lines.length ? others.map(keyOfTick) : []);
+  return lines.filter((line) => !isAmongOthers(keyOfTick(line)));
 }
 
 /** Those of `lines` that done.txt lacks. All of it is read only if its end does not settle that. */
-export async function notInArchive(
-  file: TaskFile,
-  tail: Tail,
-  lines: readonly TaskLine[],
-): Promise<TaskLine[]> {
+async function notInArchive(file: TaskFile, tail: Tail, lines: readonly TaskLine[]): Promise<TaskLine[]> {
   const lackingIn = (text: string) => withoutTasksIn(lines, lines.length ? parseLines(linesOf(text)) : []);
   const lacking = lackingIn(tail.text);
   return lacking.length && tail.from ? lackingIn(await file.readText()) : lacking;
+}
+
+/** Which of these done lines done.txt has already, and the memory of it with those accounted for. */
+export async function findAlreadyArchived(context: WriterContext, tail: Tail, lines: readonly TaskLine[]) {
+  const { archive } = context.state;
+  const others = withoutTasksIn(
+    lines,
+    parseLines(archive.unexplained.flatMap(({ raw, mayBeOld }) => (mayBeOld ? [] : raw))),
+  );
+  const hasReturned = multisetMatcher(archive.returned);
+  const returned = others.filter(({ raw }) => hasReturned(raw));
+  const lacking = await notInArchive(context.files.done, tail, returned);
+  const archivedByOthers = subtract(lines, others);
+  const isExplained = multisetMatcher(archivedByOthers.map(keyOfTick));
+  return {
+    alreadyThere: new Set([...archivedByOthers, ...subtract(returned, lacking)]),
+    archive:
+      archivedByOthers.length || returned.length
+        ? {
+            ...archive,
+            returned: subtract(archive.returned, rawsOf(returned)),
+            unexplained: archive.unexplained.filter(({ raw }) => !isExplained(keyOfTick(parseLine(raw)))),
+          }
+        : archive,
+  };
 }
 
 /** Lines that were archived in the last day, and that a sync has since taken out of done.txt. */
@@ -48,9 +75,7 @@ async function findLostArchives(
   tail: Tail,
   removed: readonly string[],
 ): Promise<LostChange[]> {
-  const archived = lastChanges(context.lastDaysHistory()).flatMap(({ change: { movedTo } }) =>
-    movedTo?.destination === ARCHIVE ? movedTo.raw : [],
-  );
+  const archived = rawsOf(archivedIn(context.lastDaysHistory()));
   // Of a large archive only the end was known, so lines further up may be gone as well.
   const wasSeen = multisetMatcher(linesOf(context.state.archive.tail?.text ?? ''));
   const wasRemoved = multisetMatcher(removed);
@@ -63,34 +88,32 @@ async function findLostArchives(
       ? await notInArchive(context.files.done, tail, parseLines([...unknown, ...known]))
       : parseLines(known);
 
-  const arrivals = lastChanges(context.lastDaysHistory()).filter(
-    ({ change }) => stepsOf(context.deps.history.entries, change.id)[0]?.change.before === null,
+  const arrivals = [...stepsById(context.lastDaysHistory()).keys()].filter((id) =>
+    hasArrived(context.deps.history.entries, id),
   );
-  const backInList = runAtOnce(
-    matchSurely(
-      lacking,
-      tasksWithIds(
-        context.state.lines,
-        arrivals.map(({ change }) => change.id),
-      ),
-    ),
-  );
+  const backInList = runAtOnce(matchSurely(lacking, tasksWithIds(context.state.lines, arrivals)));
   return lacking.flatMap((line): LostChange[] => {
     const back = backInList.get(line.id);
-    if (!back) return [{ raw: line.raw }];
+    if (back?.due !== line.due) return [{ raw: line.raw }];
     return back.completed ? [] : [{ task: refOf(back), raw: takeFields(back.raw, line.raw, ['done']) }];
   });
 }
 
 /** done.txt can arrive after todo.txt. Marks the removals that its new lines explain, and answers the other lines. */
 function explainEarlierRemovals(context: WriterContext, arrived: readonly TaskLine[]): TaskLine[] {
-  const removals = lastChanges(context.lastDaysHistory()).filter(
-    ({ entry, change }) => isExternal(entry) && change.after === null && !change.movedTo,
-  );
+  const recent = context.lastDaysHistory();
+  const hasReturned = (id: number) => latestIdFinder(recent)(id) !== id;
+  const removals = [...stepsById(recent).values()]
+    .map((steps) => steps.at(-1)!)
+    .filter(
+      ({ entry, change }) =>
+        isExternal(entry) && change.after === null && !change.movedTo && !hasReturned(change.id),
+    );
   const matches = runAtOnce(
     matchSurely(
-      removals.map(({ change }) => parseLine(change.before ?? '', change.id)),
+      removals.flatMap(({ change }) => formerLines(stepsOf(recent, change.id))),
       arrived,
+      { bystanders: context.state.lines },
     ),
   );
   for (const { change } of removals) {
@@ -129,22 +152,17 @@ export async function readArchive(
   if (known && (arrived.length || removed.length)) await context.deps.history.load();
   const lost = removed.length ? await findLostArchives(context, tail, removed) : [];
 
-  const { archive, notices, lines } = context.state;
+  const { archive, notices } = context.state;
   const unexplained = explainEarlierRemovals(context, arrived);
-  const doneHere = known && unexplained.length ? lines.filter(({ completed }) => completed) : [];
-  const alsoHere = subtract(rawsOf(doneHere), rawsOf(withoutTasksIn(doneHere, unexplained)));
-  const retickedIds = new Set(lost.map(({ task }) => task?.id));
-  const offers = withoutFound(notices.lostChanges, arrived)
-    .filter(({ task }) => !task || !retickedIds.has(task.id))
-    .concat(lost);
+  const offers = joinLostChanges(withoutFound(notices.lostChanges, arrived), lost);
   const hasNewOffers = lost.length || offers.length !== notices.lostChanges.length;
   context.update({
     archive: {
-      ...withReturned(archive, alsoHere),
+      ...archive,
       tail: shortened(tail),
       unexplained: archive.unexplained
         .filter(({ raw, time }) => now.getTime() - time < ONE_DAY_MS && !removed.includes(raw))
-        .concat(unexplained.map(({ raw }) => ({ raw, time: now.getTime() })))
+        .concat(unexplained.map(({ raw }) => ({ raw, time: now.getTime(), mayBeOld: !known })))
         .slice(-MOST_REMEMBERED),
     },
     notices: hasNewOffers ? { ...notices, lostChanges: offers } : notices,

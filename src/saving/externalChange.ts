@@ -1,10 +1,11 @@
 /** What becomes of a writer's state when todo.txt turns out to hold something new. */
-import { multisetMatcher } from '../lib/collections';
+import { indexById, multisetMatcher, subtract } from '../lib/collections';
 import { logged } from '../lib/errorLog';
-import { runWithPauses } from '../lib/slices';
+import { runAtOnce, runWithPauses } from '../lib/slices';
 import { hashOf } from '../lib/text';
 import { outcomeFor } from '../todotxt/commands/command';
 import { ARCHIVE, type Edit, type LineChange, applyEdits, refOf } from '../todotxt/commands/edits';
+import { formerLines, stepsOf } from '../todotxt/commands/historyEntry';
 import { keepsAllWords } from '../todotxt/line/likeness';
 import { type TaskLine, parseLines, rawsOf } from '../todotxt/line/taskLine';
 import { wordStart } from '../todotxt/line/tokens';
@@ -13,7 +14,9 @@ import { formatOf, linesOf } from './files/fileText';
 import { type VersionReason, keepVersion } from './journal/versions';
 import { type Alignment, align, alignInSlices } from './merge/align';
 import { eachDifference, lineChangesBetween } from './merge/changes';
+import { cardsForLookalikes } from './merge/lookalikes';
 import { type LostChange, findLostChanges } from './merge/lostChanges';
+import { matchSurely } from './merge/matching';
 import { hintsFor, mergeAligned, ourWork } from './merge/merge';
 import type { WriterContext } from './writerContext';
 import { type WriterState, joinNotices, noticesAfter, stillLeaving } from './writerState';
@@ -41,6 +44,19 @@ function provenBase(
       proven.push({ id: now.id, raw: now.raw, at: was ? undefined : index + joined++ });
   });
   return proven.length ? applyEdits(base.lines, proven).lines : base.lines;
+}
+
+/** A task that we removed, and have brought back since the last save, is still in a file that never saw it go. */
+function withTasksTheyKept(
+  base: readonly TaskLine[],
+  context: WriterContext,
+  { added }: Alignment,
+): readonly TaskLine[] {
+  const back = [...ourWork(base, context.state.lines).added].flatMap(({ id }) =>
+    formerLines(stepsOf(context.deps.history.entries, id)),
+  );
+  const kept = runAtOnce(matchSurely(back, added));
+  return kept.size ? base.concat([...indexById(back).values()].filter(({ id }) => kept.has(id))) : base;
 }
 
 /** Lines that they edited while we moved them out. These stay in the list, so they have to leave the other file again. */
@@ -94,9 +110,14 @@ export async function applyExternalChange(context: WriterContext, text: string):
   if (earlier.text !== null) await history.load();
 
   const archived = parseLines(context.state.archive.unexplained.map(({ raw }) => raw));
-  const known = provenBase(context.state, raws, archived);
-  const hints = hintsFor(ourWork(known, context.state.lines), archived, context.lastDaysHistory());
-  const theirs = await runWithPauses(alignInSlices(known, raws, hints), timing);
+  const proven = provenBase(context.state, raws, archived);
+  const alignWith = (lines: readonly TaskLine[]) => {
+    const hints = hintsFor(ourWork(lines, context.state.lines), archived, context.lastDaysHistory());
+    return runWithPauses(alignInSlices(lines, raws, hints), timing);
+  };
+  let theirs = await alignWith(proven);
+  const known = withTasksTheyKept(proven, context, theirs);
+  if (known !== proven) theirs = await alignWith(known);
 
   // A version that cannot be kept is no reason to hold up the user's own file.
   const keep = (version: string, reason: VersionReason) =>
@@ -120,9 +141,11 @@ export async function applyExternalChange(context: WriterContext, text: string):
   // After a write that may have been cut off, it can be that write which removed them.
   const mayBeCutOff = !!unconfirmedWrite && !context.files.todo.folder.atomic;
   const offerAll = mayBeCutOff || countOpen(removed) * 2 > countOpen(known);
+  const recent = context.lastDaysHistory();
   const lostChanges = findLostChanges(theirs, {
-    recent: context.lastDaysHistory(),
-    isUnsaved: (id) => work.changed.has(id),
+    recent,
+    unsaved: work.changed,
+    isOffered: (id) => state.notices.lostChanges.some(({ task, raw }) => task?.id === id && raw !== null),
     offerAll,
   });
 
@@ -133,6 +156,14 @@ export async function applyExternalChange(context: WriterContext, text: string):
       ),
     );
 
+  if (changes.length || overruled.length) {
+    const outcome = {
+      ...outcomeFor('external', [{ raw: changes[0]?.after ?? changes[0]?.before ?? overruled[0]! }]),
+      count: changes.length,
+    };
+    const entry = context.record({ outcome, changes, overruled, version: version ?? undefined });
+    disputes.push(...cardsForLookalikes(changes, lines, [...recent, entry], disputes));
+  }
   let notices = noticesAfter(state.notices, changes, false);
   if (external || disputes.length || lostChanges.length)
     notices = joinNotices(notices, { external, disputes, lostChanges });
@@ -144,22 +175,23 @@ export async function applyExternalChange(context: WriterContext, text: string):
     earlier.text === null ? [] : rawsOf(theirs.added.filter(({ completed }) => completed)),
   );
 
-  if (changes.length || overruled.length) {
-    const outcome = {
-      ...outcomeFor('external', [{ raw: changes[0]?.after ?? changes[0]?.before ?? overruled[0]! }]),
-      count: changes.length,
-    };
-    context.record({ outcome, changes, overruled, version: version ?? undefined });
-  }
   context.update({
     base: { text, format: formatOf(text, base.format), lines: theirs.lines },
     unconfirmedWrite: null,
-    overtakenWrite: unconfirmedWrite && known === base.lines ? hashOf(unconfirmedWrite.text) : null,
+    overtakenWrite: unconfirmedWrite && proven === base.lines ? hashOf(unconfirmedWrite.text) : null,
     lines,
     notices,
     pendingRemovals: state.pendingRemovals.concat(calledBack(state, theirs)),
-    archive: explained.length
-      ? { ...archive, unexplained: archive.unexplained.filter(({ raw }) => !isExplained(raw)) }
-      : archive,
+    archive:
+      explained.length || (departures.length && archive.returned.length)
+        ? {
+            ...archive,
+            returned: subtract(
+              archive.returned,
+              departures.map(({ was }) => was.raw),
+            ),
+            unexplained: archive.unexplained.filter(({ raw }) => !isExplained(raw)),
+          }
+        : archive,
   });
 }

@@ -3,7 +3,12 @@ import { multisetMatcher } from '../lib/collections';
 import { logged } from '../lib/errorLog';
 import { type CommandResult, outcomeFor } from '../todotxt/commands/command';
 import { type Destination, addition, applyEdits } from '../todotxt/commands/edits';
-import type { ChangeSource, HistoryEntry } from '../todotxt/commands/historyEntry';
+import {
+  type ChangeSource,
+  type HistoryEntry,
+  hasArrived,
+  isRecovery,
+} from '../todotxt/commands/historyEntry';
 import { type Day, dayOf } from '../todotxt/dates/days';
 import { type TaskLine, isCompleted } from '../todotxt/line/taskLine';
 import { watchArchive, withReturned } from './archiveWatch';
@@ -14,6 +19,7 @@ import type { FileKind } from './files/listNames';
 import { Journal } from './journal/journal';
 import { withTaskIds } from './journal/journalSchema';
 import { keepDailyVersion, keepDamagedVersion } from './journal/versions';
+import { cardsForLookalikes } from './merge/lookalikes';
 import { readTodo } from './reading';
 import { saveAll, transferLines } from './transfer';
 import { type ChangeLog, WriterContext, type WriterDeps, type WriterFiles } from './writerContext';
@@ -62,7 +68,7 @@ export class TodoWriter {
 
   /** Null if nothing changed. A `token` is journalled with the edits, so that `state.tokens` can tell a repeat. */
   apply(
-    { edits, outcome, disputes, overruled }: CommandResult,
+    { edits, outcome, disputes = [], overruled, transfer }: CommandResult,
     source?: ChangeSource,
     token?: string,
   ): HistoryEntry | null {
@@ -78,7 +84,10 @@ export class TodoWriter {
         ? { destination: state.leaving.destination, raw: before }
         : (returnsFrom ?? []),
     );
-    const isRecovery = ['restored', 'broughtBack', 'merged'].includes(outcome.kind);
+    const recovered = isRecovery(entry) ? changes.filter(({ id }) => !transfer?.ids.includes(id)) : [];
+    const recent = recovered.length ? this.context.lastDaysHistory() : [];
+    // A restored version is one whole list, whose lines the user has seen side by side.
+    const cards = outcome.kind === 'restored' ? [] : cardsForLookalikes(recovered, lines, recent, disputes);
     const notices = noticesAfter(state.notices, changes, true);
     this.context.update({
       lines,
@@ -86,9 +95,14 @@ export class TodoWriter {
       pendingRemovals: state.pendingRemovals.concat(returning),
       archive: withReturned(
         state.archive,
-        isRecovery ? changes.flatMap(({ after }) => (after && isCompleted(after) ? after : [])) : [],
+        recovered.flatMap(({ id, after }) =>
+          after && isCompleted(after) && hasArrived(recent, id) ? after : [],
+        ),
       ),
-      notices: disputes?.length ? joinNotices(notices, { disputes }) : notices,
+      notices:
+        disputes.length || cards.length
+          ? joinNotices(notices, { disputes: [...disputes, ...cards] })
+          : notices,
     });
     return entry;
   }
@@ -131,6 +145,7 @@ export class TodoWriter {
           logged('keeping a version'),
         );
       }
+      if (!context.isJournaled) await context.update({});
       if (hasUnsavedWork(context.state)) await saveAll(context);
       await saveOrphans(context);
     });

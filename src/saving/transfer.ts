@@ -2,14 +2,14 @@
  * Moves lines to the archive or to another list, and back. A line reaches its new file before it leaves the old
  * one, and each step is in the journal first, so that a kill at any point leaves it there exactly once.
  */
-import { multisetMatcher, subtract } from '../lib/collections';
+import { multisetMatcher } from '../lib/collections';
 import { logged } from '../lib/errorLog';
 import { uniqueId } from '../lib/text';
 import { outcomeFor } from '../todotxt/commands/command';
 import { ARCHIVE, type Destination, applyEdits } from '../todotxt/commands/edits';
 import type { HistoryEntry } from '../todotxt/commands/historyEntry';
 import { type TaskLine, rawsOf } from '../todotxt/line/taskLine';
-import { notInArchive, readArchive } from './archiveWatch';
+import { findAlreadyArchived, readArchive } from './archiveWatch';
 import { type LineMove, type Tail, advanceArchiveStep, beginArchiveStep } from './files/archiveFile';
 import { FileError, sameBytes } from './files/fileAccess';
 import { encode } from './files/fileText';
@@ -123,25 +123,22 @@ export async function transferLines(
   await saveAll(context);
   if (!context.state.lines.some(isChosen)) return null;
   const tail = destination === ARCHIVE ? await readArchive(context) : undefined;
-  const mayBeThere = multisetMatcher(tail ? context.state.archive.returned : []);
-  const returned = context.state.lines.filter((line) => isChosen(line) && mayBeThere(line.raw));
-  const lacking = new Set(tail && (await notInArchive(context.files.done, tail, returned)));
-  const alreadyThere = new Set(returned.filter((line) => !lacking.has(line)));
+  const { alreadyThere, archive } = tail
+    ? await findAlreadyArchived(context, tail, context.state.lines.filter(isChosen))
+    : {};
   const start = await begin(context, destination, { add: [], remove: [] }, tail);
 
   // A line that was edited during those reads is not saved yet, and stays.
-  const { base, lines, archive } = context.state;
+  const { base, lines } = context.state;
   const saved = new Set(base.lines);
   const leaving = lines.filter((line) => isChosen(line) && saved.has(line));
-  const add = rawsOf(leaving.filter((line) => !alreadyThere.has(line)));
+  const add = rawsOf(leaving.filter((line) => !alreadyThere?.has(line)));
   const transfer = { ...start, add, step: start.step && { ...start.step, add } };
   context.leavingIds = new Set(leaving.map(({ id }) => id));
   context.update({
     transfer,
     leaving: { destination, raws: rawsOf(leaving) },
-    archive: returned.length
-      ? { ...archive, returned: subtract(archive.returned, rawsOf(returned)) }
-      : archive,
+    archive: archive ?? context.state.archive,
   });
   return finishTransfer(context, transfer);
 }

@@ -4,7 +4,8 @@ import type { Destination, LineChange } from '../todotxt/commands/edits';
 import { type TaskLine, rawsOf } from '../todotxt/line/taskLine';
 import type { ArchiveStep, LineMove, Tail } from './files/archiveFile';
 import { PLAIN_FORMAT, type TextFormat, textOf } from './files/fileText';
-import { type LostChange, stillLost } from './merge/lostChanges';
+import type { LostChange } from './merge/lostChanges';
+import { joinLostChanges, stillLost } from './merge/offers';
 
 /** The text of todo.txt at one moment, and its lines. */
 export interface Snapshot {
@@ -27,8 +28,11 @@ export interface Notices {
 export interface ArchiveMemory {
   /** Its end when last seen. Null until then. */
   tail: Tail | null;
-  /** Lines that others have put there, whose tasks have not been seen to leave the list. */
-  unexplained: readonly { raw: string; time: number }[];
+  /**
+   * Lines that others have put there, whose tasks have not been seen to leave the list. `mayBeOld` when a line was
+   * there at first sight.
+   */
+  unexplained: readonly { raw: string; time: number; mayBeOld: boolean }[];
   /** Done lines in the list that it may have already, because a restore or a stale file brought them back. */
   returned: readonly string[];
 }
@@ -95,7 +99,7 @@ export const stillLeaving = (state: WriterState) =>
 export const joinNotices = (earlier: Notices, later: Partial<Notices>): Notices => ({
   external: later.external ?? earlier.external,
   disputes: earlier.disputes.concat(later.disputes ?? []),
-  lostChanges: earlier.lostChanges.concat(later.lostChanges ?? []),
+  lostChanges: joinLostChanges(earlier.lostChanges, later.lostChanges ?? []),
   unreadableEdits: earlier.unreadableEdits + (later.unreadableEdits ?? 0),
 });
 

@@ -1,4 +1,4 @@
-import { copyLikelihoodOf } from '../../src/saving/files/conflictCopyNames';
+import { copyLikelihoodOf } from '../../src/saving/copies/conflictCopyNames';
 import { linesOfEntry, wayBack } from '../../src/saving/merge/historyLines';
 import { restoreLines } from '../../src/saving/merge/recovery';
 import { undoEntry } from '../../src/todotxt/commands/undo';
@@ -133,7 +133,7 @@ describe('a conflict copy', () => {
     await desk.settle();
     await desk.mergeCopies();
     expect(desk.folder.text()).toBe(
-      `x 2030-01-14 Tick\nEdited here\nx 2030-01-14 Hoe\n(A) Mow\n${DONE}\nNew\n${COPY}\n`,
+      `x 2030-01-14 Tick\nEdited here\nx 2030-01-14 Hoe\n(A) Mow\n${DONE}\n${COPY}\nNew\n`,
     );
     expect(desk.folder.text('done.txt')).toBe('x Old\nx 2030-01-14 Archive\nx 2030-01-14 Dig\n');
     desk.undo();

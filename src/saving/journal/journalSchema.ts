@@ -35,7 +35,7 @@ export const PART_SCHEMAS = {
   leaving: v.object({ destination: v.string(), raws: texts }),
   archive: v.object({
     tail: v.nullable(tail),
-    unexplained: v.array(v.object({ raw: v.string(), time: v.number() })),
+    unexplained: v.array(v.object({ raw: v.string(), time: v.number(), mayBeOld: v.boolean() })),
     returned: texts,
   }),
   notices: v.object({

@@ -1,8 +1,9 @@
 /** Works out which line of a changed file is which known task. */
 import { addToGroup, indexById } from '../../lib/collections';
 import { type Sliced, eachInSlices, groupInSlices, runAtOnce } from '../../lib/slices';
+import { readsAsRewording } from '../../todotxt/line/likeness';
 import { copyChainFinder, seriesKey, tickImpliedBy } from '../../todotxt/line/nextCopies';
-import { type TaskLine, parseLine, parseLines } from '../../todotxt/line/taskLine';
+import { type TaskLine, parseLine, parseLines, rawsOf } from '../../todotxt/line/taskLine';
 import { matchByGuess, matchSurely } from './matching';
 import { UNMATCHED, chooseSurvivors, pairUnchanged, unmatched } from './pairing';
 
@@ -22,7 +23,8 @@ export interface Alignment {
   lines: TaskLine[];
   /** Lines with a new id. */
   added: TaskLine[];
-  edited: Map<number, { was: TaskLine; now: TaskLine }>;
+  /** `isStale` when the line is only one that the task has had before. */
+  edited: Map<number, { was: TaskLine; now: TaskLine; isStale?: boolean }>;
   gone: Map<number, Departure>;
 }
 
@@ -31,6 +33,10 @@ export interface AlignmentHints {
   archived?: readonly TaskLine[];
   /** Other lines that a task has had, which an out-of-date writer may have started from. */
   otherVersions?(id: number): readonly TaskLine[];
+  /** Lines of tasks that have lately left the list, which such a writer may bring back. */
+  departed?: readonly TaskLine[];
+  /** False for a task that such a writer may never have seen. */
+  wasShared?(id: number): boolean;
   /** Which of several identical lines to keep, when some are gone. */
   rank?(line: TaskLine): number;
 }
@@ -40,7 +46,13 @@ export function* alignInSlices(
   raws: readonly string[],
   hints: AlignmentHints = {},
 ): Sliced<Alignment> {
-  const { archived = [], otherVersions = () => [], rank = () => 0 } = hints;
+  const {
+    archived = [],
+    departed = [],
+    wasShared = () => true,
+    otherVersions = () => [],
+    rank = () => 0,
+  } = hints;
   if (!known.length) {
     const lines = parseLines(raws);
     return { lines, added: lines, edited: new Map(), gone: new Map() };
@@ -63,7 +75,7 @@ export function* alignInSlices(
   const matches = new Map<number, TaskLine>();
   // A repeat's next copy has its words and names, and would otherwise compete with its done line.
   for (const candidates of copies.size ? [fresh.filter((line) => !copies.has(line)), fresh] : [fresh]) {
-    yield* matchSurely(olds.concat(versions), candidates, bystanders, matches);
+    yield* matchSurely(olds.concat(versions), candidates, { bystanders, departed, wasShared, matches });
   }
 
   const archivedByRaw = new Map<string, TaskLine[]>();
@@ -75,12 +87,18 @@ export function* alignInSlices(
   });
   chooseSurvivors(known, pairing, rank);
 
+  const versionRaws = new Set(rawsOf(versions));
   const alignment: Alignment = { lines: [], added: [], edited: new Map(), gone: new Map() };
   yield* eachInSlices(raws, (raw) => {
     const was = known[pairing.knownOf[alignment.lines.length]!];
     let now = was?.raw === raw ? was : parsed[alignment.lines.length]!;
     if (!was) alignment.added.push(now);
-    else if (now !== was) alignment.edited.set(was.id, { was, now: (now = { ...now, id: was.id }) });
+    else if (now !== was)
+      alignment.edited.set(was.id, {
+        was,
+        now: (now = { ...now, id: was.id }),
+        isStale: versionRaws.has(raw),
+      });
     alignment.lines.push(now);
   });
   yield* eachInSlices(unmatched(pairing.lineOf), (index) => {
@@ -91,7 +109,8 @@ export function* alignInSlices(
   const matched = new Set(matches.values());
   yield* explainDepartures(
     [...alignment.gone.values()],
-    fresh.filter((line) => !matched.has(line) && !copies.has(line)),
+    fresh.filter((line) => !matched.has(line)),
+    copies,
     versions,
   );
   return alignment;
@@ -110,12 +129,13 @@ function nextCopiesAmong(lines: readonly TaskLine[]): Set<TaskLine> {
 function* explainDepartures(
   departures: readonly Departure[],
   fresh: readonly TaskLine[],
+  nextCopies: ReadonlySet<TaskLine>,
   versions: readonly TaskLine[],
 ): Sliced<void> {
   const unexplained = departures.filter(({ archivedAs }) => !archivedAs);
   if (!unexplained.length || !fresh.length) return;
   const repeats = yield* groupInSlices(
-    fresh.filter(({ rec }) => rec),
+    fresh.filter((line) => line.rec && !nextCopies.has(line)),
     seriesKey,
   );
   const implying = new Set<TaskLine>();
@@ -139,7 +159,11 @@ function* explainDepartures(
     [...olds],
     fresh.filter((line) => !implying.has(line)),
   );
-  for (const departure of unexplained) departure.lookalike = guesses.get(departure.was.id);
+  for (const departure of unexplained) {
+    const guess = guesses.get(departure.was.id);
+    if (guess && (!nextCopies.has(guess) || readsAsRewording(departure.was, guess)))
+      departure.lookalike = guess;
+  }
 }
 
 export const align = (...args: Parameters<typeof alignInSlices>) => runAtOnce(alignInSlices(...args));

@@ -1,12 +1,19 @@
 /** The three-way merge: the list as last read, ours, and theirs. */
 import type { Dispute } from '../../todotxt/commands/command';
 import { refOf } from '../../todotxt/commands/edits';
-import { type HistoryEntry, formerLines, stepsOf } from '../../todotxt/commands/historyEntry';
+import {
+  type HistoryEntry,
+  formerLines,
+  hasArrived,
+  stepsById,
+  stepsOf,
+} from '../../todotxt/commands/historyEntry';
 import { mergeEdits } from '../../todotxt/commands/mergeEdits';
 import { copyChainFinder } from '../../todotxt/line/nextCopies';
 import { type TaskLine, parseLine } from '../../todotxt/line/taskLine';
 import { type Alignment, type AlignmentHints, align } from './align';
 import { eachDifference } from './changes';
+import { withLastingIds } from './lastingIds';
 
 export interface Merge {
   lines: readonly TaskLine[];
@@ -47,6 +54,10 @@ export function hintsFor(
 ): AlignmentHints {
   return {
     archived,
+    departed: [...stepsById(withLastingIds(history)).values()].flatMap((steps) =>
+      steps.at(-1)?.change.after === null ? formerLines(steps) : [],
+    ),
+    wasShared: (id) => !hasArrived(history, id),
     rank: ({ id }) => (changed.has(id) ? (changed.get(id)?.now ? 1 : -1) : 0),
     otherVersions: (id) => [changed.get(id)?.now ?? [], formerLines(stepsOf(history, id))].flat(),
   };
@@ -108,7 +119,7 @@ export function mergeAligned(
     const their = theirs.edited.get(was.id)?.now ?? archivedAs ?? impliedTick;
     if (!now) {
       // A line that they edited stays.
-      if (!their) results.set(was.id, null);
+      if (!their || theirs.edited.get(was.id)?.isStale) results.set(was.id, null);
     } else if (!their || (was.completed && !now.completed && archivedAs)) {
       results.set(now.id, now);
       if (lookalike)

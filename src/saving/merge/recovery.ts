@@ -2,14 +2,20 @@
 import { indexById, multisetMatcher } from '../../lib/collections';
 import { type Command, type Dispute, outcomeFor, tasksWithIds } from '../../todotxt/commands/command';
 import { copyChainsIn } from '../../todotxt/commands/completion';
-import { type Edit, addition, applyEdits } from '../../todotxt/commands/edits';
+import { type Edit, type TaskRef, addition, applyEdits } from '../../todotxt/commands/edits';
+import { archivedIn } from '../../todotxt/commands/historyEntry';
 import { mergeEdits } from '../../todotxt/commands/mergeEdits';
 import { shortTitle } from '../../todotxt/display/display';
+import { changedFields, fieldsOf, takeFields } from '../../todotxt/line/fields';
+import { keepsAllWords } from '../../todotxt/line/likeness';
+import { passEditsOn } from '../../todotxt/line/lineMerge';
 import { seriesKey } from '../../todotxt/line/nextCopies';
 import { type TaskLine, isCompleted, parseLine } from '../../todotxt/line/taskLine';
 import { align } from './align';
 import { eachDifference } from './changes';
-import { type LostChange, redone } from './lostChanges';
+import { latestIdFinder } from './lastingIds';
+import type { LostChange } from './lostChanges';
+import { redone } from './offers';
 
 /** A repeat has one open line, so a line that would be its second is left out. */
 function withoutSecondCopies(edits: readonly Edit[], lines: readonly TaskLine[]): Edit[] {
@@ -41,6 +47,7 @@ export const redoLostChanges =
       ),
     );
     const disputes: Dispute[] = [];
+
     const wanted = lost.flatMap((change): Edit[] => {
       const { task, raw, lookalike, base } = change;
       const line = task && current.get(task.id);
@@ -53,10 +60,26 @@ export const redoLostChanges =
       if (task || !raw) return [];
       const ours = addition(raw);
       if (lookalike) disputes.push({ base: base ?? raw, ours, theirs: lookalike.raw, lookalike });
+
       return [ours];
     });
+
+    // The next copy takes the place of an occurrence that came back, so it gets what was typed into that.
+    for (const { task, raw, base } of lost) {
+      const line = task && raw === null && base && current.get(task.id);
+      const isNextCopy = (other: TaskLine) =>
+        !other.completed &&
+        [base, task?.raw].some((one) => seriesKey(other) === seriesKey(parseLine(one ?? '')));
+      const copy =
+        line && line.rec && applyEdits(lines, wanted).lines.find((other) => other.rec && isNextCopy(other));
+      if (copy) wanted.push({ id: copy.id, raw: passEditsOn(base, line.raw, copy.raw) });
+    }
     const named = lost.map(({ task, raw }) => ({ raw: raw ?? task?.raw ?? '' }));
-    return { edits: withoutSecondCopies(wanted, lines), disputes, outcome: outcomeFor('broughtBack', named) };
+    return {
+      edits: withoutSecondCopies([...indexById(wanted).values()], lines),
+      disputes,
+      outcome: outcomeFor('broughtBack', named),
+    };
   };
 
 /** One line from the history or from a version. */
@@ -69,6 +92,21 @@ export const bringBackLine =
       : { refusal: 'alreadyThere', title: shortTitle(raw) };
   };
 
+/** Either line may stem from an older one than `base`, so what it merely lacks is no change that it made. */
+function baseThatKeepsBoth(base: string, our: TaskLine, their: TaskLine): string {
+  const raw = [our.raw, their.raw].reduce(
+    (left, side) =>
+      takeFields(
+        left,
+        side,
+        changedFields(left, side).filter((field) => !fieldsOf(side).has(field)),
+      ),
+    base,
+  );
+  const shorter = keepsAllWords(our, their) ? our : keepsAllWords(their, our) && their;
+  return shorter ? takeFields(raw, shorter.raw, ['words']) : raw;
+}
+
 /** `ours` makes one task of a guess, in which our changes win. */
 export type DisputeAnswer = 'ours' | 'theirs' | 'both';
 
@@ -76,9 +114,11 @@ export const settleDispute =
   (dispute: Dispute, answer: DisputeAnswer): Command =>
   (context) => {
     const { base, theirs, lookalike } = dispute;
-    const current = indexById(tasksWithIds(context.lines, [dispute.ours.id, lookalike?.id ?? 0]));
-    const ours = current.get(dispute.ours.id);
-    const their = current.get(lookalike?.id ?? 0);
+    const latestIdOf = latestIdFinder(context.history);
+    const inList = (ref?: TaskRef) => tasksWithIds(context.lines, ref ? [latestIdOf(ref.id)] : [])[0];
+    const inArchive = (ref: TaskRef) =>
+      archivedIn(context.history).find(({ id }) => id === latestIdOf(ref.id));
+    const ours = inList(dispute.ours);
     const chainOf = copyChainsIn(context);
     const outcome = {
       ...outcomeFor('settled', [answer === 'theirs' ? { raw: theirs } : dispute.ours]),
@@ -87,13 +127,18 @@ export const settleDispute =
 
     if (answer === 'both') return { outcome, edits: lookalike ? [] : [addition(theirs)] };
     if (answer === 'ours') {
-      if (!lookalike || !ours) return { outcome, edits: [] };
-      const archived = parseLine(theirs);
+      // Either line may have been archived while the card waited.
+      const [our, their] = [dispute.ours, lookalike].map(
+        (ref) =>
+          ref && (inList(ref) ?? inArchive(ref) ?? (isCompleted(ref.raw) ? parseLine(ref.raw) : undefined)),
+      );
+      if (!our || !their) return { outcome, edits: [] };
+      const isArchived = (line: TaskLine) => !context.lines.includes(line);
       const { edits, overruled } = mergeEdits(
-        base,
-        chainOf(ours),
-        chainOf(their ?? archived),
-        (line) => line === archived,
+        baseThatKeepsBoth(base, our, their),
+        chainOf(our),
+        chainOf(their),
+        isArchived,
       );
       return { outcome, edits, overruled };
     }

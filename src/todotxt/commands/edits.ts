@@ -82,3 +82,6 @@ export function applyEdits(current: readonly TaskLine[], edits: readonly Edit[])
   }
   return { lines: lines.concat(kept.slice(next)), changes };
 }
+
+export const arrivalsIn = (changes: readonly LineChange[]): TaskLine[] =>
+  changes.flatMap(({ id, before, after }) => (before === null && after !== null ? parseLine(after, id) : []));

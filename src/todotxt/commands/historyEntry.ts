@@ -1,7 +1,7 @@
 import { groupBy, memoizeWeak } from '../../lib/collections';
 import { type TaskLine, parseLine } from '../line/taskLine';
 import type { Outcome } from './command';
-import type { LineChange } from './edits';
+import { ARCHIVE, type LineChange } from './edits';
 
 export const CHANGE_SOURCES = ['app', 'reminder', 'widget'] as const;
 export type ChangeSource = (typeof CHANGE_SOURCES)[number];
@@ -25,6 +25,10 @@ export interface Step {
 
 export const isExternal = ({ outcome }: HistoryEntry) => outcome.kind === 'external';
 
+/** A change made here that puts old lines, or another device's, into the list. */
+export const isRecovery = ({ outcome }: HistoryEntry) =>
+  ['restored', 'broughtBack', 'merged'].includes(outcome.kind);
+
 /** What happened to each task, oldest first. */
 export const stepsById = memoizeWeak((history: readonly HistoryEntry[]) =>
   groupBy(
@@ -39,3 +43,14 @@ export const stepsOf = (history: readonly HistoryEntry[], id = 0): readonly Step
 /** Every line that the task has had, newest first. */
 export const formerLines = (steps: readonly Step[]): TaskLine[] =>
   steps.flatMap(({ change: { id, before } }) => (before === null ? [] : parseLine(before, id))).reverse();
+
+/** The tasks whose last step took them to done.txt, as they stand there. */
+export const archivedIn = (history: readonly HistoryEntry[]): TaskLine[] =>
+  [...stepsById(history)].flatMap(([id, steps]) => {
+    const { movedTo } = steps.at(-1)!.change;
+    return movedTo?.destination === ARCHIVE ? parseLine(movedTo.raw, id) : [];
+  });
+
+/** Whether the task joined the list within this history. */
+export const hasArrived = (history: readonly HistoryEntry[], id: number) =>
+  stepsOf(history, id)[0]?.change.before === null;

@@ -6,7 +6,7 @@ import type { Edit } from './edits';
 
 /**
  * The edits that make one task of our lines and theirs. Their lines stay, with our changes merged in, and ours
- * stay only where they have no counterpart. A line of theirs that is in the archive is left as it is.
+ * stay only where they have no counterpart. A line that is in the archive is left as it is, and stands for both.
  */
 export function mergeEdits(
   base: string,
@@ -20,8 +20,10 @@ export function mergeEdits(
   mergeTask(base, ours, theirs).forEach(({ raw, conflict }, place) => {
     const their = theirs[place];
     const { id } = their ?? ours[place]!;
-    if (their && isArchived(their)) {
-      if (changedFields(their.raw, raw).length) overruled.push(raw);
+    const archived = [their, ours[place]].find((line) => line && isArchived(line));
+    if (archived) {
+      if (changedFields(archived.raw, raw).length) overruled.push(raw);
+      edits.set(id, { id, raw: null });
       return;
     }
     edits.set(id, { id, raw });

@@ -9,6 +9,10 @@ import { type TaskLine, namesOf } from './taskLine';
 export const keyIgnoringStatus = ({ creationDate, text, completed }: TaskLine) =>
   `${creationDate} ${(completed ? setTag(text, 'pri', null) : text).trim()}`;
 
+/** Equal for two ticks of one task. A line with no date of its own may be an errand that is run again and again. */
+export const keyOfTick = (task: TaskLine) =>
+  `${task.creationDate ?? task.due ?? task.completionDate} ${keyIgnoringStatus(task)}`;
+
 /** Equal when the words are, whatever the dates, names and tags. */
 export const keyIgnoringTokens = memoizeWeak((task: TaskLine) =>
   (wordsOf(task) || namesOf(task).join(' ')).toLowerCase(),
@@ -57,6 +61,10 @@ export const keepsAllWords = (old: TaskLine, fresh: TaskLine) =>
   compareNames(old, fresh) !== 'different' &&
   wordsKept(old, fresh) === wordSetOf(old).size;
 
+/** Whether one of two lines is the other with words added or mended, for the same day. */
+export const readsAsRewording = (one: TaskLine, other: TaskLine) =>
+  one.due === other.due && (keepsAllWords(one, other) || keepsAllWords(other, one));
+
 /** 0 when nothing suggests that `fresh` is `old` reworded. Otherwise, the higher the likelier. */
 export function resemblance(old: TaskLine, fresh: TaskLine): number {
   const [before, after] = [wordSetOf(old).size, wordSetOf(fresh).size];
@@ -67,5 +75,9 @@ export function resemblance(old: TaskLine, fresh: TaskLine): number {
   const isBackedUp = sameNames && (sameDue || nameSetOf(old).size > 0);
   const isAlike = share > 0.5 || kept === Math.min(before, after) || (share === 0.5 && isBackedUp);
   if (!isAlike || (createdApart(old, fresh) && share < 1 && !old.rec)) return 0;
-  return kept / before + share + (Number(sameNames) + Number(sameDue)) / 4;
+  return (
+    kept / before + share + (Number(sameNames) + Number(sameDue)) / 4 + Number(readsAsRewording(old, fresh))
+  );
 }
+
+export const lacksTick = (ours: TaskLine, theirs: TaskLine) => ours.completed && !theirs.completed;

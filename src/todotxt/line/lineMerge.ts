@@ -35,7 +35,15 @@ export function mergeLine(base: string, ours: string, theirs: string): MergedLin
 }
 
 // These say which occurrence of a repeat a line is, so they never pass from one occurrence to another.
-const OCCURRENCE_FIELDS = new Set(['done', 'created', 'schedule', 'uuid:']);
+export const OCCURRENCE_FIELDS = new Set(['done', 'created', 'schedule', 'uuid:']);
+
+/** A later occurrence of a repeat, with the edit that was made to an earlier one. */
+export const passEditsOn = (before: string, after: string, later: string) =>
+  takeFields(
+    later,
+    after,
+    changedFields(before, after).filter((field) => !OCCURRENCE_FIELDS.has(field)),
+  );
 
 /** Whether the line at `place` has other dates than it was given: by the tick before it, or in `base`. */
 function wasRescheduled(base: string, chain: readonly TaskLine[], place: number): boolean {

@@ -1,0 +1,93 @@
+/** Keeps the offers to redo lost changes true while the list goes on changing. */
+import { groupBy, indexById, multisetMatcher } from '../../lib/collections';
+import { type LineChange, arrivalsIn, refOf } from '../../todotxt/commands/edits';
+import { takeFields } from '../../todotxt/line/fields';
+import { keepsAllWords, lacksTick } from '../../todotxt/line/likeness';
+import { reopen } from '../../todotxt/line/lineEdits';
+import { mergeLine, passEditsOn } from '../../todotxt/line/lineMerge';
+import { copyChainFinder } from '../../todotxt/line/nextCopies';
+import { type TaskLine, isCompleted, parseLine, rawsOf } from '../../todotxt/line/taskLine';
+import { align } from './align';
+import type { LostChange } from './lostChanges';
+
+/** The line that redoing gives, now that the task reads `current`. What has changed since then holds. */
+export const redone = ({ task, raw }: LostChange, current: string) =>
+  raw && mergeLine(task?.raw ?? current, current, raw).raw;
+
+/** One offer for each task. One that has lost its line in done.txt is to be ticked again, and no longer removed. */
+export function joinLostChanges(
+  earlier: readonly LostChange[],
+  later: readonly LostChange[],
+): readonly LostChange[] {
+  if (!later.length) return earlier;
+  const joined = (one: LostChange, other: LostChange): LostChange => {
+    if (other.raw === null) return other.wasArchived && one.raw && isCompleted(one.raw) ? one : other;
+    return { ...other, raw: redone(one, other.raw) ?? other.raw };
+  };
+  return [...groupBy(earlier.concat(later), (change) => change.task?.id ?? change).values()].map((changes) =>
+    changes.reduce(joined),
+  );
+}
+
+/**
+ * Without those whose task is among `lines`, which have just appeared in the list or in done.txt. Where only our
+ * tick is still lacking, that alone is offered.
+ */
+export function withoutFound(lost: readonly LostChange[], lines: readonly TaskLine[]): readonly LostChange[] {
+  const missing = lines.length ? lost.filter(({ task }) => !task) : [];
+  if (!missing.length) return lost;
+  const olds = new Map(missing.map((change) => [change, parseLine(change.raw ?? '')]));
+  const { gone, edited } = align([...olds.values()], rawsOf(lines), { wasShared: () => false });
+  const refTo = ({ raw }: TaskLine) => refOf(lines.find((line) => line.raw === raw)!);
+  return lost.flatMap((change): LostChange[] => {
+    const old = olds.get(change);
+    if (!old) return [change];
+    const { lookalike, impliedTick } = gone.get(old.id) ?? {};
+    const now = edited.get(old.id)?.now;
+    if (now && (old.due ? old.due !== now.due : change.lookalike && old.raw !== now.raw)) return [change];
+    if (now && lacksTick(old, now))
+      return [{ task: refTo(now), raw: takeFields(now.raw, old.raw, ['done']) }];
+    if (!lookalike || !keepsAllWords(old, lookalike) || old.due !== lookalike.due)
+      return gone.has(old.id) && !impliedTick ? [change] : [];
+    return lacksTick(old, lookalike)
+      ? [{ raw: old.raw, lookalike: refTo(lookalike), base: reopen(old.raw) }]
+      : [];
+  });
+}
+
+/** An edit that waits on a repeat passes to the next copy when the repeat is ticked. */
+function passedOn({ task, raw }: LostChange, tick: string, arrived: readonly TaskLine[]): LostChange[] {
+  const copy = copyChainFinder(arrived)(parseLine(tick)).at(-1)!;
+  const edited = task && raw && !copy.completed ? passEditsOn(task.raw, raw, copy.raw) : copy.raw;
+  return edited === copy.raw ? [] : [{ task: refOf(copy), raw: edited }];
+}
+
+/** What is still worth offering after these changes to the list. */
+export function stillLost(
+  lost: readonly LostChange[],
+  changes: readonly LineChange[],
+  madeHere: boolean,
+): readonly LostChange[] {
+  if (!lost.length) return lost;
+  const changesById = indexById(changes);
+  const arrived = arrivalsIn(changes);
+  const offered = new Set(lost.map(({ task }) => task?.id));
+  const isRedone = multisetMatcher<string | null>(
+    changes.flatMap(({ id, after }) => (offered.has(id) ? [] : (after ?? []))),
+  );
+  const left = withoutFound(lost, arrived).flatMap((item): LostChange[] => {
+    const change = item.task && changesById.get(item.task.id);
+    // The change may have been redone on the task's identical twin.
+    if (!change) return item.task && isRedone(item.raw) ? [] : [item];
+    const { before, after, movedTo, lookalike } = change;
+    const result = after ?? movedTo?.raw ?? '';
+    if (item.raw && isCompleted(result) && parseLine(result).rec) return passedOn(item, result, arrived);
+    if (after !== null)
+      return (item.raw === null ? item.wasArchived : redone(item, after) !== after) ? [item] : [];
+    // Whoever removed it elsewhere never saw our change.
+    return madeHere || movedTo || !item.raw
+      ? []
+      : [{ raw: redone(item, before ?? ''), lookalike, base: item.task?.raw }];
+  });
+  return left.length === lost.length && left.every((item, index) => item === lost[index]) ? lost : left;
+}
