@@ -75,19 +75,23 @@ const dayNamed = (word: string, today: Day) =>
 
 /** "sat", "sun", "wed" and "mon" are also ordinary words, so they count only where no noun could stand. */
 function readsAsWeekday(word: string, { before, after }: PhraseContext): boolean {
-  if (/\b(the|a|an|my|our|your|his|her|their|black|good|cyber|palm|easter|ash|shrove|casual) $/.test(before))
+  if (
+    /\b(the|a|an|my|our|your|his|her|their|black|good|cyber|palm|easter|ash|shrove|casual|happy) $/.test(
+      before,
+    )
+  )
     return false;
   if (!/^(sat|sun|wed|weds|mon)$/.test(word))
     return !/^ (times|telegraph|school|roast|papers?|morning pages|night football)\b/.test(after);
   if (
-    /\b(some|of|in|to|get|be|was|has|had|have|he|she|we|they|i|more|no|full|morning|midday|newly|for) $/.test(
+    /\b(some|of|in|to|get|be|was|has|had|have|he|she|we|they|i|who|cat|dog|more|no|full|morning|midday|newly|for) $/.test(
       before,
     )
   )
     return false;
   return (
     /\b(on|by|due|until|till|starting|from) $/.test(before) ||
-    /^[\s.,!?]*($|\0|at |\d|morning|afternoon|evening|night)/.test(after)
+    /^[\s.,!?]*($|\0|at |\d|(morning|afternoon|evening|night|re|about)\b)/.test(after)
   );
 }
 
@@ -155,14 +159,12 @@ export const DAY_RULES: PhraseRule[] = [
     },
   ),
   phraseRule(
-    `(?:(${WEEKDAY}),? (?:the )?|the |(?<=\\b(?:on|by) ))(${ORDINAL})`,
+    `(?:(${WEEKDAY}),? (?:the )?|the |(?<=\\b(?:on|by) ))(${ORDINAL}|(?<=the )first)`,
     ([weekday, date = ''], { today, before, after }) => {
       // "the 3rd floor" and "Henry the 8th" are no dates.
       const endsThere = /^[\s.,!?]*($|\0|(at|to|for|with|and|about)\b|\d)/.test(after);
       const isLedIn = /(^|\b(on|by|due|until|till|from|starting) )$/.test(before);
-      return weekday || (endsThere && isLedIn)
-        ? onDay(nextDateOfMonth(today, parseInt(date, 10)), weekday)
-        : null;
+      return weekday || (endsThere && isLedIn) ? onDay(nextDateOfMonth(today, countOf(date)), weekday) : null;
     },
   ),
   phraseRule(
@@ -177,6 +179,17 @@ export const DAY_RULES: PhraseRule[] = [
     `(?:in|within) (${COUNT}) (${UNIT})s?(?:['’]s?)?(?: time)?`,
     ([count = '', unit = ''], { today }) => later(today, count, unit),
   ),
+  phraseRule(String.raw`in (\d{1,3})([dw])`, ([count = '', unit = ''], { today, before }) =>
+    count + unit === '3d' && /\b(print|model|draw|render|watch|see|film|movie)/.test(before)
+      ? null
+      : later(today, count, unit),
+  ),
+  // Without a word that leads in, "1/16" is a fraction. With one, it has to be a date in only one order.
+  phraseRule(String.raw`(?<=\b(?:on|by|due) )(\d\d?)/(\d\d?)`, (numbers, { today }) => {
+    const [month = 0, date = 0] = numbers.map(Number).sort((one, other) => one - other);
+    const days = [0, 1].flatMap((ahead) => realDay(yearOf(today) + ahead, month, date));
+    return onDay(date > 12 || date === month ? days.find((day) => day >= today) : undefined);
+  }),
   phraseRule('(?:the )?day after (?:tomorrow|tmrw?)', (_, { today }) => ({ day: shiftDay(today, 2) })),
   phraseRule(
     `(${WEEKDAY}) (?:of )?(next|this) week|(next|this) week,? (?:on )?(${WEEKDAY})`,

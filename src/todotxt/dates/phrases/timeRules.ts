@@ -94,6 +94,7 @@ export function settledClock(
   // The small hours of "friday night" belong to Saturday.
   if (partOfDay === 'night' && (hour < 5 || hour === 12)) return 'unclear';
   if (!isHalfDayOpen || hour === 12) return clock;
+  if (!partOfDay && /\b(flight|fly|train|ferry|airport|taxi)\b/.test(text)) return 'unclear';
   const isMorning = partOfDay
     ? partOfDay === 'morning'
     : /\b(breakfast|wake|alarm|get up)\b/.test(text) ||
