@@ -7,7 +7,7 @@ export async function writeServiceWorker(folder) {
     // The fonts keep their package's path, which the default would leave out.
     globIgnores: [],
     swDest: `${folder}/service-worker.js`,
-    importScripts: ['reminder-taps.js'],
+    importScripts: ['reminder-taps.js', 'shares.js'],
     navigateFallback: '/index.html',
     inlineWorkboxRuntime: true,
     sourcemap: false,

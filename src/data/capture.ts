@@ -7,7 +7,7 @@ import { dayInSentence } from '../todotxt/display/labels';
 import { phraseLabel } from '../todotxt/display/repeatLabels';
 import { mergeLine } from '../todotxt/line/lineMerge';
 import type { TaskLine } from '../todotxt/line/taskLine';
-import { type Inherited, type TypedText, capturedLines } from '../todotxt/line/typing';
+import { type Inherited, type TypedText, capturedLines, withText } from '../todotxt/line/typing';
 import { TRAILING_TITLES, isForToday, trailingSectionOf } from '../todotxt/views/sections';
 import type { TabId } from '../todotxt/views/tabs';
 import { showToast, useToast } from '../ui/toast';
@@ -41,13 +41,15 @@ export function addCaptured(inherited: Inherited): void {
 function offerPhraseAgain({ id, raw }: TaskLine, typed: TypedText, inherited: Inherited) {
   const { toast } = useToast.getState();
   const { today, region } = currentWording();
-  // Without the tab's own date, which the words overrule.
-  const [undated = ''] = capturedLines(typed, today, useSettings.getState().addCreationDate, {
-    names: inherited.names,
-  });
-  const phrase = findDatePhrase(undated, new Date());
+  const phrase = findDatePhrase(typed.text.trim(), new Date());
   if (!toast || !phrase) return;
-  const onPress = () => changeTasks([id], (current) => mergeLine(raw, phrase.line, current).raw);
+  const [dated = raw] = capturedLines(
+    withText(typed, phrase.line, today),
+    today,
+    useSettings.getState().addCreationDate,
+    inherited,
+  );
+  const onPress = () => changeTasks([id], (current) => mergeLine(raw, dated, current).raw);
   showToast({ ...toast, offer: { label: phraseLabel(phrase, today, region), onPress } });
 }
 

@@ -104,7 +104,7 @@ export async function tour(app, see) {
 
   await app.refuseWrites(true);
   await app.tapRow('Book the dentist');
-  await app.enter('Edit task line', '(A) Book the dentist @phone due:2030-01-16');
+  await app.enter('Edit task line', '(B) Book the dentist @phone due:2030-01-16');
   await seeOnce('not-saved', 'Not saved:');
   folder.put(`${SAMPLE['todo.txt'].replace('(A) Book', '(C) Book')}Order a smoke alarm +House\n`);
   await app.refuseWrites(false);

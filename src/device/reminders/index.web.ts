@@ -7,14 +7,16 @@ import { type DeviceReminders, REMINDER_BUTTONS, type ReminderResponse, response
 const LONGEST_WAIT_MS = 30_000;
 
 const waiting = new Map<string, { fireAt: Date; title: string }>();
-const listeners = new Set<(response: ReminderResponse) => void>();
+/** Taps that came while the page was still starting. */
+const unheard: ReminderResponse[] = [];
+let listener: ((response: ReminderResponse) => void) | null = null;
 /** Those shown without a service worker, which the browser does not list. */
 const shownByPage = new Set<Notification>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 let onDue = () => {};
 
 const respond = (...tap: Parameters<typeof responseTo>) =>
-  listeners.forEach((listener) => listener(responseTo(...tap)));
+  listener ? listener(responseTo(...tap)) : unheard.push(responseTo(...tap));
 
 navigator.serviceWorker?.addEventListener(
   'message',
@@ -79,7 +81,7 @@ export const reminders: DeviceReminders = {
   pending: async () => [...waiting.keys()],
   delivered: async () => (await shownNotifications()).map(({ tag }) => tag),
   withdraw: async (id) => (await shownNotifications()).find(({ tag }) => tag === id)?.close(),
-  onDue: (listener) => void (onDue = listener),
+  onDue: (callback) => void (onDue = callback),
   showNote: (text) => show('', text),
 
   async showDue(now) {
@@ -89,11 +91,12 @@ export const reminders: DeviceReminders = {
     waitForNext();
   },
 
-  onResponse(listener) {
-    listeners.add(listener);
+  onResponse(callback) {
+    listener = callback;
+    unheard.splice(0).forEach(callback);
     // A button that opened this page waits in the service worker, because an address must never change a file.
     void activeWorker().then((worker) => worker?.active?.postMessage('ready'));
-    return () => listeners.delete(listener);
+    return () => void (listener = null);
   },
 
   showBadge: async ([today]) => navigator.setAppBadge?.(today?.count ?? 0),
