@@ -70,8 +70,13 @@ export function Swipe({ task, rowKey, actions, children }: Props) {
 
   useLayoutEffect(() => offset.set(0), [offset, rowKey]);
   useEffect(() => {
-    if (side) return () => offset.set(withTiming(0, SNAP));
-  }, [offset, side]);
+    if (!side) return;
+    return () => {
+      offset.set(withTiming(0, SNAP));
+      // The row itself may be going, in the middle of its drag.
+      if (useSwipedRow.getState().rowKey === rowKey) noteDrag(false);
+    };
+  }, [offset, side, rowKey]);
 
   const begin = (towards: number) => {
     noteDrag(true);

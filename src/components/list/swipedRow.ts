@@ -6,12 +6,13 @@ export const useSwipedRow = create<{ rowKey: string | null; side: 'left' | 'righ
   side: 'left',
 }));
 
-export function closeSwipedRow(): void {
-  if (useSwipedRow.getState().rowKey) useSwipedRow.setState({ rowKey: null });
-}
-
 const CLICK_AFTER_DRAG_MS = 100;
 let dragging = false;
+
+/** Not while it is dragged: a list that scrolls a little would take the buttons from behind the moving row. */
+export function closeSwipedRow(): void {
+  if (useSwipedRow.getState().rowKey && !dragging) useSwipedRow.setState({ rowKey: null });
+}
 
 export function noteDrag(underWay: boolean): void {
   if (underWay) dragging = true;

@@ -91,7 +91,7 @@ function findAll(words: string, now: Date): { findings: Finding[]; rest: string 
 const LEFT_OVER = new RegExp(
   [
     String.raw`\b(every|each) (\S+ )?(other|few|couple|hours?|minutes?|mins?|weekends?|${UNIT}s?|${MONTH}|spring|summer|autumn|fall|winter)\b`,
-    String.raw`\b(twice|thrice|times|\dx) (a|per|\0)|\b(bi-?(weekly|monthly)|hourly|weekends)\b|\b(fifth|5th) \0`,
+    String.raw`\b(twice|thrice|times|\dx) (a|per|\0)|\b(bi-?(weekly|monthly)|hourly|weekends)\b|\b(fifth|5th|(due|t|rem|rec|until):) \0`,
     String.raw`\b(last|past|since|before|after|not|of|or|except|excluding|but|every|each|next|other|between|early|late|mid|about|was|until|till|${NTH}) \0`,
     String.raw`\0,? (or|ago|last|except|excluding|but not|unless|after next|before last|next|(in|of) ${MONTH}|${MONTH}|of the|[pmce][sd]?t|gmt|utc|bst|ces?t|ist)\b`,
     String.raw`\0,? ((and|to|-|–) )?((on )?the )?\d+(st|nd|rd|th)?[\s.]*($|\0)|\0 (and|to|-|–) \0|(st|nd|rd|th) and \0|\d\d?/\d\d?\S* \0|\0 \d\d?/\d`,
