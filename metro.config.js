@@ -7,4 +7,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// A browser draws SVG by itself, where the library makes each shape of an icon a touchable component.
+config.resolver.resolveRequest = (context, name, platform) =>
+  platform === 'web' && name === 'react-native-svg'
+    ? { type: 'sourceFile', filePath: require.resolve('./src/icons/svg.web.tsx') }
+    : context.resolveRequest(context, name, platform);
+
 module.exports = config;

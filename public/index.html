@@ -12,6 +12,13 @@
     <title>Plaindue</title>
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="stylesheet" href="/fonts/fonts.css" />
+    <link rel="preload" as="font" crossorigin href="/fonts/ibm-plex-sans-latin-400-normal.woff2" />
+    <link rel="preload" as="font" crossorigin href="/fonts/ibm-plex-sans-latin-500-normal.woff2" />
+    <link rel="preload" as="font" crossorigin href="/fonts/ibm-plex-sans-latin-600-normal.woff2" />
+    <link rel="preload" as="font" crossorigin href="/fonts/ibm-plex-sans-latin-700-normal.woff2" />
+    <link rel="preload" as="font" crossorigin href="/fonts/ibm-plex-mono-latin-400-normal.woff2" />
+    <link rel="preload" as="font" crossorigin href="/fonts/ibm-plex-mono-latin-600-normal.woff2" />
     <script>
       // The chosen mode has to colour the page before the app's own code has loaded.
       try {
@@ -50,19 +57,108 @@
       :is(input, textarea, [tabindex='-1']):focus-visible {
         outline: none;
       }
-      /* Clipped text counts as a scroller, and would keep a swipe from its row. */
-      [style*='pan-y'] * {
-        touch-action: pan-y !important;
+      /* The base styles of src/ui's plain elements. Any other rule overrides a layer's. */
+      @layer plain {
+        .box,
+        .words {
+          box-sizing: border-box;
+          border: 0 solid;
+        }
+        .box {
+          display: flex;
+          flex-direction: column;
+          flex-shrink: 0;
+          align-content: flex-start;
+          min-width: 0;
+          min-height: 0;
+        }
+        .words {
+          white-space: pre-wrap;
+          overflow-wrap: break-word;
+        }
+        .one-line,
+        .clamped {
+          min-width: 0;
+          max-width: 100%;
+          overflow: clip;
+          text-overflow: ellipsis;
+        }
+        .one-line,
+        .one-line .words {
+          white-space: nowrap;
+        }
+        .clamped {
+          display: -webkit-box;
+          -webkit-box-orient: vertical;
+          -webkit-line-clamp: 4;
+        }
+        .lines-2 {
+          -webkit-line-clamp: 2;
+        }
+        .lines-3 {
+          -webkit-line-clamp: 3;
+        }
+        .tap {
+          align-items: stretch;
+          margin: 0;
+          padding: 0;
+          background: none;
+          font: inherit;
+          text-align: start;
+          cursor: pointer;
+          touch-action: manipulation;
+          -webkit-user-select: none;
+          user-select: none;
+        }
       }
-      [role='checkbox'] {
-        cursor: pointer;
-        touch-action: manipulation;
+      @media (hover: hover) {
+        .washes:hover {
+          background-image: linear-gradient(#8a8a8212 0 0);
+        }
+        .fades:hover {
+          opacity: 0.94;
+        }
       }
-      [role='checkbox']:active {
-        opacity: 0.6;
+      .washes:active {
+        background-image: linear-gradient(#8a8a822e 0 0);
+      }
+      .fades:active {
+        opacity: 0.7;
+      }
+      .tap:disabled {
+        background-image: none;
+        opacity: 0.4;
+        cursor: default;
+      }
+      .flashes {
+        position: absolute;
+        inset: 0;
+        opacity: 0;
+        pointer-events: none;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        .flashes {
+          animation: flash 900ms;
+        }
+        .springs {
+          animation: spring 320ms;
+        }
+      }
+      @keyframes flash {
+        10% {
+          opacity: 1;
+        }
+      }
+      @keyframes spring {
+        20% {
+          scale: 1.25;
+        }
+        70% {
+          scale: 0.95;
+        }
       }
       /* Focus on a sheet that is still rising would scroll its frame out of place. */
-      [aria-modal] [style*='overflow: hidden'] {
+      [data-testid='sheet-room'] > div {
         overflow: clip !important;
       }
       textarea {

@@ -3,9 +3,7 @@ import { generateSW } from 'workbox-build';
 export async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,ttf,woff2,ico}', 'manifest.json', 'icon-192.png'],
-    // The fonts keep their package's path, which the default would leave out.
-    globIgnores: [],
+    globPatterns: ['**/*.{html,js,css,woff2,ico}', 'manifest.json', 'icon-192.png'],
     swDest: `${folder}/service-worker.js`,
     importScripts: ['reminder-taps.js', 'shares.js'],
     navigateFallback: '/index.html',

@@ -1,11 +1,13 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon } from '../icons/Icon';
 import { type Glyph, TriangleAlertIcon } from '../icons/glyphs';
-import { FLAT, LAYOUT } from '../theme/layout';
+import { fillOf } from '../theme/colorStyles';
+import { LAYOUT } from '../theme/layout';
 import { priorityTones } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
 import type { TokenType } from '../todotxt/line/tokens';
 import { Label } from '../ui/Label';
+import { Box } from '../ui/plain';
 
 export const TOKEN_TONES = {
   project: { text: 'accent', tint: 'accentTint' },
@@ -22,7 +24,7 @@ export function Chip({ text, type, onPress }: { text: string; type: TokenType; o
       tone={tones.text}
       numberOfLines={1}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: usePalette()[tones.tint] }]}
+      style={[styles.chip, fillOf(usePalette()[tones.tint])]}
     >
       {text}
     </Label>
@@ -31,42 +33,45 @@ export function Chip({ text, type, onPress }: { text: string; type: TokenType; o
 
 export function IconChip({ text, icon }: { text: string; icon: Glyph }) {
   return (
-    <View style={[styles.chip, styles.withIcon, { backgroundColor: usePalette().chip }]}>
+    <Box style={[styles.chip, styles.withIcon, fillOf(usePalette().chip)]}>
       <Icon glyph={icon} size={12} />
       <Label kind="chip" tone="second" style={LAYOUT.shrink}>
         {text}
       </Label>
-    </View>
+    </Box>
   );
 }
 
 export function PriorityBadge({ priority, style }: { priority: string; style?: StyleProp<ViewStyle> }) {
   const tones = priorityTones(priority);
   return (
-    <View style={style}>
-      <Label
-        kind="badge"
-        tone={tones.text}
-        style={[styles.chip, { backgroundColor: usePalette()[tones.tint] }]}
-      >
+    <Box style={style}>
+      <Label kind="badge" tone={tones.text} style={[styles.chip, fillOf(usePalette()[tones.tint])]}>
         {priority}
       </Label>
-    </View>
+    </Box>
   );
 }
 
 export function Warning({ text }: { text: string }) {
   return (
-    <View style={styles.withIcon}>
+    <Box style={styles.withIcon}>
       <Icon glyph={TriangleAlertIcon} tone="warning" size={14} />
       <Label kind="small" tone="warning" style={LAYOUT.shrink}>
         {text}
       </Label>
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 0, maxWidth: '100%', paddingHorizontal: 5, borderRadius: 4, overflow: 'hidden' },
-  withIcon: { ...FLAT, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  chip: {
+    flexShrink: 0,
+    maxWidth: '100%',
+    paddingHorizontal: 5,
+    borderRadius: 4,
+    // In a browser, hidden overflow makes a scroller, which would keep a swipe from its row.
+    ...Platform.select({ native: { overflow: 'hidden' } }),
+  },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -1,11 +1,10 @@
-import { useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
-import { NATIVE_MOTION, playUnlessReduced } from '../device/feedback';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../icons/Icon';
 import { CheckIcon } from '../icons/glyphs';
-import { FLAT } from '../theme/layout';
+import { borderOf, fillOf } from '../theme/colorStyles';
 import { priorityTones } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
+import { Box } from '../ui/plain';
 
 interface Props {
   completed: boolean;
@@ -13,32 +12,16 @@ interface Props {
 }
 
 export function Ring({ completed, priority }: Props) {
-  const palette = usePalette();
-  const color = palette[completed ? 'done' : priorityTones(priority).ring];
+  const color = usePalette()[completed ? 'done' : priorityTones(priority).ring];
   return (
-    <View style={[styles.ring, { borderColor: color }, completed && { backgroundColor: color }]}>
+    <Box style={[styles.ring, borderOf(color), completed && fillOf(color)]}>
       {completed && <Icon glyph={CheckIcon} tone="onFill" size={13} weight={3} />}
-    </View>
-  );
-}
-
-/** Springs once, when it appears. */
-export function SpringingRing(props: Props) {
-  const [scale] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const spring = { toValue: 1, velocity: 9, stiffness: 400, damping: 18, useNativeDriver: NATIVE_MOTION };
-    void playUnlessReduced(Animated.spring(scale, spring));
-  }, [scale]);
-  return (
-    <Animated.View style={{ transform: [{ scale }] }}>
-      <Ring {...props} />
-    </Animated.View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   ring: {
-    ...FLAT,
     width: 20,
     height: 20,
     borderRadius: 10,

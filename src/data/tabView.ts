@@ -80,9 +80,11 @@ const BELONGS: Record<TabId, (task: TaskLine, today: Day) => boolean> = {
   upcoming: isUpcoming,
 };
 
-/** Those that the tab counts: its open tasks that are neither hidden nor yet to start. */
+const countedOf = memoizeWeak((_: readonly TaskLine[]): Record<string, readonly TaskLine[]> => ({}));
+
+/** Those that the tab counts: its open tasks that are neither hidden nor yet to start. The header, the filters and the rail all ask. */
 export const countedIn = (tab: TabId, tasks: readonly TaskLine[], today: Day) =>
-  tasks.filter((task) => BELONGS[tab](task, today));
+  (countedOf(tasks)[tab + today] ??= tasks.filter((task) => BELONGS[tab](task, today)));
 
 export const useArrangement = (view?: SavedView): Arrangement =>
   useSettings(

@@ -1,4 +1,4 @@
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect, Svg } from 'react-native-svg';
 import { paletteOf } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
 

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Dimensions, Platform, StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 /** The least that anything tappable measures. */
 export const TOUCH = 44;
@@ -25,15 +25,14 @@ export function isWide(): boolean {
 
 export const useIsWide = () => useSyncExternalStore(onResize, isWide);
 
-/** In a browser each view is a layer of its own, which every frame and every touch must visit. These need none. */
-export const FLAT = Platform.select<object>({ web: { position: 'static', zIndex: 'auto' } });
-
 export const LAYOUT = StyleSheet.create({
+  // Unlike a View, a browser's Box is not positioned by itself.
+  anchor: { position: 'relative' },
   fill: { flex: 1 },
   grow: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  chips: { ...FLAT, flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: 4 },
+  chips: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: 4 },
   // A pill's touch target reaches 3 past what is drawn.
   pills: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginHorizontal: -3 },
   centred: { alignItems: 'center', justifyContent: 'center' },

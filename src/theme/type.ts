@@ -1,6 +1,5 @@
 import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
 import type { Face } from './fonts';
-import { FLAT } from './layout';
 
 const onWeb = Platform.OS === 'web';
 
@@ -15,7 +14,6 @@ const scalable = (size: number) => (onWeb ? (`${size / 16}rem` as unknown as num
 export const textWidth = (size: number) => scalable(size * (onWeb ? 1 : PixelRatio.getFontScale()));
 
 const style = (face: Face, size: number, lineHeight: number): TextStyle => ({
-  ...FLAT,
   ...family(face),
   fontSize: scalable(size),
   lineHeight: scalable(lineHeight),

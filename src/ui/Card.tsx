@@ -1,7 +1,9 @@
 import { Children, type PropsWithChildren, isValidElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { CARD_RADIUS, FLAT, GUTTER, ROW_INSET } from '../theme/layout';
+import { borderOf, fillOf } from '../theme/colorStyles';
+import { CARD_RADIUS, GUTTER, ROW_INSET } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
+import { Box } from './plain';
 
 interface SliceProps extends ViewProps {
   first: boolean;
@@ -10,20 +12,22 @@ interface SliceProps extends ViewProps {
 }
 
 /** One row's share of a card, so that a virtualised list can draw a card around thousands of rows. */
-export function CardSlice({ first, last, dividerInset = ROW_INSET, style, children, ...props }: SliceProps) {
+export function CardSlice({ first, last, dividerInset, style, children, ...props }: SliceProps) {
   const { card, edge, divider } = usePalette();
   return (
     <View
       {...props}
-      style={[
-        styles.slice,
-        first && styles.first,
-        last && styles.last,
-        { backgroundColor: card, borderColor: edge },
-        style,
-      ]}
+      style={[styles.slice, first && styles.first, last && styles.last, fillOf(card), borderOf(edge), style]}
     >
-      {!first && <View style={[styles.divider, { backgroundColor: divider, marginLeft: dividerInset }]} />}
+      {!first && (
+        <Box
+          style={[
+            styles.divider,
+            fillOf(divider),
+            dividerInset !== undefined && { marginLeft: dividerInset },
+          ]}
+        />
+      )}
       {children}
     </View>
   );
@@ -63,6 +67,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: CARD_RADIUS,
     borderBottomRightRadius: CARD_RADIUS,
   },
-  divider: { ...FLAT, height: 1 },
+  divider: { height: 1, marginLeft: ROW_INSET },
   padded: { paddingTop: 12, paddingBottom: 12, paddingHorizontal: 14, gap: 6 },
 });

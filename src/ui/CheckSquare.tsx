@@ -1,14 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../icons/Icon';
 import { CheckIcon, MinusIcon } from '../icons/glyphs';
 import { LAYOUT } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
+import { Box } from './plain';
 
 /** The box of something that can be selected, as opposed to a task's ring. */
 export function CheckSquare({ checked }: { checked: boolean | 'mixed' }) {
   const { accent, ring } = usePalette();
   return (
-    <View
+    <Box
       style={[
         styles.square,
         LAYOUT.centred,
@@ -18,7 +19,7 @@ export function CheckSquare({ checked }: { checked: boolean | 'mixed' }) {
       {checked && (
         <Icon glyph={checked === 'mixed' ? MinusIcon : CheckIcon} tone="onFill" size={13} weight={3} />
       )}
-    </View>
+    </Box>
   );
 }
 

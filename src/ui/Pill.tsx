@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../icons/Icon';
 import type { Glyph } from '../icons/glyphs';
-import { FLAT, LAYOUT, TOUCH } from '../theme/layout';
+import { borderOf, fillOf } from '../theme/colorStyles';
+import { LAYOUT, TOUCH } from '../theme/layout';
 import type { Tone } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
 import { Label } from './Label';
 import { Tap, type TapProps } from './Tap';
+import { Box } from './plain';
 
 interface Props extends TapProps {
   label: string;
@@ -23,13 +25,10 @@ export function Pill({ label, chosen, mono, icon, tones, dashed, style, ...props
   const palette = usePalette();
   const tone = chosen ? 'onFill' : dashed ? 'accent' : (tones?.text ?? (mono ? 'second' : 'text'));
   const fill = chosen ? (tones?.text ?? 'accent') : tones?.tint;
-  const colors = {
-    backgroundColor: palette[fill ?? 'card'],
-    borderColor: palette[fill ?? (dashed ? 'accent' : 'edge')],
-  };
+  const colors = [fillOf(palette[fill ?? 'card']), borderOf(palette[fill ?? (dashed ? 'accent' : 'edge')])];
   return (
     <Tap {...props} filled style={[styles.target, style]}>
-      <View style={[styles.pill, dashed && styles.dashed, colors]}>
+      <Box style={[styles.pill, dashed && styles.dashed, colors]}>
         {icon && <Icon glyph={icon} tone={tone} size={14} />}
         <Label
           kind={mono ? 'due' : 'choice'}
@@ -39,7 +38,7 @@ export function Pill({ label, chosen, mono, icon, tones, dashed, style, ...props
         >
           {label}
         </Label>
-      </View>
+      </Box>
     </Tap>
   );
 }
@@ -57,7 +56,7 @@ interface ChoicesProps<Value> {
 /** One choice among several. */
 export function Choices<Value>({ label, options, value, onChoose, columns, tonesOf }: ChoicesProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} style={LAYOUT.pills}>
+    <Box role="radiogroup" aria-label={label} style={LAYOUT.pills}>
       {options.map(([option, name]) => (
         <Pill
           key={name}
@@ -70,13 +69,12 @@ export function Choices<Value>({ label, options, value, onChoose, columns, tones
           style={!!columns && { minWidth: `${Math.floor(10_000 / columns) / 100}%` }}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   target: {
-    ...FLAT,
     minHeight: TOUCH,
     maxWidth: '100%',
     paddingHorizontal: 3,
@@ -85,7 +83,6 @@ const styles = StyleSheet.create({
   },
   dashed: { borderStyle: 'dashed' },
   pill: {
-    ...FLAT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

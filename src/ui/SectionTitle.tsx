@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../icons/Icon';
 import { ChevronDownIcon, ChevronRightIcon } from '../icons/glyphs';
+import { fillOf } from '../theme/colorStyles';
 import { LAYOUT, TOUCH } from '../theme/layout';
 import type { Tone } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
@@ -32,7 +33,7 @@ export function SectionTitle({ title, count, tone = 'quiet', folded, onFold, act
         {title}
       </Label>
       {count !== undefined && <Label kind="section" tone="quiet" style={styles.count}>{`· ${count}`}</Label>}
-      <View style={[styles.hairline, { backgroundColor: edge }]} />
+      <View style={[styles.hairline, fillOf(edge)]} />
       {onFold && <Icon glyph={folded ? ChevronRightIcon : ChevronDownIcon} tone="quiet" size={16} />}
     </>
   );

@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { Icon } from '../../icons/Icon';
 import { BellIcon, RepeatIcon } from '../../icons/glyphs';
-import { FLAT } from '../../theme/layout';
 import type { Tone } from '../../theme/palette';
 import { type Day, daysBetween } from '../../todotxt/dates/days';
 import { clockLabel, relativeLabel } from '../../todotxt/display/labels';
 import { repeatLabel } from '../../todotxt/display/repeatLabels';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { Label } from '../../ui/Label';
+import { Box } from '../../ui/plain';
 
 // Further off, the bell says enough, and the title needs the room.
 const CLOCK_SHOWN_DAYS = 7;
@@ -36,7 +36,7 @@ export function DueLabel({ task, underItsDay }: { task: TaskLine; underItsDay?: 
     rec && `Repeats: ${repeatLabel(rec)}`,
   ];
   return (
-    <View accessible role="note" aria-label={spoken.filter(Boolean).join('. ')} style={styles.label}>
+    <Box accessible role="note" aria-label={spoken.filter(Boolean).join('. ')} style={styles.label}>
       {rec && <Icon glyph={RepeatIcon} tone={tone} size={13} />}
       {!!clock && !underItsDay && <Icon glyph={BellIcon} tone={tone} size={13} />}
       {!!words && (
@@ -44,11 +44,11 @@ export function DueLabel({ task, underItsDay }: { task: TaskLine; underItsDay?: 
           {words}
         </Label>
       )}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { ...FLAT, flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 20, maxWidth: '100%' },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 20, maxWidth: '100%' },
   words: { flexShrink: 1 },
 });

@@ -19,7 +19,6 @@ import { busiestNames } from '../../todotxt/views/nameGroups';
 import { isExclusion, nameOfFilter } from '../../todotxt/views/query';
 import { Pill } from '../../ui/Pill';
 import { PillStrip } from '../../ui/PillStrip';
-import { onHoldOrRightClick } from '../../ui/Tap';
 import { useHasPainted } from '../../ui/afterPaint';
 import { useSteady } from '../../ui/underTheFinger';
 
@@ -60,7 +59,7 @@ export function useFilterControl(scope: string, name: string) {
     accessibilityActions: answers.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
       NAME_ACTIONS[nativeEvent.actionName]?.(scope, name),
-    ...onHoldOrRightClick(() => ask({ title: name, answers, decline: 'Cancel' })),
+    onHold: () => ask({ title: name, answers, decline: 'Cancel' }),
   };
   return {
     props,
@@ -87,8 +86,7 @@ export function FilterPill({ scope, name, excludes }: { scope: string; name: str
   );
 }
 
-const isNamed = ({ completed, projects, contexts }: TaskLine) =>
-  !completed && projects.length + contexts.length > 0;
+const isNamed = ({ projects, contexts }: TaskLine) => projects.length + contexts.length > 0;
 
 /** Active filters move to the front once the user pauses, so that none is ever out of sight. */
 export function FilterStrip({ most, ...place }: TabPlace & { most: number }) {
@@ -98,9 +96,7 @@ export function FilterStrip({ most, ...place }: TabPlace & { most: number }) {
   const leading = useSteady(filters).map(nameOfFilter);
   // Counting every name can wait for the first rows. The strip keeps its room meanwhile.
   const names = useFilterNames(place, useHasPainted() ? most : 0).map(({ name }) => name);
-  const hasNames = useTabTasks(place).some(
-    (task) => most > 0 && isNamed(task) && countedIn(place.tab, [task], today).length,
-  );
+  const hasNames = countedIn(place.tab, useTabTasks(place), today).some(isNamed) && most > 0;
   if (!leading.length && !hasNames) return null;
   return (
     <PillStrip rewindOn={leading.length}>

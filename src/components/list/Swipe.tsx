@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../icons/Icon';
+import { fillOf } from '../../theme/colorStyles';
 import { usePalette } from '../../theme/usePalette';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { Label } from '../../ui/Label';
@@ -43,7 +44,7 @@ function Actions({ task, side, actions }: Pick<Props, 'task' | 'actions'> & Pick
           <Tap
             key={label}
             filled
-            style={[styles.action, { backgroundColor: palette[fill] }]}
+            style={[styles.action, fillOf(palette[fill])]}
             onPress={(press) => {
               run(task, press);
               closeSwipedRow();
@@ -115,7 +116,7 @@ export function Swipe({ task, rowKey, actions, children }: Props) {
     <View>
       {side === 'left' && <Actions task={task} side={side} actions={actions} />}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[{ backgroundColor: card }, slide]}>{children}</Animated.View>
+        <Animated.View style={[fillOf(card), slide]}>{children}</Animated.View>
       </GestureDetector>
       {side === 'right' && (
         <Uncovering offset={offset}>

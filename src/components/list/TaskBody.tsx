@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { HourglassIcon } from '../../icons/glyphs';
-import { FLAT, LAYOUT, ROW_INSET, TOUCH, useIsWide } from '../../theme/layout';
+import { LAYOUT, ROW_INSET, TOUCH, useIsWide } from '../../theme/layout';
 import { textWidth } from '../../theme/type';
 import { displayOf } from '../../todotxt/display/display';
 import { nearWord, relativeLabel } from '../../todotxt/display/labels';
 import { nameKey } from '../../todotxt/line/names';
 import type { TaskLine } from '../../todotxt/line/taskLine';
+import { Box } from '../../ui/plain';
 import { Chip, IconChip, Warning } from '../Chip';
 import { DueLabel } from './DueLabel';
 import { TaskTitle } from './TaskTitle';
@@ -37,7 +38,7 @@ export function TaskBody({ task, section, implied, listName, struck, onName, too
   const starts = !task.completed && task.start && task.start >= today ? task.start : null;
   const dueLabel = <DueLabel task={task} underItsDay={section === task.due} />;
   const chipRow = (shown.length > 0 || !!starts || !!listName) && (
-    <View style={[LAYOUT.chips, wide && styles.wideChips]}>
+    <Box style={[LAYOUT.chips, wide && styles.wideChips]}>
       {shown.map((chip, index) => (
         <Chip
           key={index}
@@ -52,29 +53,29 @@ export function TaskBody({ task, section, implied, listName, struck, onName, too
         />
       )}
       {!!listName && <Chip type="tag" text={listName} />}
-    </View>
+    </Box>
   );
   return (
-    <View style={styles.body}>
-      <View style={styles.titleLine}>
+    <Box style={[LAYOUT.anchor, styles.body]}>
+      <Box style={styles.titleLine}>
         <TaskTitle task={task} struck={struck} lines={wide ? 1 : 3} />
         {tools}
         {wide && chipRow}
-        {wide ? <View style={styles.dueColumn}>{dueLabel}</View> : dueLabel}
-      </View>
+        {wide ? <Box style={styles.dueColumn}>{dueLabel}</Box> : dueLabel}
+      </Box>
       {!wide && chipRow}
       {warnings.map((text) => (
         <Warning key={text} text={text} />
       ))}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: 4, paddingVertical: 12, paddingRight: 14 },
-  titleLine: { ...FLAT, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 10 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 10 },
   wideChips: { maxWidth: '45%', minHeight: 20, justifyContent: 'flex-end' },
-  dueColumn: { ...FLAT, minWidth: textWidth(124), alignItems: 'flex-end' },
+  dueColumn: { minWidth: textWidth(124), alignItems: 'flex-end' },
 });
 
 export const ROW = StyleSheet.create({

@@ -9,6 +9,7 @@ import { selectUpTo, toggleSelected, useDetailTaskId, useSelection } from '../..
 import { setFilter } from '../../data/stored/listPrefs';
 import { input } from '../../device/input';
 import { memoizeWeak } from '../../lib/collections';
+import { fillOf } from '../../theme/colorStyles';
 import { LAYOUT, ROW_INSET, isWide } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
 import { displayOf } from '../../todotxt/display/display';
@@ -16,12 +17,12 @@ import type { TaskLine } from '../../todotxt/line/taskLine';
 import type { TabId } from '../../todotxt/views/tabs';
 import { IconButton } from '../../ui/Button';
 import { CheckSquare } from '../../ui/CheckSquare';
-import { Tap, onHoldOrRightClick } from '../../ui/Tap';
-import { TickBox } from '../../ui/TickBox';
+import { Tap } from '../../ui/Tap';
+import { Flash, Spring } from '../../ui/motion';
+import { Box } from '../../ui/plain';
 import { shieldTaps } from '../../ui/underTheFinger';
-import { Ring, SpringingRing } from '../Ring';
+import { Ring } from '../Ring';
 import { useGestureParts } from '../lazyGestures';
-import { RowFlash } from './RowFlash';
 import { ROW, TaskBody } from './TaskBody';
 import { type RowAction, useRowActions } from './rowActions';
 import { unlessSwiping } from './swipedRow';
@@ -99,22 +100,20 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
       ))}
     </View>
   );
-  const TheRing = task.completed === line.completed ? Ring : SpringingRing;
+  const ring = <Ring completed={task.completed} priority={task.priority} />;
   const row = (
-    <View
-      style={
-        (isSelected || isCursor || inDetail) && {
-          backgroundColor: isSelected || !isSelecting ? accentTint : undefined,
-        }
-      }
+    <Box
+      style={[LAYOUT.anchor, (isSelected ?? (isCursor || inDetail)) && fillOf(accentTint)]}
       onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse' && isWide())}
       onPointerLeave={() => setIsHovered(false)}
     >
-      {isNewest && <RowFlash />}
+      {isNewest && <Flash />}
       {isCursor && <View style={[styles.cursor, { backgroundColor: accent }]} />}
-      <TickBox
+      <Tap
+        filled
+        role="checkbox"
         ref={box}
-        checked={isSelected ?? task.completed}
+        aria-checked={isSelected ?? task.completed}
         aria-label={displayOf(task).title}
         accessibilityActions={readerActions.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -126,10 +125,12 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
       >
         {isSelecting ? (
           <CheckSquare checked={isSelected} />
+        ) : task.completed === line.completed ? (
+          ring
         ) : (
-          <TheRing completed={task.completed} priority={task.priority} />
+          <Spring>{ring}</Spring>
         )}
-      </TickBox>
+      </Tap>
       <Tap
         role="none"
         accessible={false}
@@ -139,11 +140,11 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
           edit();
           shieldTaps();
         })}
-        {...onHoldOrRightClick(() => unlessSwiping(rowKey, () => showTaskDetail(id)))}
+        onHold={() => unlessSwiping(rowKey, () => showTaskDetail(id))}
       >
         {/* Browsers have no custom actions. This is a screen reader's way to click the row. */}
         {Platform.OS === 'web' && !isSelecting && (
-          <View role="button" aria-label="Edit task" style={styles.readerTarget} />
+          <Box tabIndex={0} role="button" aria-label="Edit task" style={styles.readerTarget} />
         )}
         <TaskBody
           // A tick takes a row's badge and date away, which could change its height. Until the rows move, it is only struck.
@@ -156,7 +157,7 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
           tools={tools}
         />
       </Tap>
-    </View>
+    </Box>
   );
   if (!gestures) return row;
   return (

@@ -1,11 +1,13 @@
-import { type GestureResponderEvent, Platform, StyleSheet, Text } from 'react-native';
+import { type GestureResponderEvent, Platform, StyleSheet } from 'react-native';
 import { confirmLink } from '../../data/actions/openLink';
+import { fillOf } from '../../theme/colorStyles';
 import { TYPE, family, textWidth } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
 import { displayOf } from '../../todotxt/display/display';
 import type { Span } from '../../todotxt/display/markdown';
 import type { TaskLine } from '../../todotxt/line/taskLine';
-import { Label } from '../../ui/Label';
+import { Label, OWN_DIRECTION } from '../../ui/Label';
+import { Words } from '../../ui/plain';
 import { PriorityBadge, TOKEN_TONES } from '../Chip';
 
 function linkProps(href: string) {
@@ -24,14 +26,14 @@ function StyledSpan({ span: { text, bold, italic, code, href, type } }: { span: 
     bold && styles.bold,
     italic && (bold ? styles.boldItalic : styles.italic),
     (code || type) && styles.mono,
-    code && { backgroundColor: palette.chip },
+    code && fillOf(palette.chip),
     type && { color: palette[TOKEN_TONES[type].text], backgroundColor: palette[TOKEN_TONES[type].tint] },
     !!href && [styles.link, { color: palette.accent }],
   ];
   return (
-    <Text style={style} {...(href ? linkProps(href) : null)}>
+    <Words style={style} {...(href ? linkProps(href) : null)}>
       {text}
-    </Text>
+    </Words>
   );
 }
 
@@ -46,24 +48,24 @@ export function TaskTitle({ task, struck, lines }: { task: TaskLine; struck?: bo
       style={styles.title}
     >
       {task.priority && <PriorityBadge priority={task.priority} style={styles.badge} />}
-      <Text style={struck && styles.struck} {...OWN_DIRECTION}>
+      <Words style={struck && styles.struck} {...OWN_DIRECTION}>
         {displayOf(task).spans.map((span, index) =>
           isPlain(span) ? span.text : <StyledSpan key={index} span={span} />,
         )}
-      </Text>
+      </Words>
     </Label>
   );
 }
-
-// Right-to-left words keep their own order beside the badge.
-const OWN_DIRECTION = Platform.select({ web: { dir: 'auto' } });
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120), textAlign: 'left' },
   // On phones a view inside text stands on the baseline.
   badge: {
     paddingRight: 7,
-    ...Platform.select({ web: { top: -1 }, default: { transform: [{ translateY: 3 }] } }),
+    ...Platform.select({
+      web: { display: 'inline-flex' as 'flex', position: 'relative', top: -1 },
+      default: { transform: [{ translateY: 3 }] },
+    }),
   },
   struck: { textDecorationLine: 'line-through' },
   bold: family('PlexSansBold'),

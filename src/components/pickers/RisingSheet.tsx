@@ -21,7 +21,7 @@ export function RisingSheet({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   return (
     <AboveKeyboard style={styles.room}>
-      <View style={styles.room}>
+      <View testID="sheet-room" style={styles.room}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}

@@ -1,18 +1,11 @@
-import { FONT_FILES } from '../../theme/fonts';
 import type { ColorMode, Palette, Scheme } from '../../theme/palette';
 
 export { Fragment as Frame } from 'react';
 // The viewport setting in index.html makes the page itself shrink above the keyboard.
 export { View as AboveKeyboard } from 'react-native';
 
-/** Nothing waits for the fonts, but those that arrive during the first read spare a second layout. */
-export async function prepareFrame(): Promise<void> {
-  for (const [family, url] of Object.entries(FONT_FILES)) {
-    const face = new FontFace(family, `url(${url})`, { display: 'swap' });
-    document.fonts.add(face);
-    if (!family.includes('Italic')) face.load().catch(() => {});
-  }
-}
+/** index.html loads the fonts. */
+export async function prepareFrame(): Promise<void> {}
 
 const REGISTER_AFTER_MS = 3000;
 

@@ -24,7 +24,6 @@ export const input: Input = {
   hasLeft: () => AppState.currentState === 'active',
   // Long enough for a field that was blurred and focused again to say so.
   afterTap: (run) => void setTimeout(run, REFOCUS_EVERY_MS),
-  ignoreRelease: nothing,
   placeCaret: (field, index) => field.setSelection(index, index),
   fitToText: nothing,
   refocus,

@@ -37,12 +37,6 @@ export const input: Input = {
       elementOf<{ relatedTarget: Node | null }>(event).relatedTarget,
     ),
 
-  ignoreRelease() {
-    const cancel = (event: Event) => event.cancelable && event.preventDefault();
-    addEventListener('touchend', cancel, { capture: true, passive: false, once: true });
-    afterTap(() => removeEventListener('touchend', cancel, true));
-  },
-
   placeCaret: (field, index) => elementOf<HTMLTextAreaElement>(field).setSelectionRange(index, index),
 
   fitToText(field) {

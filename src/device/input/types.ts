@@ -10,8 +10,6 @@ export interface Input {
   hasLeft(event: BlurEvent, editor: View | null): boolean;
   /** Waits out a tap in progress, which would miss if the layout moved under it. */
   afterTap(run: () => void): void;
-  /** After a long press, lifting the finger must not click whatever is under it by then. */
-  ignoreRelease(): void;
   placeCaret(field: TextInput, index: number): void;
   fitToText(field: TextInput): void;
   /** Gives a field the focus, and the keyboard, back from a sheet that is closing. */

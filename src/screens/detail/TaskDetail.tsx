@@ -25,7 +25,7 @@ import { Card, CardSlice } from '../../ui/Card';
 import { Label } from '../../ui/Label';
 import { Screen, ScreenActions, ScreenScroll, TitleBar } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { TickBox } from '../../ui/TickBox';
+import { Tap } from '../../ui/Tap';
 import { FieldCards } from './FieldCards';
 import { WordsField } from './WordsField';
 import { type TaskRoute, useRoutedTask } from './useRoutedTask';
@@ -108,14 +108,16 @@ function TaskForm({ kind, saved, isGone, onClose }: FormProps) {
         <View style={styles.cards}>
           <CardSlice first last>
             <View style={ROW.row}>
-              <TickBox
-                checked={completed}
+              <Tap
+                filled
+                role="checkbox"
+                aria-checked={completed}
                 aria-label={title || 'Completed'}
                 onPress={toggle}
                 style={[ROW.ring, styles.ring]}
               >
                 <Ring completed={completed} priority={task.priority} />
-              </TickBox>
+              </Tap>
               <WordsField task={saved} typed={draft?.typed} onFinish={save} />
             </View>
             {draft && (

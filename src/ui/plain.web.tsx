@@ -1,0 +1,37 @@
+/**
+ * React Native for Web sets up layout events, responders and refs for every element, which is most of the cost of
+ * a row. These take the same styles and do none of that. index.html has their base classes.
+ */
+import type { ComponentProps, MouseEvent } from 'react';
+import type { TextProps, ViewProps } from 'react-native';
+import { styled } from './webStyles';
+
+export function Box({ style, accessible, ...props }: ComponentProps<'span'> & Pick<ViewProps, 'accessible'>) {
+  return <span {...props} {...styled('box', style)} />;
+}
+
+interface WordsProps
+  extends ComponentProps<'span'>, Pick<TextProps, 'numberOfLines' | 'selectable' | 'allowFontScaling'> {
+  onPress?(event: MouseEvent): void;
+}
+
+export function Words({ style, numberOfLines, selectable, allowFontScaling, onPress, ...props }: WordsProps) {
+  const onClick = (event: MouseEvent) => {
+    event.stopPropagation();
+    onPress?.(event);
+  };
+  return (
+    <span
+      aria-level={props.role === 'heading' ? 1 : undefined}
+      tabIndex={props.role === 'link' ? 0 : undefined}
+      onClick={onPress && onClick}
+      {...props}
+      {...styled(
+        numberOfLines
+          ? `words ${numberOfLines === 1 ? 'one-line' : `clamped lines-${numberOfLines}`}`
+          : 'words',
+        style,
+      )}
+    />
+  );
+}
