@@ -38,7 +38,7 @@ import { Label } from '../ui/Label';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Tap, type TapProps } from '../ui/Tap';
 import { useHasPainted } from '../ui/afterPaint';
-import { tabsOf } from './tabs';
+import { tabsOf, usePreloadedTabs } from './tabs';
 
 const WIDTH = 250;
 const MOST_NAMES = 100;
@@ -169,6 +169,7 @@ export function Rail(props: BottomTabBarProps) {
   const { state, navigation, insets } = props;
   const palette = usePalette();
   const status = useSaveStatus();
+  usePreloadedTabs(props);
   const today = useCalendar((calendar) => calendar.today);
   const current = useArranged((arranged) => arranged.current);
   const inToday = useArranged((arranged) => arranged.inToday);

@@ -5,10 +5,11 @@ import { Icon } from '../icons/Icon';
 import { usePalette } from '../theme/usePalette';
 import { Label } from '../ui/Label';
 import { Tap } from '../ui/Tap';
-import { tabsOf } from './tabs';
+import { tabsOf, usePreloadedTabs } from './tabs';
 
 export function TabBar(props: BottomTabBarProps) {
   const { card, edge } = usePalette();
+  usePreloadedTabs(props);
   // The selection's own bar takes its place.
   if (useIsSelecting()) return null;
   return (

@@ -1,8 +1,27 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import type { TabRoutes } from '../data/navigation';
+import { input } from '../device/input';
 import { ArchiveIcon, CalendarDaysIcon, ListTodoIcon, SunIcon } from '../icons/glyphs';
+import { useFinger } from '../ui/underTheFinger';
 
 const ICONS = { Tasks: ListTodoIcon, Today: SunIcon, Upcoming: CalendarDaysIcon, Archive: ArchiveIcon };
+
+const PRELOAD_EVERY_MS = 800;
+
+/** Draws the other tabs out of view, one in each pause, so that the first visit is as quick as later ones. */
+export function usePreloadedTabs({ navigation }: BottomTabBarProps): void {
+  useEffect(() => {
+    const waiting = Object.keys(ICONS);
+    const timer = setInterval(() => {
+      if (useFinger.getState().isHolding || input.isTyping()) return;
+      const name = waiting.shift();
+      if (name) navigation.preload(name);
+      else clearInterval(timer);
+    }, PRELOAD_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [navigation]);
+}
 
 /** What the tab bar and the rail both draw. */
 export const tabsOf = ({ state, navigation }: BottomTabBarProps) =>

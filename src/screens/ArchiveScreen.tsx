@@ -9,18 +9,24 @@ import { archiveCompleted } from '../data/actions/taskActions';
 import { useArranged } from '../data/arrangedTasks';
 import { useCalendar } from '../data/calendar';
 import { useArchive } from '../data/fileQueries';
-import { currentList } from '../data/listStates';
+import { currentList, useCurrentList } from '../data/listStates';
 import { dispatcher } from '../data/services';
 import { useSettings } from '../data/stored/settings';
 import { setSearch, useSearch } from '../data/tabView';
 import { Icon } from '../icons/Icon';
 import { ArchiveIcon, CheckIcon, SearchXIcon } from '../icons/glyphs';
 import { toggled } from '../lib/collections';
+import { linesOf } from '../saving/files/fileText';
 import { GUTTER } from '../theme/layout';
 import { addAgain } from '../todotxt/commands/editing';
 import { dayHeading } from '../todotxt/display/labels';
 import { parseLine } from '../todotxt/line/taskLine';
-import { type ArchivedLine, archiveSections, findArchived } from '../todotxt/views/archiveDays';
+import {
+  type ArchivedLine,
+  archiveSections,
+  archivedLines,
+  findArchived,
+} from '../todotxt/views/archiveDays';
 import { Button, TextButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -47,21 +53,21 @@ const ArchivedRow = memo(function ArchivedRow({ raw }: { raw: string }) {
   );
 });
 
-function Days({ lines, searching }: { lines: readonly ArchivedLine[]; searching: boolean }) {
+function Days({ lines, query }: { lines: readonly ArchivedLine[]; query: string }) {
   const { today, region } = useCalendar();
   const [folded, setFolded] = useState<string[]>([]);
   const sections = archiveSections(lines);
   return (
     <CardList
-      items={listItems(sections, (key) => !searching && folded.includes(key))}
-      arrangement={lines}
+      items={listItems(sections, (key) => !query && folded.includes(key))}
+      arrangement={query}
       renderLine={({ raw }) => <ArchivedRow raw={raw} />}
       renderTitle={({ key, title, lines: { length } }) => (
         <SectionTitle
           title={key ? dayHeading(key, today, region) : title}
           count={length}
           folded={folded.includes(key)}
-          onFold={searching ? undefined : () => setFolded(toggled(folded, key))}
+          onFold={query ? undefined : () => setFolded(toggled(folded, key))}
         />
       )}
     />
@@ -75,11 +81,14 @@ export function ArchiveScreen() {
   const typed = useSearch(({ archive }) => archive);
   const query = useAfterPaint(typed?.trim() ?? '');
   const waiting = tasks.filter(({ completed }) => completed).length;
-  const found = data && findArchived(data, query, today);
+  // The end of done.txt is known already, and fills the screen while the rest is read.
+  const tail = useWhileInView(useCurrentList(({ archiveTail }) => archiveTail?.text));
+  const latest = tail && !query ? archivedLines(linesOf(tail)) : undefined;
+  const found = data ? findArchived(data, query, today) : latest;
 
   let body = <Reading error={error} />;
   if (found && !error) {
-    if (found.length) body = <Days lines={found} searching={!!query} />;
+    if (found.length) body = <Days lines={found} query={query} />;
     else if (query)
       body = (
         <EmptyState icon={SearchXIcon} title="No matches" text={nothingMatches(query)}>

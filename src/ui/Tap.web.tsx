@@ -18,6 +18,7 @@ function watchForHold({ clientX, clientY, button }: PointerEvent, onHold: () => 
     addEventListener('click', (event) => event.stopPropagation(), options);
     onHold();
   }, HOLD_MS);
+  watching.signal.onabort = () => clearTimeout(timer);
   const stop = () => {
     clearTimeout(timer);
     input.afterTap(() => watching.abort());
@@ -29,6 +30,7 @@ function watchForHold({ clientX, clientY, button }: PointerEvent, onHold: () => 
     options,
   );
   for (const end of ['pointerup', 'pointercancel', 'contextmenu']) addEventListener(end, stop, options);
+  addEventListener('pointerdown', () => watching.abort(), options);
 }
 
 const isAttribute = ([name]: [string, unknown]) => /^(aria-|tabIndex|onFocus|children|ref)/.test(name);

@@ -13,7 +13,9 @@ import { closeSwipedRow } from './swipedRow';
 
 const ORDER_AFTER_MS = 100;
 const SCREENFUL = 30;
-const DRAW_AHEAD = 250;
+// Rows beyond the screen, and spare ones, are all drawn again when the list is rearranged.
+const DRAW_AHEAD = Platform.OS === 'web' ? 120 : 250;
+const SPARE_ROWS = 3;
 
 /** For a list whose position is followed from outside, and whose rows can arrive above those in view. */
 export interface Following<Line> {
@@ -112,6 +114,7 @@ export function CardList<Line extends { id: number }>({
         keyExtractor={keyOf}
         getItemType={typeOf}
         drawDistance={painted ? DRAW_AHEAD : 0}
+        maxItemsInRecyclePool={SPARE_ROWS}
         overrideProps={FEW_PASSES}
         maintainVisibleContentPosition={following ? undefined : STAY_PUT}
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, useState } from 'react';
-import { type GestureResponderEvent, Platform, StyleSheet, TextInput, View } from 'react-native';
+import { type GestureResponderEvent, Platform, StyleSheet, View } from 'react-native';
 import { idsOf, setCompleted } from '../../data/actions/taskActions';
 import { useArranged } from '../../data/arrangedTasks';
 import { startEditing } from '../../data/editing';
@@ -67,7 +67,7 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
 
   // The focus follows the cursor, so that a screen reader does too.
   useEffect(() => {
-    if (isCursor && !TextInput.State.currentlyFocusedField()) box.current?.focus();
+    if (isCursor && !input.isTyping()) box.current?.focus();
   }, [isCursor]);
 
   const edit = () => startEditing(task, tab, section);

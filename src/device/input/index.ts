@@ -20,6 +20,7 @@ function refocus(field: RefObject<TextInput | null>, attempt = 1) {
 
 export const input: Input = {
   hasMouse: () => false,
+  isTyping: () => Keyboard.isVisible(),
   keepsFieldFocus: {},
   hasLeft: () => AppState.currentState === 'active',
   // Long enough for a field that was blurred and focused again to say so.

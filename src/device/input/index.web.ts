@@ -23,6 +23,7 @@ for (const end of ['pointerup', 'pointercancel', 'contextmenu']) addEventListene
 
 export const input: Input = {
   hasMouse: () => matchMedia('(pointer: fine)').matches,
+  isTyping: () => !!document.activeElement?.matches('input, textarea'),
   afterTap,
 
   keepsFieldFocus: {

@@ -4,6 +4,7 @@ import type { BlurEvent, GestureResponderEvent, TextInput, View } from 'react-na
 /** Where focus, keys and pointers differ between a phone and a browser. */
 export interface Input {
   hasMouse(): boolean;
+  isTyping(): boolean;
   /** Props for a view in which a press leaves the focus, and so the keyboard, where it is. */
   keepsFieldFocus: object;
   /** False when the focus only moved within `editor`, or the user switched to another window. */

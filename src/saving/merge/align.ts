@@ -155,7 +155,7 @@ function* explainDepartures(
     ...versions.flatMap((version) => (doubtful.has(version.id) ? [doubtful.get(version.id)!, version] : [])),
     ...doubtful.values(),
   ]);
-  const guesses = matchByGuess(
+  const guesses = yield* matchByGuess(
     [...olds],
     fresh.filter((line) => !implying.has(line)),
   );

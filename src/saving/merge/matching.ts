@@ -161,15 +161,21 @@ export function* matchSurely(
 }
 
 /** For each old line, the fresh one that is most like it, if any is. The first `olds` are served first. */
-export function matchByGuess(olds: readonly TaskLine[], fresh: readonly TaskLine[]): Map<number, TaskLine> {
-  const pairs = olds
-    .slice(0, Math.floor(MOST_PAIRS_GUESSED / fresh.length))
-    .flatMap((old) =>
-      fresh.map((line) => ({ old, line, score: resemblance(old, line) })).filter(({ score }) => score),
-    );
+export function* matchByGuess(
+  olds: readonly TaskLine[],
+  fresh: readonly TaskLine[],
+): Sliced<Map<number, TaskLine>> {
+  const pairs: Pair[] = [];
+  for (const old of olds.slice(0, Math.floor(MOST_PAIRS_GUESSED / fresh.length))) {
+    yield* eachInSlices(fresh, (line) => {
+      const strength = resemblance(old, line);
+      if (strength) pairs.push({ old, line, strength });
+    });
+    yield;
+  }
   const guesses = new Map<number, TaskLine>();
   const taken = new Set<TaskLine>();
-  for (const { old, line } of pairs.sort((one, other) => other.score - one.score)) {
+  for (const { old, line } of pairs.sort((one, other) => other.strength - one.strength)) {
     if (!guesses.has(old.id) && !taken.has(line) && taken.add(line)) guesses.set(old.id, line);
   }
   return guesses;
