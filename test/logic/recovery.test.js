@@ -237,3 +237,19 @@ describe('recent changes', () => {
     ]);
   });
 });
+
+test('an errand that was run again elsewhere is archived again', async () => {
+  const desk = await Desk.with({ 'todo.txt': 'Rake\n', 'done.txt': 'x 2030-01-07 Buy milk\n' });
+  await desk.elsewhere('Rake\nx 2030-01-14 Buy milk\n');
+  await desk.archive();
+  expect(desk.folder.text('done.txt')).toBe('x 2030-01-07 Buy milk\nx 2030-01-14 Buy milk\n');
+});
+
+test('a twin that was added elsewhere for the same day does not hide the one added here', async () => {
+  const desk = await Desk.with(OTHERS);
+  desk.add('Water @cabin due:2030-01-20');
+  await desk.settle();
+  await desk.elsewhere(`${OTHERS}Water @office due:2030-01-20\n`);
+  desk.bringBack();
+  expect(desk.shown().slice(-2)).toEqual(['Water @office due:2030-01-20', 'Water @cabin due:2030-01-20']);
+});

@@ -1,4 +1,4 @@
-// One seeded life of a todo.txt: a user, an outside writer, bad writes and crashes, then an audit.
+// One seeded life of a todo.txt and a second list: a user, an outside writer, bad writes and crashes, then an audit.
 // Every task has a unique word (k7z). The user stamps each edit u:Nz and the outside writer o:Nz.
 import { ListHistory } from '../../src/lists/history';
 import { TaskFile } from '../../src/saving/files/taskFile';
@@ -6,12 +6,15 @@ import { ARCHIVE, addition } from '../../src/todotxt/commands/edits';
 import { undoEntry } from '../../src/todotxt/commands/undo';
 import { FileError, sameBytes } from '../../src/saving/files/fileAccess';
 import { linesOf } from '../../src/saving/files/fileText';
+import { listStore } from '../../src/saving/journal/listStore';
 import { TodoWriter } from '../../src/saving/todoWriter';
 import { complete, reopen, setPriority, setTag } from '../../src/todotxt/line/lineEdits';
 import { ManualTiming } from '../stand-ins/manualTiming';
 import { MemoryFolder } from '../stand-ins/memoryFolder';
 import { MemoryStore } from '../stand-ins/memoryStore';
 import { seeded } from './seeded.mjs';
+
+const FILES = ['todo.txt', 'done.txt', 'other.txt'];
 
 const never = () => new Promise(() => {});
 const taskOf = (raw) => /k\d+z/.exec(raw)?.[0];
@@ -39,6 +42,7 @@ class Life {
       Array.from({ length: this.below(6) }, () => this.stamp(this.newTask(), 'o')),
     );
     if (this.chance(0.5)) this.put('done.txt', [this.stamp(`x 2030-01-01 ${this.newTask()}`, 'o')]);
+    this.put('other.txt', [this.stamp(this.newTask(), 'o')]);
   }
 
   lines = (name) => linesOf(this.folder.text(name) ?? '');
@@ -177,15 +181,19 @@ class Life {
     };
     Object.assign(this, { process, writer: null, listShown: false, lastEntry: null });
     const { timing } = this;
-    const files = {
-      todo: new TaskFile(folder, 'todo.txt', timing),
-      done: new TaskFile(folder, 'done.txt', timing),
+    const open = async (store, [todo, done], sendToList) => {
+      const files = { todo: new TaskFile(folder, todo, timing), done: new TaskFile(folder, done, timing) };
+      const history = new ListHistory(store, timing);
+      const writer = await TodoWriter.open(files, { store, timing, history, sendToList });
+      history.startFrom(writer.state.lines);
+      await history.open(writer.journalId);
+      return { writer, history };
     };
-    const history = (this.history = new ListHistory(process, timing));
-    const writer = await TodoWriter.open(files, { store: process, timing, history });
-    history.startFrom(writer.state.lines);
-    await history.open(writer.journalId);
-    this.writer = writer;
+    const other = await open(listStore(process, 'other', timing), ['other.txt', 'other.done.txt']);
+    Object.assign(
+      this,
+      await open(process, ['todo.txt', 'done.txt'], (_, move, token) => other.writer.receive(move, token)),
+    );
   }
 
   async attempt(job) {
@@ -193,8 +201,11 @@ class Life {
     this.log.push(job);
     const { writer } = this;
     const crashed = new Promise((resolve) => (this.onCrash = resolve));
-    const archive = () => writer.transfer(ARCHIVE, ({ completed }) => completed).then(() => writer.save());
-    const finished = (job === 'archive' ? archive() : writer[job]()).then(
+    const destination = { archive: ARCHIVE, move: 'other' }[job];
+    const isLeaving = ({ raw, completed }) => (job === 'archive' ? completed : /k\d*[137]z/.test(raw));
+    const finished = (
+      destination ? writer.transfer(destination, isLeaving).then(() => writer.save()) : writer[job]()
+    ).then(
       () => (this.listShown ||= writer === this.writer),
       (error) => {
         if (!(error instanceof FileError) || this.calm) throw error;
@@ -205,7 +216,7 @@ class Life {
 
   audit() {
     const { lines, notices } = this.writer.state;
-    const saved = [...this.lines('todo.txt'), ...this.lines('done.txt')];
+    const saved = FILES.flatMap(this.lines);
     const offered = [...saved, ...notices.lostChanges.map(({ raw }) => raw)].join('\n');
     const faults = [];
     const holding = {
@@ -221,7 +232,7 @@ class Life {
     // An outside edit to a torn file leaves fragments of lines, which the two checks below cannot judge.
     if (this.scrambled) return faults;
     if (new Set(saved.map(taskOf)).size < saved.length) faults.push('doubled');
-    // A line deleted outside while it was being archived rightly ends in done.txt.
+    // A line deleted outside while it was on its way out rightly ends in the other file.
     const back = [
       ...saved.filter((raw) => this.deleted.u.has(raw)),
       ...this.lines('todo.txt').filter((raw) => this.deleted.o.has(raw)),
@@ -238,7 +249,7 @@ export async function liveOneLife(seed, crashAt) {
   for (let round = 0; round < 8; round++) {
     for (let acts = life.below(3); acts > 0; acts--) life.userActs();
     if (life.chance(0.4)) life.outsiderActs();
-    await life.attempt(life.pick(['save', 'save', 'refresh', 'archive']));
+    await life.attempt(life.pick(['save', 'save', 'refresh', 'archive', 'move']));
   }
   const { steps } = life;
   life.calm = true;
@@ -247,7 +258,7 @@ export async function liveOneLife(seed, crashAt) {
 
   const faults = life.audit();
   if (faults.length) {
-    const files = ['todo.txt', 'done.txt'].map((name) => `${name}: ${life.lines(name).join(' | ')}`);
+    const files = FILES.map((name) => `${name}: ${life.lines(name).join(' | ')}`);
     throw new Error(
       [`seed ${seed}, crash at ${crashAt}: ${faults.join(', ')}`, ...life.log, ...files].join('\n'),
     );

@@ -3,7 +3,7 @@ import { shortTitle } from '../display/display';
 import { mergeLine } from '../line/lineMerge';
 import type { TaskLine } from '../line/taskLine';
 import { type Command, type RefusalReason, tasksWithIds } from './command';
-import type { Edit, LineChange } from './edits';
+import { ARCHIVE, type Edit, type LineChange } from './edits';
 import { type HistoryEntry, isExternal, stepsOf } from './historyEntry';
 
 /** The edit that takes one change back, or why that cannot be done. */
@@ -29,7 +29,9 @@ function reverse(
     if (wasElsewhere && whereNow) return 'archivedElsewhere';
     if (wasElsewhere) return last?.change.lookalike ? 'changedElsewhere' : 'removedElsewhere';
     // Archived here since, as happens by itself after a tick.
-    return whereNow?.raw === after ? { ...restored, returnsFrom: whereNow } : 'changedSince';
+    return whereNow?.destination === ARCHIVE && whereNow.raw === after
+      ? { ...restored, returnsFrom: whereNow }
+      : 'changedSince';
   }
 
   if (wasElsewhere) return 'changedElsewhere';
