@@ -81,7 +81,10 @@ class Life {
     }
     this.lastEntry = writer.apply({ edits, outcome: { kind: 'edited', count: 1, title: '' } });
     if (!process.alive) return;
-    for (const { before, after } of this.lastEntry?.changes ?? []) {
+    for (const change of this.lastEntry?.changes ?? []) {
+      // Redoing a deletion reaches a line that has been archived since.
+      const { after, returnsFrom } = change;
+      const before = change.before ?? (after ? null : returnsFrom.raw);
       this.log.push(`user: ${before} -> ${after}`);
       if (before) this.forget(after?.includes(stampOf(before, 'o')) ? '' : before);
       if (after) this.owed.u.set(taskOf(after), stampOf(after, 'u'));
