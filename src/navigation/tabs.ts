@@ -16,8 +16,9 @@ export function usePreloadedTabs({ navigation }: BottomTabBarProps): void {
     const timer = setInterval(() => {
       if (useFinger.getState().isHolding || input.isTyping()) return;
       const name = waiting.shift();
-      if (name) navigation.preload(name);
-      else clearInterval(timer);
+      if (!name) return clearInterval(timer);
+      // Preloading sets the tab's params, and those of Tasks name its saved view.
+      navigation.preload(name, navigation.getState().routes.find((route) => route.name === name)?.params);
     }, PRELOAD_EVERY_MS);
     return () => clearInterval(timer);
   }, [navigation]);

@@ -55,6 +55,8 @@ test('views are saved, have an address, pass on their names, and can be reordere
     await expect(app.role('heading', name)).toBeVisible();
   }
   await app.page.reload();
+  // The other tabs are drawn out of view meanwhile.
+  await app.page.getByText('Archive completed now').waitFor({ state: 'attached' });
   await app.add('Ring bank');
   await expectTitles(app).toEqual(['Ring Kim', 'Ring vet', 'Ring bank']);
   await expectFile(app.folder).toContain('Ring bank @phone\n');
