@@ -160,6 +160,7 @@ test('a screen that throws offers a way out, and the error log holds no task tex
   }
   await app.page.evaluate(() => {
     const { matchAll } = String.prototype;
+    // eslint-disable-next-line no-extend-native -- No real input makes a screen throw.
     String.prototype.matchAll = function (pattern) {
       if (this.includes('poison')) throw new Error(`Cannot read ${this}`);
       return matchAll.call(this, pattern);

@@ -68,7 +68,7 @@ test('a reminder’s buttons act once, say when its task has changed, and go wit
   await worker.evaluate(async () => void (self.shown = await self.registration.getNotifications()));
   const tap = (...choice) =>
     worker.evaluate(([title, action]) => {
-      const event = new NotificationEvent('notificationclick', {
+      const event = new self.NotificationEvent('notificationclick', {
         notification: self.shown.find((each) => each.title === title),
         action,
       });

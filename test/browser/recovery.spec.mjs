@@ -41,8 +41,7 @@ test('a file of zero bytes is restored from the blocking screen, and kept', asyn
   app.folder.put(Buffer.alloc(40));
   await app.pressAll('Earlier versions', /First of the day/, 'Restore this version');
   await expectFile(app.folder).toBe('Rake\n');
-  await app.visit('/versions');
-  await app.press(/Damaged file/);
+  await app.pressAll('Settings', /^Earlier versions/, /Damaged file/);
   expect(await exported(app, 'Export this file')).toEqual(['damaged-todo.txt', '\0'.repeat(40)]);
 });
 

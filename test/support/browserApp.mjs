@@ -48,6 +48,17 @@ function pickWhatWasDropped() {
   window.showOpenFilePicker = async () => [await window.dropped];
 }
 
+const MOST_SCREENS = 30;
+
+const isDrawnSoon = (control) =>
+  control
+    .first()
+    .waitFor({ timeout: 400 })
+    .then(
+      () => true,
+      () => false,
+    );
+
 export class BrowserApp {
   /** `files` fill the folder Notes, which is opened unless `open` is false. `now: null` keeps the real clock. */
   static async launch(files = {}, { open = true, build = 'dist', ...options } = {}) {
@@ -85,6 +96,10 @@ export class BrowserApp {
     });
     this.context.setDefaultTimeout(15_000);
     this.context.on('weberror', (failure) => this.errors.push(failure.error().message));
+    // The test clock catches what a timer throws, and logs it.
+    this.context.on('console', (message) => {
+      if (/^(Type|Range|Reference)Error/.test(message.text())) this.errors.push(message.text());
+    });
     if (now) await this.context.clock.install({ time: now });
     await this.context.addInitScript(pickWhatWasDropped);
     if (beforeLoad) await this.context.addInitScript(beforeLoad);
@@ -174,6 +189,17 @@ export class BrowserApp {
 
   add(text) {
     return this.enter('Add a task', text);
+  }
+
+  /** Scrolls the list in view until it has drawn `control`. */
+  async scrollTo(control) {
+    for (let screens = 0; screens < MOST_SCREENS && !(await isDrawnSoon(control)); screens++) {
+      await this.page.getByRole('main').evaluate((main, count) => {
+        for (const box of main.querySelectorAll('div'))
+          if (getComputedStyle(box).overflowY === 'auto') box.scrollTop = count * box.clientHeight;
+      }, screens);
+    }
+    return control;
   }
 
   /** A point in the row's top padding, clear of links. */

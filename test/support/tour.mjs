@@ -17,6 +17,8 @@ export async function tour(app, see) {
     await app.text(text).first().waitFor();
     await see(name);
   };
+  // With large text on a small screen, few rows are drawn.
+  const row = (title) => app.scrollTo(app.box(title)).then(() => title);
 
   await seeOnce('welcome', 'Create new todo.txt');
   await app.pick(folder, 'Open existing folder');
@@ -36,21 +38,20 @@ export async function tour(app, see) {
   await app.press('Dismiss');
   await see('today');
   await app.tab('Upcoming');
-  await seeOnce('upcoming', 'Water the plants');
-  await app.press('Show month');
-  await app.press('Mon 21 Jan');
+  await seeOnce('upcoming', 'Tue 15 Jan');
+  await app.pressAll(/^Show (month|week)/, 'Sat 19 Jan');
   await see('month');
   await app.tab('Tasks');
   await see('tasks');
-  await app.swipe('Book the dentist', 'left');
+  await app.swipe(await row('Book the dentist'), 'left');
   await see('swipe-left');
   await seeSheet('priority', 'Priority');
-  await app.swipe('Pay rent', 'right');
+  await app.swipe(await row('Pay rent'), 'right');
   await see('swipe-right');
   await seeSheet('date', 'Date', app.button('Next month'));
 
   await app.press('Select tasks');
-  for (const title of ['Pay rent', 'Buy stamps', 'Renew passport']) await app.box(title).click();
+  for (const title of ['Pay rent', 'Buy stamps', 'Renew passport']) await app.box(await row(title)).click();
   await see('selecting');
   await seeSheet('names', 'Names for selected');
   await app.press('Stop selecting');
@@ -65,7 +66,7 @@ export async function tour(app, see) {
   await capture.fill('');
   await escape();
 
-  await app.tapRow('Call plumber about the boiler');
+  await app.tapRow(await row('Call plumber about the boiler'));
   await see('inline');
   await app.press('Task details');
   await seeOnce('detail', 'In todo.txt');
@@ -73,7 +74,7 @@ export async function tour(app, see) {
   await seeSheet('repeat', /^Repeat/);
   await app.press('Back');
 
-  await app.role('link', 'launch notes').click();
+  await (await app.scrollTo(app.role('link', 'launch notes'))).click();
   await seeOnce('link', 'Open this link?');
   await escape();
   await app.press('View options');
@@ -103,7 +104,7 @@ export async function tour(app, see) {
   await escape();
 
   await app.refuseWrites(true);
-  await app.tapRow('Book the dentist');
+  await app.tapRow(await row('Book the dentist'));
   await app.enter('Edit task line', '(B) Book the dentist @phone due:2030-01-16');
   await seeOnce('not-saved', 'Not saved:');
   folder.put(`${SAMPLE['todo.txt'].replace('(A) Book', '(C) Book')}Order a smoke alarm +House\n`);
@@ -127,7 +128,7 @@ export async function tour(app, see) {
   await seeOnce('help', 'Writing a task');
   await app.press('Back');
   await app.press('Recent changes');
-  await app.press(/^Changed elsewhere.*conflict/);
+  await (await app.scrollTo(app.button(/^Changed elsewhere.*conflict/))).click();
   await seeOnce('changes', 'Bring back');
   await app.press(/^Earlier versions/);
   await seeOnce('versions', 'Before a merge');

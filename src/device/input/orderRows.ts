@@ -14,7 +14,10 @@ function rowsToLeave(rows: HTMLElement[]): HTMLElement[] {
 }
 
 export function orderRows(list: HTMLElement): void {
-  const holder = list.querySelector('[style*="position: absolute"][style*="top:"]')?.parentElement;
+  // An agenda has an empty scroll anchor ahead of its rows.
+  const holder = list.querySelector(
+    '[style*="position: absolute"][style*="top:"]:not(:empty)',
+  )?.parentElement;
   const rows = [...(holder?.children ?? [])] as HTMLElement[];
   const staying = rowsToLeave(rows);
   let below: HTMLElement | null = null;
