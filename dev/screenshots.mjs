@@ -1,14 +1,13 @@
 // Pictures every state of the built app: node dev/screenshots.mjs FOLDER [WIDTH] [light|dark] [TEXT_PERCENT]
-import { BrowserApp, DESKTOP } from '../test/support/browserApp.mjs';
+import { BrowserApp, DESKTOP, SMALL_PHONE, textSize } from '../test/support/browserApp.mjs';
 import { tour } from '../test/support/tour.mjs';
 
-const [folder, width = '390', colorScheme = 'light', textSize = '100'] = process.argv.slice(2);
-const SIZES = { 320: { viewport: { width: 320, height: 640 } }, 390: {}, 1280: DESKTOP };
+const [folder, width = '390', colorScheme = 'light', textPercent = '100'] = process.argv.slice(2);
+const SIZES = { 320: SMALL_PHONE, 390: {}, 1280: DESKTOP };
 
-const beforeLoad = `addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '${textSize}%'))`;
 const app = await BrowserApp.launch(
   {},
-  { open: false, ...SIZES[width], colorScheme, beforeLoad, deviceScaleFactor: 2 },
+  { open: false, ...SIZES[width], ...textSize(textPercent), colorScheme, deviceScaleFactor: 2 },
 );
 let count = 0;
 try {

@@ -73,6 +73,7 @@
           min-height: 0;
         }
         .words {
+          font-weight: normal;
           white-space: pre-wrap;
           overflow-wrap: break-word;
         }
@@ -90,13 +91,6 @@
         .clamped {
           display: -webkit-box;
           -webkit-box-orient: vertical;
-          -webkit-line-clamp: 4;
-        }
-        .lines-2 {
-          -webkit-line-clamp: 2;
-        }
-        .lines-3 {
-          -webkit-line-clamp: 3;
         }
         .tap {
           align-items: stretch;

@@ -7,9 +7,10 @@ import { type ShortcutHandlers, useShortcuts } from '../data/shortcuts';
 import { TasksScreen } from '../screens/TasksScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import type { PageProps } from '../screens/routes';
-import { LAYOUT, useIsWide } from '../theme/layout';
+import { LAYOUT, useIsWide, useWindowWidth } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
-import { Rail } from './Rail';
+import { TabRoomContext, roomAcross } from '../ui/tabRoom';
+import { RAIL_WIDTH, Rail } from './Rail';
 import { sceneLayout } from './Scene';
 import { TabBar } from './TabBar';
 import { lazyScreen } from './lazyScreen';
@@ -21,6 +22,8 @@ const TaskDetail = lazyScreen((screens) => screens.TaskDetail);
 
 const rail = (props: BottomTabBarProps) => <Rail {...props} />;
 const bar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+const PANE = { share: 0.36, widest: 390 };
 
 const TABS_IN_ORDER = ['Tasks', 'Today', 'Upcoming', 'Archive'] as const;
 
@@ -36,6 +39,9 @@ export function Home({ route, navigation }: PageProps<'Home'>) {
   const { edge } = usePalette();
   const wide = useIsWide();
   const taskKey = route.params?.task;
+  const width = useWindowWidth();
+  const paneWidth = taskKey ? Math.min(width * PANE.share, PANE.widest) : 0;
+  const room = wide ? roomAcross(width - RAIL_WIDTH - paneWidth) : 'narrow';
   const setTaskKey = useCallback(
     (task?: string) => navigation.setParams({ task, screen: undefined, params: undefined }),
     [navigation],
@@ -57,20 +63,22 @@ export function Home({ route, navigation }: PageProps<'Home'>) {
   return (
     <View style={styles.panes}>
       <View style={LAYOUT.fill}>
-        <Tabs.Navigator
-          backBehavior="fullHistory"
-          tabBar={wide ? rail : bar}
-          screenLayout={sceneLayout}
-          screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-        >
-          <Tabs.Screen name="Tasks" component={TasksScreen} />
-          <Tabs.Screen name="Today" component={TodayScreen} />
-          <Tabs.Screen name="Upcoming" component={UpcomingScreen} />
-          <Tabs.Screen name="Archive" component={ArchiveScreen} />
-        </Tabs.Navigator>
+        <TabRoomContext value={room}>
+          <Tabs.Navigator
+            backBehavior="fullHistory"
+            tabBar={wide ? rail : bar}
+            screenLayout={sceneLayout}
+            screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+          >
+            <Tabs.Screen name="Tasks" component={TasksScreen} />
+            <Tabs.Screen name="Today" component={TodayScreen} />
+            <Tabs.Screen name="Upcoming" component={UpcomingScreen} />
+            <Tabs.Screen name="Archive" component={ArchiveScreen} />
+          </Tabs.Navigator>
+        </TabRoomContext>
       </View>
       {wide && !!taskKey && (
-        <View style={[styles.pane, { borderColor: edge }]}>
+        <View style={[styles.pane, { width: paneWidth, borderColor: edge }]}>
           <TaskDetail kind="pane" taskKey={taskKey} onKey={setTaskKey} onClose={() => setTaskKey()} />
         </View>
       )}
@@ -80,5 +88,5 @@ export function Home({ route, navigation }: PageProps<'Home'>) {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  pane: { width: '36%', maxWidth: 390, borderLeftWidth: 1 },
+  pane: { borderLeftWidth: 1 },
 });

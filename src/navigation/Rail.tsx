@@ -40,7 +40,7 @@ import { Tap, type TapProps } from '../ui/Tap';
 import { useHasPainted } from '../ui/afterPaint';
 import { tabsOf, usePreloadedTabs } from './tabs';
 
-const WIDTH = 250;
+export const RAIL_WIDTH = 250;
 const MOST_NAMES = 100;
 
 interface ItemProps extends TapProps {
@@ -183,7 +183,7 @@ export function Rail(props: BottomTabBarProps) {
     Archive: undefined,
   };
   const safe = {
-    width: WIDTH + insets.left,
+    width: RAIL_WIDTH + insets.left,
     paddingLeft: insets.left,
     paddingTop: insets.top,
     paddingBottom: insets.bottom,

@@ -33,22 +33,28 @@ import { Screen } from '../ui/Screen';
 import { SectionTitle } from '../ui/SectionTitle';
 import { useAfterPaint } from '../ui/afterPaint';
 import { useInView, useWhileInView } from '../ui/inView';
+import { shieldTaps } from '../ui/underTheFinger';
 import { StatusBanner } from './list/Banners';
 import { nothingMatches } from './list/NoMatches';
 import { QueryTerms } from './list/QueryTerms';
 import { TabHeader } from './list/TabHeader';
 
 const ArchivedRow = memo(function ArchivedRow({ raw }: { raw: string }) {
-  const onAddAgain = () =>
+  const onAddAgain = () => {
     dispatcher.dispatch(currentList(), addAgain(raw, useSettings.getState().addCreationDate));
+    // The row stays as it is, so a double tap would add it twice.
+    shieldTaps();
+  };
   return (
     <View style={ROW.row}>
       {/* A bare tick, since a ring would invite a tap. */}
       <View style={ROW.ring}>
         <Icon glyph={CheckIcon} tone="done" />
       </View>
-      <TaskBody task={parseLine(raw, 0)} />
-      <TextButton small label="Add again" onPress={onAddAgain} style={styles.again} />
+      <TaskBody
+        task={parseLine(raw, 0)}
+        action={<TextButton small label="Add again" onPress={onAddAgain} style={styles.again} />}
+      />
     </View>
   );
 });
@@ -127,6 +133,6 @@ export function ArchiveScreen() {
 }
 
 const styles = StyleSheet.create({
-  again: { alignSelf: 'flex-start', marginLeft: -10, marginRight: 6 },
+  again: { marginVertical: -12, marginHorizontal: -8, paddingVertical: 12 },
   action: { marginHorizontal: GUTTER, marginTop: 4 },
 });

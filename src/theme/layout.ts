@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Dimensions, StyleSheet } from 'react-native';
+import { textWidth } from './type';
 
 /** The least that anything tappable measures. */
 export const TOUCH = 44;
@@ -25,6 +26,8 @@ export function isWide(): boolean {
 
 export const useIsWide = () => useSyncExternalStore(onResize, isWide);
 
+export const useWindowWidth = () => useSyncExternalStore(onResize, () => Dimensions.get('window').width);
+
 export const LAYOUT = StyleSheet.create({
   // Unlike a View, a browser's Box is not positioned by itself.
   anchor: { position: 'relative' },
@@ -32,6 +35,9 @@ export const LAYOUT = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  // In a line that wraps, whatever would squeeze these words drops below them.
+  wraps: { flexWrap: 'wrap' },
+  mainWords: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120), minWidth: 0 },
   chips: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: 4 },
   // A pill's touch target reaches 3 past what is drawn.
   pills: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginHorizontal: -3 },

@@ -1,7 +1,7 @@
 import { Platform, type TextProps } from 'react-native';
 import { inkOf } from '../theme/colorStyles';
 import type { Tone } from '../theme/palette';
-import { TYPE, type TextKind } from '../theme/type';
+import { TYPE, type TextKind, growthLimitOf } from '../theme/type';
 import { usePalette } from '../theme/usePalette';
 import { Words } from './plain';
 
@@ -14,5 +14,12 @@ interface Props extends TextProps {
 export const OWN_DIRECTION = Platform.select({ web: { dir: 'auto' } });
 
 export function Label({ kind = 'body', tone = 'text', style, ...props }: Props) {
-  return <Words {...props} {...OWN_DIRECTION} style={[TYPE[kind], inkOf(usePalette()[tone]), style]} />;
+  return (
+    <Words
+      maxFontSizeMultiplier={growthLimitOf(kind)}
+      {...props}
+      {...OWN_DIRECTION}
+      style={[TYPE[kind], inkOf(usePalette()[tone]), style]}
+    />
+  );
 }

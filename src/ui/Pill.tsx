@@ -33,7 +33,7 @@ export function Pill({ label, chosen, mono, icon, tones, dashed, style, ...props
         <Label
           kind={mono ? 'due' : 'choice'}
           tone={tone}
-          numberOfLines={dashed ? 2 : 1}
+          numberOfLines={dashed ? undefined : 1}
           style={LAYOUT.shrink}
         >
           {label}

@@ -80,7 +80,7 @@ export function TitleBar({ title, note, onBack, menu, children }: TitleBarProps)
     <View style={[styles.bar, onBack && styles.barWithBack]}>
       {onBack && <IconButton label="Back" icon={ChevronLeftIcon} size={24} onPress={onBack} />}
       {!!title && (
-        <View style={[styles.titles, /^\d/.test(note ?? '') && styles.withCount]}>
+        <View style={styles.titles}>
           <View style={styles.title}>
             <Label kind="title" role="heading" numberOfLines={menu && 1} style={LAYOUT.shrink}>
               {title}
@@ -88,7 +88,7 @@ export function TitleBar({ title, note, onBack, menu, children }: TitleBarProps)
             {menu && <Icon glyph={ChevronDownIcon} size={16} />}
             {menu && <Tap aria-label={menu.label} onPress={menu.onPress} style={styles.menu} />}
           </View>
-          <Label kind="data" tone="quiet" style={styles.note}>
+          <Label kind="titleNote" tone="quiet" style={LAYOUT.shrink}>
             {note}
           </Label>
         </View>
@@ -115,9 +115,7 @@ const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1 },
   // It lies over the title, which has to stay a heading.
   menu: { position: 'absolute', top: -8, bottom: -8, left: -8, right: -4, borderRadius: CONTROL_RADIUS },
-  // A count stays beside its title, which is shortened if need be. A date may drop below it.
-  withCount: { flexWrap: 'nowrap' },
-  note: { flexShrink: 0, maxWidth: '100%' },
   barWithBack: { paddingLeft: 4 },
+  // A note that drops below its title still fits the bar, so nothing moves when a count gets longer.
   titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
 });

@@ -16,6 +16,10 @@ import { serve } from '../../scripts/serve.mjs';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
 export const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false };
+export const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
+export const textSize = (percent) => ({
+  beforeLoad: `addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '${percent}%'))`,
+});
 export const MONDAY_NOON = '2030-01-14T12:00:00Z';
 
 export class DiskFolder {

@@ -17,8 +17,8 @@ interface Props {
 export function RepairNote({ typed, original, saved, onChange }: Props) {
   if (!needsRepair(typed.text, original)) return null;
   return (
-    <View style={[LAYOUT.row, styles.note]}>
-      <Label kind="chip" tone="second" numberOfLines={2} style={LAYOUT.fill}>
+    <View style={[LAYOUT.row, LAYOUT.wraps, styles.note]}>
+      <Label kind="chip" tone="second" numberOfLines={2} style={LAYOUT.mainWords}>
         {typed.asTyped ? 'Saves as typed' : `Saves as ${clip(saved, 200)}`}
       </Label>
       <TextButton
@@ -31,5 +31,5 @@ export function RepairNote({ typed, original, saved, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  note: { paddingLeft: 14, paddingRight: 6 },
+  note: { justifyContent: 'flex-end', paddingLeft: 14, paddingRight: 6 },
 });

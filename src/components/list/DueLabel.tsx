@@ -25,7 +25,7 @@ export function DueLabel({ task, underItsDay }: { task: TaskLine; underItsDay?: 
   const tone = dueTone(task, today);
   const day = due && !completed && relativeLabel(due, today, region);
   const clock = day && reminder && clockLabel(reminder, region);
-  if (!day && !rec) return null;
+  if (!rec && !(underItsDay ? clock : day)) return null;
 
   const withClock =
     day && clock && daysBetween(today, due) < CLOCK_SHOWN_DAYS && due >= today ? `${day} ${clock}` : day;

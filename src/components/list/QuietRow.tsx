@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { showTaskDetail } from '../../data/navigation';
 import { Icon } from '../../icons/Icon';
@@ -9,6 +9,7 @@ import { clockLabel, relativeLabel } from '../../todotxt/display/labels';
 import type { AgendaLine } from '../../todotxt/views/agenda';
 import { Label } from '../../ui/Label';
 import { Tap } from '../../ui/Tap';
+import { Box } from '../../ui/plain';
 import { ROW } from './TaskBody';
 
 /** A task on the day that it starts, or a later occurrence of a repeat. It opens the real task. */
@@ -26,19 +27,23 @@ export function QuietRow({ line }: { line: AgendaLine }) {
       onPress={() => showTaskDetail(id)}
       style={ROW.row}
     >
-      <View style={ROW.ring}>
+      <Box style={ROW.ring}>
         <Icon glyph={isStart ? HourglassIcon : RepeatIcon} tone="ring" />
-      </View>
-      <Label tone="quiet" numberOfLines={2} style={[LAYOUT.fill, styles.words]}>
-        {title}
-      </Label>
-      <Label kind="due" tone="quiet" style={styles.words}>
-        {note}
-      </Label>
+      </Box>
+      <Box style={[ROW.row, LAYOUT.wraps, styles.words]}>
+        <Label tone="quiet" numberOfLines={2} style={LAYOUT.mainWords}>
+          {title}
+        </Label>
+        {!!note && (
+          <Label kind="due" tone="quiet">
+            {note}
+          </Label>
+        )}
+      </Box>
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { paddingTop: 12, paddingBottom: 11, paddingRight: 14 },
+  words: { flex: 1, columnGap: 10, paddingTop: 12, paddingBottom: 11, paddingRight: 14 },
 });

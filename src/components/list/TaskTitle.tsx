@@ -20,7 +20,16 @@ function linkProps(href: string) {
   return { role: 'link', onPress, ...(Platform.OS === 'web' && { onKeyDown }) } as const;
 }
 
-function StyledSpan({ span: { text, bold, italic, code, href, type } }: { span: Span }) {
+interface Props {
+  task: TaskLine;
+  struck?: boolean;
+  lines: number;
+  onName?(name: string): void;
+}
+
+function StyledSpan({ span, onName }: { span: Span } & Pick<Props, 'onName'>) {
+  const { text, bold, italic, code, href, type } = span;
+  const onPress = onName && type && type !== 'tag' ? () => onName(text) : undefined;
   const palette = usePalette();
   const style = [
     bold && styles.bold,
@@ -31,7 +40,7 @@ function StyledSpan({ span: { text, bold, italic, code, href, type } }: { span: 
     !!href && [styles.link, { color: palette.accent }],
   ];
   return (
-    <Words style={style} {...(href ? linkProps(href) : null)}>
+    <Words style={style} onPress={onPress} {...(href ? linkProps(href) : null)}>
       {text}
     </Words>
   );
@@ -39,7 +48,7 @@ function StyledSpan({ span: { text, bold, italic, code, href, type } }: { span: 
 
 const isPlain = (span: Span) => Object.keys(span).length === 1;
 
-export function TaskTitle({ task, struck, lines }: { task: TaskLine; struck?: boolean; lines: number }) {
+export function TaskTitle({ task, struck, lines, onName }: Props) {
   return (
     <Label
       kind="task"
@@ -50,7 +59,7 @@ export function TaskTitle({ task, struck, lines }: { task: TaskLine; struck?: bo
       {task.priority && <PriorityBadge priority={task.priority} style={styles.badge} />}
       <Words style={struck && styles.struck} {...OWN_DIRECTION}>
         {displayOf(task).spans.map((span, index) =>
-          isPlain(span) ? span.text : <StyledSpan key={index} span={span} />,
+          isPlain(span) ? span.text : <StyledSpan key={index} span={span} onName={onName} />,
         )}
       </Words>
     </Label>

@@ -23,6 +23,7 @@ import { HiddenByFilters, NoMatches } from './NoMatches';
 import { QueryTerms } from './QueryTerms';
 import { SelectionBar, SelectionHeader } from './SelectionBar';
 import { TabHeader } from './TabHeader';
+import { WithCalendar } from './WithCalendar';
 import { taskShortcuts } from './taskShortcuts';
 import type { TabContent } from './useTabContent';
 
@@ -83,6 +84,26 @@ export function ListScreen({
   );
   if (isSelecting) footer = <SelectionBar />;
 
+  const list = (
+    <>
+      {!makesWay && <FilterStrip tab={tab} view={view} most={wide || calendar ? 0 : MOST_FILTER_PILLS} />}
+      <TaskSections
+        tab={tab}
+        view={view}
+        sections={sections}
+        arrangement={JSON.stringify([listId, view?.id, arrangement, query, filters])}
+        searching={!!query}
+        implied={names.map(nameKey)}
+        newest={newestId === null ? undefined : tasks.findLast(({ id }) => id === newestId)}
+        actionFor={actionFor}
+        agenda={agenda}
+        header={isSearching && count ? <SectionTitle title={count} action={saveView} /> : undefined}
+        footer={query && filters.length ? <HiddenByFilters content={content} /> : undefined}
+        empty={isNarrowed ? <NoMatches content={content} /> : empty}
+      />
+    </>
+  );
+
   return (
     <Screen kind="tab" footer={!makesWay && footer} onCramped={setIsCramped}>
       {isSelecting ? (
@@ -98,22 +119,7 @@ export function ListScreen({
       {loaded ? (
         <>
           {!makesWay && <Banners coversOtherLists={tab !== 'tasks'} />}
-          {!isCramped && !query && calendar}
-          {!makesWay && <FilterStrip tab={tab} view={view} most={wide || calendar ? 0 : MOST_FILTER_PILLS} />}
-          <TaskSections
-            tab={tab}
-            view={view}
-            sections={sections}
-            arrangement={JSON.stringify([listId, view?.id, arrangement, query, filters])}
-            searching={!!query}
-            implied={names.map(nameKey)}
-            newest={newestId === null ? undefined : tasks.findLast(({ id }) => id === newestId)}
-            actionFor={actionFor}
-            agenda={agenda}
-            header={isSearching && count ? <SectionTitle title={count} action={saveView} /> : undefined}
-            footer={query && filters.length ? <HiddenByFilters content={content} /> : undefined}
-            empty={isNarrowed ? <NoMatches content={content} /> : empty}
-          />
+          {calendar ? <WithCalendar calendar={!isCramped && !query && calendar}>{list}</WithCalendar> : list}
         </>
       ) : (
         <Reading />

@@ -21,9 +21,8 @@ import {
   TrashIcon,
   XIcon,
 } from '../../icons/glyphs';
-import { LAYOUT, useIsWide } from '../../theme/layout';
+import { LAYOUT, TOUCH, useIsWide } from '../../theme/layout';
 import type { Tone } from '../../theme/palette';
-import { textWidth } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import type { Section } from '../../todotxt/views/sections';
@@ -137,6 +136,6 @@ export function SelectionBar() {
 
 const styles = StyleSheet.create({
   close: { marginLeft: -12 },
-  bar: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1 },
-  action: { flexGrow: 1, flexBasis: textWidth(52), alignItems: 'center', gap: 2, paddingVertical: 8 },
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  action: { flexGrow: 1, minWidth: TOUCH, alignItems: 'center', gap: 2, paddingVertical: 8 },
 });

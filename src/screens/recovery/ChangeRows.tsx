@@ -102,16 +102,16 @@ export function EntryRow({ entry, context, isOpen, onToggle }: EntryProps) {
     isOurs && !canUndo && 'changed since',
   ];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.withButton]}>
       <Tap
         aria-expanded={version ? undefined : isOpen}
         onPress={version ? () => pages.navigate('Version', { name: version }) : onToggle}
-        style={[styles.row, LAYOUT.fill]}
+        style={[styles.row, LAYOUT.mainWords]}
       >
         <View style={ROW.ring}>
           <Icon glyph={source === 'reminder' ? BellIcon : icon} tone={tone} />
         </View>
-        <View style={styles.words}>
+        <View style={[LAYOUT.fill, styles.words]}>
           <Label kind="task">{outcomeLabel(outcome, wording)}</Label>
           <Label kind="chip" tone="quiet">
             {notes.filter(Boolean).join(' · ')}
@@ -139,8 +139,8 @@ export function LineRow({
 }: Pick<EntryProps, 'entry' | 'context'> & { line: HistoryLine }) {
   const way = wayBack(entry, line, context);
   return (
-    <View style={[styles.row, styles.line]}>
-      <View style={styles.words}>
+    <View style={[styles.row, styles.withButton, styles.line]}>
+      <View style={[LAYOUT.mainWords, styles.words]}>
         <LineDiff {...line} />
       </View>
       {way && <TextButton small label={way.label} onPress={run(way.command)} style={styles.button} />}
@@ -150,8 +150,9 @@ export function LineRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
+  withButton: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   line: { paddingLeft: ROW_INSET },
-  words: { flex: 1, width: 0, paddingVertical: 12, paddingRight: 8 },
+  words: { paddingVertical: 12, paddingRight: 8 },
   arrow: { padding: 14, paddingLeft: 0 },
   button: { marginRight: 6 },
 });

@@ -21,6 +21,7 @@ import { IconButton } from '../../ui/Button';
 import { CardSlice } from '../../ui/Card';
 import { Label } from '../../ui/Label';
 import { Tap } from '../../ui/Tap';
+import { useTabRoom } from '../../ui/tabRoom';
 import { shieldTaps } from '../../ui/underTheFinger';
 
 const SWIPE = 24;
@@ -48,7 +49,7 @@ function DayCell({
   const face = (
     <View style={[styles.face, isChosen && { backgroundColor: palette.accent }]}>
       <Label
-        kind={isPast ? 'body' : 'button'}
+        kind={isPast ? 'pastDay' : 'day'}
         tone={isChosen ? 'onFill' : isPast ? 'quiet' : day === today ? 'accent' : 'text'}
       >
         {dateOf(day)}
@@ -83,7 +84,9 @@ function DayCell({
 export function WeekStrip({ agenda, chosen, onChoose }: Props) {
   const { edge } = usePalette();
   const { today, region } = useCalendar();
-  const [showsMonth, setShowsMonth] = useState(false);
+  const hasOwnColumn = useTabRoom() === 'twoColumns';
+  const [wantsMonth, setWantsMonth] = useState<boolean>();
+  const showsMonth = wantsMonth ?? hasOwnColumn;
   const span = showsMonth ? 'month' : 'week';
   const firstOf = (day: Day) => (showsMonth ? withDate(day, 1) : startOfWeek(day, region.firstWeekday));
 
@@ -97,7 +100,7 @@ export function WeekStrip({ agenda, chosen, onChoose }: Props) {
     onChoose(day < today ? today : day);
   };
   const show = (month: boolean) => {
-    setShowsMonth(month);
+    setWantsMonth(month);
     shieldTaps();
   };
   const { panHandlers } = PanResponder.create({
@@ -108,30 +111,29 @@ export function WeekStrip({ agenda, chosen, onChoose }: Props) {
     },
   });
 
+  const cells = days.map((day, index) =>
+    showsMonth && monthOf(day) !== monthOf(chosen) ? (
+      <View key={index} style={styles.cell} />
+    ) : (
+      <DayCell key={index} day={day} load={loads[index] ?? 0} isChosen={day === chosen} onChoose={onChoose} />
+    ),
+  );
   const arrow = { tone: 'quiet', size: 16, style: styles.control } as const;
   return (
     <CardSlice first last {...panHandlers} style={styles.card}>
-      <View aria-hidden style={styles.grid}>
+      <View aria-hidden style={LAYOUT.row}>
         {days.slice(0, 7).map((day) => (
-          <Label key={weekdayOf(day)} kind="chip" tone="quiet" style={[styles.cell, LAYOUT.centredText]}>
+          <Label key={weekdayOf(day)} kind="weekday" tone="quiet" style={[styles.cell, LAYOUT.centredText]}>
             {weekdayInitial(day, region)}
           </Label>
         ))}
       </View>
-      <View style={styles.grid}>
-        {days.map((day, index) =>
-          showsMonth && monthOf(day) !== monthOf(chosen) ? (
-            <View key={index} style={styles.cell} />
-          ) : (
-            <DayCell
-              key={index}
-              day={day}
-              load={loads[index] ?? 0}
-              isChosen={day === chosen}
-              onChoose={onChoose}
-            />
-          ),
-        )}
+      <View style={showsMonth ? styles.month : styles.oneWeek}>
+        {Array.from({ length: length / 7 }, (_, week) => (
+          <View key={week} style={styles.week}>
+            {cells.slice(week * 7, week * 7 + 7)}
+          </View>
+        ))}
       </View>
       <View style={LAYOUT.row}>
         <IconButton
@@ -157,18 +159,22 @@ export function WeekStrip({ agenda, chosen, onChoose }: Props) {
 const styles = StyleSheet.create({
   // A browser would otherwise take a swipe for its own scrolling, or select the numbers.
   card: {
+    flexShrink: 1,
     paddingTop: 10,
     paddingHorizontal: 6,
     ...Platform.select<object>({ web: { touchAction: 'none', userSelect: 'none' } }),
   },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '14.28%', alignItems: 'center', borderRadius: CONTROL_RADIUS },
+  oneWeek: { height: TOUCH },
+  // Every month has one height, so that the arrows stay under the finger. On a low screen its weeks close up.
+  month: { height: 6 * TOUCH, flexShrink: 1 },
+  week: { flex: 1, flexDirection: 'row' },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: CONTROL_RADIUS },
   face: {
     minWidth: 36,
-    minHeight: TOUCH,
+    height: TOUCH,
+    flexShrink: 1,
     alignItems: 'center',
-    paddingTop: 8,
-    paddingBottom: 6,
+    justifyContent: 'center',
     gap: 3,
     borderRadius: CONTROL_RADIUS,
   },
