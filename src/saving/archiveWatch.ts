@@ -19,6 +19,7 @@ import { type TaskLine, completionDateOf, parseLine, parseLines, rawsOf } from '
 import { type LineMove, type Tail, readTail, shortened } from './files/archiveFile';
 import { encode, linesOf } from './files/fileText';
 import type { TaskFile } from './files/taskFile';
+import type { Alignment } from './merge/align';
 import { latestIdFinder } from './merge/lastingIds';
 import type { LostChange } from './merge/lostChanges';
 import { matchSurely } from './merge/matching';
@@ -30,6 +31,22 @@ const MOST_REMEMBERED = 2000;
 
 export const withReturned = (archive: ArchiveMemory, raws: readonly string[]): ArchiveMemory =>
   raws.length ? { ...archive, returned: archive.returned.concat(raws).slice(-MOST_REMEMBERED) } : archive;
+
+/** The memory of done.txt, once these tasks have left the list and these lines have come into it. */
+export function archiveAfter(earlier: ArchiveMemory, { gone, added }: Alignment): ArchiveMemory {
+  const archive = withReturned(earlier, rawsOf(added.filter(({ completed }) => completed)));
+  if (!gone.size || !(archive.returned.length || archive.unexplained.length)) return archive;
+  const departures = [...gone.values()];
+  const isExplained = multisetMatcher(departures.flatMap(({ archivedAs }) => archivedAs?.raw ?? []));
+  return {
+    ...archive,
+    returned: subtract(
+      archive.returned,
+      departures.flatMap(({ was }) => (was.completed ? was.raw : [])),
+    ),
+    unexplained: archive.unexplained.filter(({ raw }) => !isExplained(raw)),
+  };
+}
 
 /** These done lines, less those whose tick is among `others`. */
 export function withoutTasksIn(lines: readonly TaskLine[], others: readonly TaskLine[]): TaskLine[] {

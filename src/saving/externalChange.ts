@@ -1,5 +1,5 @@
 /** What becomes of a writer's state when todo.txt turns out to hold something new. */
-import { indexById, multisetMatcher, subtract } from '../lib/collections';
+import { indexById, multisetMatcher } from '../lib/collections';
 import { logged } from '../lib/errorLog';
 import { runAtOnce, runWithPauses } from '../lib/slices';
 import { hashOf } from '../lib/text';
@@ -7,19 +7,18 @@ import { outcomeFor } from '../todotxt/commands/command';
 import { ARCHIVE, type Edit, type LineChange, applyEdits, refOf } from '../todotxt/commands/edits';
 import { formerLines, stepsOf } from '../todotxt/commands/historyEntry';
 import { keepsAllWords } from '../todotxt/line/likeness';
-import { type TaskLine, parseLines, rawsOf } from '../todotxt/line/taskLine';
-import { wordStart } from '../todotxt/line/tokens';
-import { watchArchive, withReturned } from './archiveWatch';
+import { type TaskLine, parseLines } from '../todotxt/line/taskLine';
+import { archiveAfter, watchArchive } from './archiveWatch';
+import { noticesAfterExternal, offersAfter } from './externalNotices';
 import { formatOf, linesOf } from './files/fileText';
 import { type VersionReason, keepVersion } from './journal/versions';
 import { type Alignment, align, alignInSlices } from './merge/align';
 import { eachDifference, lineChangesBetween } from './merge/changes';
 import { cardsForLookalikes } from './merge/lookalikes';
-import { type LostChange, findLostChanges } from './merge/lostChanges';
 import { matchSurely } from './merge/matching';
 import { hintsFor, mergeAligned, ourWork } from './merge/merge';
 import type { WriterContext } from './writerContext';
-import { type WriterState, joinNotices, noticesAfter, stillLeaving } from './writerState';
+import { type WriterState, stillLeaving } from './writerState';
 
 /**
  * After an unconfirmed write, the file may stem from the text before it or after it. Each line of the write
@@ -69,18 +68,6 @@ function calledBack(state: WriterState, { edited }: Alignment): WriterState['pen
     .map(({ was }) => was.raw);
   return raws.filter(multisetMatcher(stillLeaving(state))).map((raw) => ({ destination, raw }));
 }
-
-/** A write can be cut off inside a line, and what is left of that line may then be edited elsewhere. */
-function cutOffLine(written: readonly TaskLine[], raws: readonly string[]): LostChange[] {
-  const { edited, gone } = align(written, raws);
-  const last = written.findLast(({ id }) => !gone.has(id) || gone.get(id)?.lookalike);
-  const rest = last && (edited.get(last.id)?.now ?? gone.get(last.id)?.lookalike);
-  if (!rest || rest.raw.includes(last.raw.slice(wordStart(last.raw, last.raw.length)))) return [];
-  return [{ raw: last.raw, base: rest.raw, lookalike: refOf(rest) }];
-}
-
-const countOpen = (lines: readonly TaskLine[]) =>
-  lines.reduce((count, { completed }) => count + Number(!completed), 0);
 
 function describeChanges(
   from: readonly TaskLine[],
@@ -134,64 +121,23 @@ export async function applyExternalChange(context: WriterContext, text: string):
   const { lines, disputes, overruled } = mergeAligned(work, state.lines, theirs, archived);
   const changes = earlier.text === null ? [] : describeChanges(state.lines, lines, theirs);
 
-  const departures = [...theirs.gone.values()];
-  const removed = departures
-    .filter(({ archivedAs, impliedTick, lookalike }) => !archivedAs && !impliedTick && !lookalike)
-    .map(({ was }) => was);
-  // After a write that may have been cut off, it can be that write which removed them.
-  const mayBeCutOff = !!unconfirmedWrite && !context.files.todo.folder.atomic;
-  const offerAll = mayBeCutOff || countOpen(removed) * 2 > countOpen(known);
-  const recent = context.lastDaysHistory();
-  const lostChanges = findLostChanges(theirs, {
-    recent,
-    unsaved: work.changed,
-    isOffered: (id) => state.notices.lostChanges.some(({ task, raw }) => task?.id === id && raw !== null),
-    offerAll,
-  });
-
-  if (mayBeCutOff)
-    lostChanges.push(
-      ...cutOffLine(unconfirmedWrite.lines, raws).filter(
-        ({ raw }) => !lostChanges.some((lost) => lost.raw === raw),
-      ),
-    );
+  const lostChanges = offersAfter(context, known, theirs, work);
 
   if (changes.length || overruled.length) {
     const outcome = {
       ...outcomeFor('external', [{ raw: changes[0]?.after ?? changes[0]?.before ?? overruled[0]! }]),
       count: changes.length,
     };
-    const entry = context.record({ outcome, changes, overruled, version: version ?? undefined });
-    disputes.push(...cardsForLookalikes(changes, lines, [...recent, entry], disputes));
+    context.record({ outcome, changes, overruled, version: version ?? undefined });
+    disputes.push(...cardsForLookalikes(changes, lines, context.lastDaysHistory(), disputes));
   }
-  let notices = noticesAfter(state.notices, changes, false);
-  if (external || disputes.length || lostChanges.length)
-    notices = joinNotices(notices, { external, disputes, lostChanges });
-
-  const explained = departures.flatMap(({ archivedAs }) => archivedAs?.raw ?? []);
-  const isExplained = multisetMatcher(explained);
-  const archive = withReturned(
-    state.archive,
-    earlier.text === null ? [] : rawsOf(theirs.added.filter(({ completed }) => completed)),
-  );
-
   context.update({
     base: { text, format: formatOf(text, base.format), lines: theirs.lines },
     unconfirmedWrite: null,
     overtakenWrite: unconfirmedWrite && proven === base.lines ? hashOf(unconfirmedWrite.text) : null,
     lines,
-    notices,
+    notices: noticesAfterExternal(state.notices, changes, { external, disputes, lostChanges }),
     pendingRemovals: state.pendingRemovals.concat(calledBack(state, theirs)),
-    archive:
-      explained.length || (departures.length && archive.returned.length)
-        ? {
-            ...archive,
-            returned: subtract(
-              archive.returned,
-              departures.map(({ was }) => was.raw),
-            ),
-            unexplained: archive.unexplained.filter(({ raw }) => !isExplained(raw)),
-          }
-        : archive,
+    archive: archiveAfter(state.archive, earlier.text === null ? { ...theirs, added: [] } : theirs),
   });
 }

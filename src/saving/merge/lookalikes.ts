@@ -34,8 +34,9 @@ export function cardsForLookalikes(
       lookalike ? [`${ours.id} ${lookalike.id}`, `${lookalike.id} ${ours.id}`] : [],
     ),
   );
+  const pairs = changes.length * stepsById(recent).size;
+  if (!pairs || pairs > MOST_PAIRS_GUESSED) return [];
   const arrivals = indexById(arrivalsIn(changes));
-  if (!arrivals.size || arrivals.size * stepsById(recent).size > MOST_PAIRS_GUESSED) return [];
   const changedLately = [...tasksWithIds(lines, [...stepsById(recent).keys()]), ...archivedIn(recent)];
 
   return [...arrivals.values()].flatMap((their) => {

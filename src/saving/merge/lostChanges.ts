@@ -1,26 +1,25 @@
 /** Finds the changes made here that an outside change has taken away, as a stale file from another device does. */
-import { groupBy, memoizeWeak, multisetMatcher, subtract } from '../../lib/collections';
+import { multisetMatcher } from '../../lib/collections';
 import { runAtOnce } from '../../lib/slices';
 import type { OutcomeKind } from '../../todotxt/commands/command';
 import { ARCHIVE, type TaskRef, refOf } from '../../todotxt/commands/edits';
 import {
   type HistoryEntry,
-  type Step,
   archivedIn,
   formerLines,
-  hasArrived,
-  isExternal,
+  isOurs,
   stepsById,
   stepsOf,
 } from '../../todotxt/commands/historyEntry';
-import { type Field, changedFields, fieldsOf, takeFields } from '../../todotxt/line/fields';
+import { changedFields, takeFields } from '../../todotxt/line/fields';
 import { keepsAllWords, lacksTick, readsAsRewording } from '../../todotxt/line/likeness';
-import { OCCURRENCE_FIELDS, passEditsOn } from '../../todotxt/line/lineMerge';
-import { copyChainFinder, seriesKey } from '../../todotxt/line/nextCopies';
-import { type TaskLine, parseLine } from '../../todotxt/line/taskLine';
+import { passEditsOn } from '../../todotxt/line/lineMerge';
+import { copyChainFinder } from '../../todotxt/line/nextCopies';
+import { type TaskLine, parseLine, rawsOf } from '../../todotxt/line/taskLine';
 import type { Alignment } from './align';
 import { matchSurely } from './matching';
 import type { OurWork } from './merge';
+import { revertedFields } from './revertedFields';
 
 /** One way to put a task back as it was here. */
 export interface LostChange {
@@ -36,50 +35,9 @@ export interface LostChange {
   base?: string;
 }
 
+const ADDING: readonly OutcomeKind[] = ['added', 'received'];
 // These remove a line only because another stands for the same task.
 const JOINING: readonly OutcomeKind[] = ['merged', 'settled'];
-
-const isOurs = ({ entry }: Step) => !isExternal(entry);
-
-const stepsBySeries = memoizeWeak((recent: readonly HistoryEntry[]) => {
-  const lastLineOf = ({ change: { id } }: Step) => {
-    const { before, after } = stepsOf(recent, id).at(-1)!.change;
-    return parseLine(after ?? before ?? '');
-  };
-  const steps = [...stepsById(recent).values()].flat().filter((step) => lastLineOf(step).rec);
-  return groupBy(
-    steps.sort((one, other) => one.entry.time - other.entry.time),
-    (step) => seriesKey(lastLineOf(step)),
-  );
-});
-
-/** The fields that we set, and that now hold a value from before we did. */
-function revertedFields(was: TaskLine, now: TaskLine, recent: readonly HistoryEntry[]): Field[] {
-  const ownSteps = stepsOf(recent, was.id);
-  // A repeat's copies inherit what was typed into an earlier occurrence.
-  const firstLine = parseLine(ownSteps[0]?.change.after ?? '');
-  const inherited = firstLine.rec ? (stepsBySeries(recent).get(seriesKey(firstLine)) ?? []) : [];
-  const seriesSteps = [...subtract(inherited, ownSteps), ...ownSteps];
-  if (!seriesSteps.some(isOurs)) return [];
-  const valueIn = (raw: string | null, field: Field) => (raw === null ? null : fieldsOf(raw).get(field));
-  return changedFields(was.raw, now.raw).filter((field) => {
-    const steps = OCCURRENCE_FIELDS.has(field) ? ownSteps : seriesSteps;
-    const setAt = steps.findLastIndex(
-      ({ change }) =>
-        change.before !== null &&
-        valueIn(change.after, field) === valueIn(was.raw, field) &&
-        valueIn(change.before, field) !== valueIn(was.raw, field),
-    );
-    if (field === 'done' && setAt < 0)
-      return was.completed && hasArrived(recent, was.id) && isOurs(steps[0]!);
-    const earlier = steps.slice(0, setAt + 1);
-    return (
-      setAt >= 0 &&
-      isOurs(steps[setAt]!) &&
-      earlier.some(({ change }) => valueIn(change.before, field) === valueIn(now.raw, field))
-    );
-  });
-}
 
 /** Which of the added lines are tasks that we deleted, or that were archived after a change of ours. */
 function returnedTasks({ added, gone }: Alignment, recent: readonly HistoryEntry[]) {
@@ -124,64 +82,79 @@ interface Circumstances {
   offerAll: boolean;
 }
 
-export function findLostChanges(
-  alignment: Alignment,
+/** Our edits that a task has lost. They come too late for an archived task, but not for its next copy. */
+function lostEdits(
+  { edited, gone, added }: Alignment,
+  { recent, unsaved, isOffered }: Circumstances,
+): LostChange[] {
+  const finished = [...gone.values()].flatMap(({ was, archivedAs, impliedTick }) => {
+    const now = archivedAs ?? impliedTick;
+    return now && !unsaved.has(was.id) && !isOffered(was.id) ? { was, now } : [];
+  });
+  const changed = [...edited.values(), ...finished];
+  const chainOf = copyChainFinder(
+    added,
+    changed.map(({ now }) => now),
+  );
+
+  return changed.flatMap(({ was, now }): LostChange[] => {
+    if (!stepsOf(recent, was.id).length || unsaved.get(was.id)?.now === null) return [];
+    const copy = chainOf(now).at(-1)!;
+    // A tick that is only implied had whatever its next copy has.
+    const theirs = gone.get(was.id)?.impliedTick ? passEditsOn(was.raw, copy.raw, now.raw) : now.raw;
+    const restored = takeFields(theirs, was.raw, revertedFields(was, parseLine(theirs), recent));
+    const passedOn = copy === now || copy.completed ? copy.raw : passEditsOn(theirs, restored, copy.raw);
+    if (passedOn !== copy.raw) return [{ task: refOf(copy), raw: passedOn }];
+    return edited.has(was.id) && restored !== theirs ? [{ task: refOf(now), raw: restored }] : [];
+  });
+}
+
+/** The tasks changed here that are gone, or that only a lookalike stands for. */
+function lostTasks(
+  { gone }: Alignment,
+  returned: readonly TaskLine[],
   { recent, unsaved, isOffered, offerAll }: Circumstances,
 ): LostChange[] {
-  const { edited, gone, added } = alignment;
-  const returned = added.length ? returnedTasks(alignment, recent) : [];
-  const lost = returned.flatMap(({ line, wasArchived, stemsFrom }): LostChange[] =>
-    stemsFrom ? [{ task: refOf(line), raw: null, wasArchived, base: stemsFrom.raw }] : [],
-  );
-  const ticks = [...edited.values()]
-    .map(({ now }) => now)
-    .concat([...gone.values()].flatMap(({ archivedAs, impliedTick }) => archivedAs ?? impliedTick ?? []));
-  const chainOf = copyChainFinder(added, ticks);
-  // An edit comes too late for an archived task, but not for its next copy.
-  const offerFields = (was: TaskLine, now: TaskLine) => {
-    const restored = takeFields(now.raw, was.raw, revertedFields(was, now, recent));
-    if (restored === now.raw) return;
-    const copy = chainOf(now).at(-1)!;
-    const passedOn = copy === now || copy.completed ? copy.raw : passEditsOn(now.raw, restored, copy.raw);
-    if (passedOn !== copy.raw) lost.push({ task: refOf(copy), raw: passedOn });
-    else if (edited.has(was.id)) lost.push({ task: refOf(now), raw: restored });
-  };
-  for (const { was, now } of edited.values()) if (unsaved.get(was.id)?.now !== null) offerFields(was, now);
-
-  // An open line that stood beside its own archived tick is no loss, unless it was typed in anew.
   const archived = archivedIn(recent);
-  const wasFinished = (was: TaskLine) =>
-    !offerAll &&
-    !was.completed &&
-    stepsOf(recent, was.id)[0]?.entry.outcome.kind !== 'added' &&
-    archived.some((line) => readsAsRewording(line, was));
-  const isReturned = multisetMatcher(returned.map(({ line }) => line.raw));
-  for (const { was, archivedAs, impliedTick, lookalike } of gone.values()) {
+  const isReturned = multisetMatcher(rawsOf(returned));
+
+  return [...gone.values()].flatMap(({ was, archivedAs, impliedTick, lookalike }): LostChange[] => {
+    if (archivedAs || impliedTick || unsaved.has(was.id) || isOffered(was.id)) return [];
     const steps = stepsOf(recent, was.id);
-    const tick = archivedAs ?? impliedTick;
-    const wasChangedHere =
-      steps.some(isOurs) && steps.find(isOurs)?.change.before !== steps.findLast(isOurs)?.change.after;
-    if (
-      unsaved.has(was.id) ||
-      isOffered(was.id) ||
-      !(offerAll || wasChangedHere) ||
-      (!tick && wasFinished(was))
+    const ours = steps.filter(isOurs);
+    const isUndone = !!lookalike && revertedFields(was, lookalike, recent).length > 0;
+    const wasChangedHere = isUndone || ours[0]?.change.before !== ours.at(-1)?.change.after;
+    // An open line that stood beside its own archived tick is no loss, unless it is a new task.
+    const wasFinished = () =>
+      !was.completed &&
+      !ADDING.some((kind) => kind === steps[0]?.entry.outcome.kind) &&
+      archived.some((line) => readsAsRewording(line, was));
+    if (!offerAll && (!wasChangedHere || wasFinished())) return [];
+
+    if (!lookalike || isReturned(lookalike.raw)) return [{ raw: was.raw }];
+    const isMended =
+      keepsAllWords(was, lookalike) &&
+      !isUndone &&
+      !lacksTick(was, lookalike) &&
+      (!was.rec || was.due === lookalike.due);
+    return isMended
+      ? []
+      : [{ raw: was.raw, lookalike: refOf(lookalike), base: formerLines(steps).at(-1)?.raw ?? was.raw }];
+  });
+}
+
+export function findLostChanges(alignment: Alignment, circumstances: Circumstances): LostChange[] {
+  const returned = alignment.added.length ? returnedTasks(alignment, circumstances.recent) : [];
+  return returned
+    .flatMap(({ line, wasArchived, stemsFrom }): LostChange[] =>
+      stemsFrom ? [{ task: refOf(line), raw: null, wasArchived, base: stemsFrom.raw }] : [],
     )
-      continue;
-    if (tick) offerFields(was, tick);
-    else if (!lookalike || isReturned(lookalike.raw)) lost.push({ raw: was.raw });
-    else if (
-      !keepsAllWords(was, lookalike) ||
-      lacksTick(was, lookalike) ||
-      (was.rec && was.due !== lookalike.due) ||
-      revertedFields(was, lookalike, recent).length
-    ) {
-      lost.push({
-        raw: was.raw,
-        lookalike: refOf(lookalike),
-        base: formerLines(steps).at(-1)?.raw ?? was.raw,
-      });
-    }
-  }
-  return lost;
+    .concat(
+      lostEdits(alignment, circumstances),
+      lostTasks(
+        alignment,
+        returned.map(({ line }) => line),
+        circumstances,
+      ),
+    );
 }

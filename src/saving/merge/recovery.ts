@@ -134,13 +134,14 @@ export const settleDispute =
       );
       if (!our || !their) return { outcome, edits: [] };
       const isArchived = (line: TaskLine) => !context.lines.includes(line);
-      const { edits, overruled } = mergeEdits(
+      const { edits, overruled, disputes } = mergeEdits(
         baseThatKeepsBoth(base, our, their),
         chainOf(our),
         chainOf(their),
         isArchived,
       );
-      return { outcome, edits, overruled };
+      // The answer does not cover what has been typed into their line since the card was made.
+      return { outcome, edits, overruled, disputes: their.raw === theirs ? [] : disputes };
     }
     if (!ours)
       return { outcome, edits: lookalike ? [] : withoutSecondCopies([addition(theirs)], context.lines) };

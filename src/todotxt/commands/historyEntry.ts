@@ -25,6 +25,8 @@ export interface Step {
 
 export const isExternal = ({ outcome }: HistoryEntry) => outcome.kind === 'external';
 
+export const isOurs = ({ entry }: Step) => !isExternal(entry);
+
 /** A change made here that puts old lines, or another device's, into the list. */
 export const isRecovery = ({ outcome }: HistoryEntry) =>
   ['restored', 'broughtBack', 'merged'].includes(outcome.kind);
