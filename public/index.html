@@ -49,7 +49,7 @@
         flex-direction: column;
         -webkit-touch-callout: none;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid var(--accent);
         outline-offset: -2px;
       }

@@ -22,6 +22,9 @@ export const SHORTCUTS = {
   help: { keys: ['?'], help: 'This page' },
 };
 
+/** Any other key acts once, however long it is held. Delete would otherwise run on down the list. */
+const REPEATING = ['down', 'up', 'undo', 'redo'];
+
 export type ShortcutHandlers = Partial<Record<keyof typeof SHORTCUTS, (key: string) => void>>;
 
 /** While the screen is in view. */
@@ -29,7 +32,10 @@ export function useShortcuts(handlers: ShortcutHandlers): void {
   const inView = useInView();
   useEffect(() => {
     const actions = Object.entries(handlers).flatMap(([id, run]) =>
-      SHORTCUTS[id as keyof typeof SHORTCUTS].keys.map((key) => [key, () => run(key)]),
+      SHORTCUTS[id as keyof typeof SHORTCUTS].keys.map((key) => [
+        key,
+        (isHeld: boolean) => (!isHeld || REPEATING.includes(id)) && run(key),
+      ]),
     );
     return inView ? input.onKeys(Object.fromEntries(actions)) : undefined;
   }, [inView, handlers]);

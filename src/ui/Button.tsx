@@ -54,7 +54,7 @@ export function IconButton({
   ...props
 }: Props & { icon: Glyph; size?: number }) {
   return (
-    <Tap {...props} aria-label={label} style={[styles.bare, props.style]}>
+    <Tap {...props} aria-label={label} tooltip={label} style={[styles.bare, props.style]}>
       <Icon glyph={icon} tone={tone} size={size} />
     </Tap>
   );

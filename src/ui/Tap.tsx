@@ -15,11 +15,13 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
   filled?: boolean;
   /** A long press, or a right click. */
   onHold?(): void;
+  /** Shown under a mouse, for a control with no words of its own. */
+  tooltip?: string;
   children?: ReactNode;
 }
 
 /** Anything tappable. It shows that it is pressed. */
-export function Tap({ style, filled, role = 'button', onHold, ...props }: TapProps) {
+export function Tap({ style, filled, role = 'button', onHold, tooltip, ...props }: TapProps) {
   return (
     <Pressable
       {...props}

@@ -48,7 +48,7 @@ export function Tap({ style, filled, role = 'button', disabled, onPress, onHold,
     )
       return;
     event.preventDefault();
-    press(event);
+    if (!event.repeat) press(event);
   };
   const onContextMenu = (event: MouseEvent) => {
     event.preventDefault();
@@ -59,6 +59,7 @@ export function Tap({ style, filled, role = 'button', disabled, onPress, onHold,
     ...styled(filled ? 'box tap fades' : 'box tap washes', style),
     ...(onHold && { onContextMenu, onPointerDown: (event: PointerEvent) => watchForHold(event, onHold) }),
     ...(role === 'checkbox' && input.keepsFieldFocus),
+    title: props.tooltip,
     onClick: press,
   };
   if (role === 'button') return <button type="button" role="button" disabled={!!disabled} {...shared} />;

@@ -5,7 +5,7 @@ import { useArranged } from '../../data/arrangedTasks';
 import { startEditing } from '../../data/editing';
 import { listLabel, listWithId } from '../../data/listStates';
 import { showTaskDetail } from '../../data/navigation';
-import { selectUpTo, toggleSelected, useDetailTaskId, useSelection } from '../../data/selection';
+import { selectUpTo, setSelected, toggleSelected, useDetailTaskId, useSelection } from '../../data/selection';
 import { setFilter } from '../../data/stored/listPrefs';
 import { input } from '../../device/input';
 import { memoizeWeak } from '../../lib/collections';
@@ -65,10 +65,11 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
   const rowKey = `${tab} ${section} ${id}`;
   const isSelecting = isSelected !== undefined;
 
-  // The focus follows the cursor, so that a screen reader does too.
+  // The focus follows the cursor, so that a screen reader does too. A row that is reused for another task gives it up.
   useEffect(() => {
-    if (isCursor && !input.isTyping()) box.current?.focus();
-  }, [isCursor]);
+    if (isCursor && box.current) return input.focusRow(box.current);
+  }, [isCursor, gestures]);
+  const takeCursor = () => useSelection.setState({ cursor: { id, section } });
 
   const edit = () => startEditing(task, tab, section);
   const unlessSelecting = (act: () => void) => (press?: GestureResponderEvent) =>
@@ -119,7 +120,7 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
         onAccessibilityAction={({ nativeEvent }) =>
           readerActions.find(({ label }) => label === nativeEvent.actionName)?.run(task)
         }
-        onFocus={() => useSelection.setState({ cursor: { id, section } })}
+        onFocus={takeCursor}
         style={[ROW.ring, styles.tick, isCursor && styles.unoutlined]}
         onPress={unlessSelecting(() => setCompleted([id], !task.completed))}
       >
@@ -140,11 +141,19 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
           edit();
           shieldTaps();
         })}
-        onHold={() => unlessSwiping(rowKey, () => showTaskDetail(id))}
+        onHold={() =>
+          unlessSwiping(rowKey, () => (isSelecting ? setSelected([id], true) : showTaskDetail(id)))
+        }
       >
         {/* Browsers have no custom actions. This is a screen reader's way to click the row. */}
         {Platform.OS === 'web' && !isSelecting && (
-          <Box tabIndex={0} role="button" aria-label="Edit task" style={styles.readerTarget} />
+          <Box
+            tabIndex={0}
+            role="button"
+            aria-label="Edit task"
+            onFocus={takeCursor}
+            style={styles.readerTarget}
+          />
         )}
         <TaskBody
           // A tick takes a row's badge and date away, which could change its height. Until the rows move, it is only struck.

@@ -39,5 +39,6 @@ export const input: Input = {
   },
   onAnyTouch: (listener) => ({ onTouchStart: listener }),
   onKeys: () => nothing,
+  focusRow: () => nothing,
   orderRows: nothing,
 };

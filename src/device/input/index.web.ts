@@ -76,10 +76,17 @@ export const input: Input = {
         document.querySelector('[aria-modal]');
       if (!action || isTaken || altKey) return;
       event.preventDefault();
-      action();
+      action(event.repeat);
     };
     addEventListener('keydown', listener);
     return () => removeEventListener('keydown', listener);
+  },
+
+  focusRow(control) {
+    const row = elementOf(control).parentElement;
+    const hasFocus = () => row?.contains(document.activeElement);
+    if (!input.isTyping() && !hasFocus()) elementOf(control).focus({ preventScroll: true });
+    return () => hasFocus() && elementOf(document.activeElement).blur();
   },
 
   orderRows: (list) => orderRows(elementOf(list)),

@@ -24,7 +24,9 @@ export interface Input {
   /** Props for the app's root view, which report every touch or click before anything handles it. */
   onAnyTouch(listener: () => void): object;
   /** Keys pressed outside any field, named as `j`, `ArrowDown` or `Ctrl+Shift+z`. Returns the way to stop. */
-  onKeys(actions: Record<string, () => void>): () => void;
+  onKeys(actions: Record<string, (isHeld: boolean) => void>): () => void;
+  /** Gives a row's control the focus, unless that row or a field has it. Returns the way to take it from the row. */
+  focusRow(control: View): () => void;
   /** Makes the reading and tab order of recycled rows match what is drawn. */
   orderRows(list: View): void;
 }

@@ -31,6 +31,9 @@ export function taskShortcuts(tab: TabId): ShortcutHandlers {
     date: () => pickFieldFor(targetTasks(), 'due'),
     priority: () => pickFieldFor(targetTasks(), 'priority'),
     delete: () => deleteAll(targetTasks()),
-    add: () => focusCapture(tab),
+    add: () => {
+      stopSelecting();
+      focusCapture(tab);
+    },
   };
 }
