@@ -13,6 +13,7 @@ import { currentDay, useCalendar } from './calendar';
 import { listWithId } from './listStates';
 import { showError } from './problems';
 import { askIfFirstDate } from './reminderPermission';
+import { followRename } from './renaming';
 import { dispatcher, openLists } from './services';
 import { noteTypedNames } from './stored/suggestionIndex';
 
@@ -46,6 +47,7 @@ function respondTo(report: DispatchReport) {
     undo: kind === 'undone' ? undefined : () => dispatcher.undo(step),
   });
 
+  step.forEach(followRename);
   if (kind === 'completed') completionHaptic();
   if (kind === 'added' && changes[0]) flashRow(changes[0].id);
   // A ticked row stays where it is, so that the next one can be ticked too. Any other change shows at once.

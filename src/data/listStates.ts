@@ -56,3 +56,9 @@ export function listLabel(list: OpenList): string {
   const isShared = openLists.lists.some((other) => other !== list && sameFileName(other.name, list.name));
   return isShared ? `${list.folders.todo.label}/${list.name}` : list.name;
 }
+
+/** Undefined while there is only one list, which needs no naming. */
+export const useCurrentListLabel = () =>
+  useListStates(({ all }) =>
+    all.length > 1 && openLists.current ? listLabel(openLists.current) : undefined,
+  );

@@ -2,6 +2,7 @@
 import { create } from 'zustand';
 import { tasksWithIds } from '../todotxt/commands/command';
 import type { TaskLine } from '../todotxt/line/taskLine';
+import { useInView } from '../ui/inView';
 import { shieldTaps } from '../ui/underTheFinger';
 import { finishEditing } from './editing';
 import { openLists } from './services';
@@ -16,7 +17,10 @@ interface Selection {
 
 export const useSelection = create<Selection>(() => ({ selected: null, cursor: null, anchor: null }));
 
-export const useIsSelecting = () => useSelection(({ selected }) => !!selected);
+export function useIsSelecting(): boolean {
+  const inView = useInView();
+  return useSelection(({ selected }) => inView && !!selected);
+}
 
 export function setSelected(ids: readonly number[], isSelected: boolean): void {
   if (!finishEditing()) return;

@@ -46,7 +46,8 @@ export type Sheet =
   | { kind: 'defaultReminder' }
   | { kind: 'names'; raws: readonly string[]; subject?: string; onEdit(edit: LineEdit): void }
   | { kind: 'view'; tab: TabId; viewId?: string }
-  | { kind: 'viewsAndLists' | 'saveView'; viewId?: string }
+  | { kind: 'viewsAndLists'; tab: TabId | 'archive'; viewId?: string }
+  | { kind: 'saveView'; viewId?: string }
   | ({ kind: 'prompt' } & TextPrompt)
   | ({ kind: 'question' } & Question);
 

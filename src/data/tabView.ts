@@ -16,7 +16,8 @@ import { type ArrangedList, useArranged } from './arrangedTasks';
 import { useCalendar } from './calendar';
 import { finishEditing } from './editing';
 import { currentList, listWithId, useCurrentListId } from './listStates';
-import { showTab } from './navigation';
+import { navigationRef, showTab } from './navigation';
+import { stopSelecting } from './selection';
 import { openLists } from './services';
 import { clearFilters, useListPrefs } from './stored/listPrefs';
 import { type SavedView, addView, changeView, useSavedViews } from './stored/savedViews';
@@ -102,12 +103,19 @@ export function showView(view?: SavedView): void {
   const list = view?.listId && listWithId(view.listId);
   if (list) switchToList(list);
   if (view) clearFilters(view.id);
+  stopSelecting();
   setSearch('tasks', null);
   showTab('Tasks', { view: view?.id });
 }
 
 export function switchToList(list: OpenList): void {
   if (list !== openLists.current && finishEditing()) openLists.select(list);
+}
+
+/** Today and Upcoming look much the same in every list, so only Archive stays in view. */
+export function showList(list: OpenList): void {
+  switchToList(list);
+  if (navigationRef.getCurrentRoute()?.name !== 'Archive') showView();
 }
 
 /** Saves what Tasks shows now, and switches to it. */

@@ -15,8 +15,8 @@ import {
   type TabPlace,
   countedIn,
   scopeOf,
+  showList,
   showView,
-  switchToList,
   tasksUnderView,
   useSavedView,
   useViewsOnOffer,
@@ -155,7 +155,7 @@ function ViewsAndListItems({ chosenView }: { chosenView?: SavedView }) {
               aria-current={id === currentId}
               kind={id === currentId ? 'button' : 'body'}
               count={countActive(lines, today)}
-              onPress={() => switchToList(list)}
+              onPress={() => showList(list)}
             />
           )
         );

@@ -9,7 +9,7 @@ import { archiveCompleted } from '../data/actions/taskActions';
 import { useArranged } from '../data/arrangedTasks';
 import { useCalendar } from '../data/calendar';
 import { useArchive } from '../data/fileQueries';
-import { currentList, useCurrentList } from '../data/listStates';
+import { currentList, useCurrentList, useCurrentListLabel } from '../data/listStates';
 import { dispatcher } from '../data/services';
 import { useSettings } from '../data/stored/settings';
 import { setSearch, useSearch } from '../data/tabView';
@@ -91,6 +91,9 @@ export function ArchiveScreen() {
   const tail = useWhileInView(useCurrentList(({ archiveTail }) => archiveTail?.text));
   const latest = tail && !query ? archivedLines(linesOf(tail)) : undefined;
   const found = data ? findArchived(data, query, today) : latest;
+  const count = data && found && (query ? `${found.length} of ` : '') + data.length;
+  const fileName = useCurrentList(({ record }) => record.done?.name);
+  const hasOtherLists = !!useCurrentListLabel();
 
   let body = <Reading error={error} />;
   if (found && !error) {
@@ -106,7 +109,7 @@ export function ArchiveScreen() {
         <EmptyState
           icon={ArchiveIcon}
           title="Nothing archived yet"
-          text="Archiving moves completed tasks to done.txt, and they show here."
+          text={`Archiving moves completed tasks to ${fileName ?? 'a file of their own'}, and they show here.`}
         />
       );
   }
@@ -116,7 +119,7 @@ export function ArchiveScreen() {
       <TabHeader
         tab="archive"
         title="Archive"
-        note={data && found ? (query ? `${found.length} of ` : '') + data.length : ''}
+        note={[count, hasOtherLists && fileName].filter(Boolean).join(' · ')}
       />
       <StatusBanner />
       <Button

@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { createNewFile, locateFile, reconnect } from '../data/actions/folderActions';
 import { exportFile } from '../data/actions/importExport';
 import { keepWorking } from '../data/blocking';
-import { listWithId, useCurrentList } from '../data/listStates';
+import { listLabel, listWithId, useCurrentList, useListStates } from '../data/listStates';
 import { navigationRef } from '../data/navigation';
 import { explain } from '../data/problems';
-import { countUnsaved } from '../data/saveStatus';
+import { countUnsaved, isInTrouble } from '../data/saveStatus';
+import { showList } from '../data/tabView';
 import { folders } from '../device/folders';
 import { FolderXIcon } from '../icons/glyphs';
 import { plural } from '../lib/text';
@@ -27,6 +28,8 @@ export function BlockedScreen({ error }: { error: FileError }) {
   const text = [advice, unsaved && waiting, unsaved && !list.isJournaled && safetyOf(list)]
     .filter(Boolean)
     .join(' ');
+  const otherId = useListStates(({ all }) => all.find((each) => !isInTrouble(each))?.record.id);
+  const other = listWithId(otherId ?? '');
   const showVersions = () => {
     keepWorking(error);
     navigationRef.navigate('Versions');
@@ -39,6 +42,7 @@ export function BlockedScreen({ error }: { error: FileError }) {
         <Button label="Create new" onPress={createNewFile} />
         <Button label="Keep working" onPress={() => keepWorking(error)} />
         <View style={styles.others}>
+          {other && <TextButton small label={`Open ${listLabel(other)}`} onPress={() => showList(other)} />}
           <TextButton small label="Earlier versions" onPress={showVersions} />
           {list.lines.length > 0 && (
             <TextButton small label={`Export ${list.record.todo.name}`} onPress={() => exportFile('todo')} />

@@ -4,7 +4,7 @@ import { CardList } from '../components/list/CardList';
 import { listItems } from '../components/list/listItems';
 import { useCalendar } from '../data/calendar';
 import { useVersions } from '../data/fileQueries';
-import { useCurrentList } from '../data/listStates';
+import { useCurrentList, useCurrentListLabel } from '../data/listStates';
 import { HistoryIcon } from '../icons/glyphs';
 import { groupBy, toggled } from '../lib/collections';
 import { DAYS_KEPT } from '../saving/journal/versions';
@@ -50,6 +50,7 @@ function sectionsOf(
 export function ChangesScreen({ navigation }: PageProps<'Changes'>) {
   const { today, region } = useCalendar();
   const { lines, history } = useWhileInView(useCurrentList((list) => list));
+  const listName = useCurrentListLabel();
   const versions = useVersions().data;
   const [opened, setOpened] = useState<readonly HistoryEntry[]>([]);
   const context = { lines, history, today };
@@ -69,7 +70,7 @@ export function ChangesScreen({ navigation }: PageProps<'Changes'>) {
   );
   return (
     <Screen>
-      <TitleBar title="Recent changes" onBack={navigation.goBack} />
+      <TitleBar title="Recent changes" note={listName} onBack={navigation.goBack} />
       {history.length ? (
         <CardList
           footer={footer}

@@ -12,6 +12,7 @@ import { displayOf } from '../todotxt/display/display';
 import { dayInSentence, fullDateLabel } from '../todotxt/display/labels';
 import { OVERDUE, type Section, nextDue, todaySections } from '../todotxt/views/sections';
 import { EmptyState } from '../ui/EmptyState';
+import { useInView } from '../ui/inView';
 import { ListScreen } from './list/ListScreen';
 import { useTabContent } from './list/useTabContent';
 
@@ -34,8 +35,10 @@ function AllClear() {
 function useOverdueUnfolding(count: number) {
   const isFolded = useCurrentPrefs(({ flippedSections }) => flippedSections.includes(`today ${OVERDUE}`));
   const seen = useCurrentPrefs(({ overdueSeen }) => overdueSeen);
+  // Out of view, the count may date from before the lists were read.
+  const inView = useInView();
   const isKnown = useListStates(
-    ({ all }) => openLists.areAllOpen && all.every(({ status }) => status.kind !== 'loading'),
+    ({ all }) => inView && openLists.areAllOpen && all.every(({ status }) => status.kind !== 'loading'),
   );
   useEffect(() => {
     if (!isKnown || count === seen) return;

@@ -25,7 +25,7 @@ const NOTHING_AHEAD = (
   <EmptyState
     icon={CalendarDaysIcon}
     title="Nothing coming up"
-    text="Choose a day above, and add a task for it below."
+    text="Tasks that are due after today show here, day by day. Add one below."
   />
 );
 
@@ -52,23 +52,34 @@ function DayTitle({ section, action }: { section: Section; action?: Action }) {
   );
 }
 
+/** Tomorrow, unless something was being typed for another day. */
+function firstPosition(today: Day): Position {
+  const tomorrow = shiftDay(today, 1);
+  const { tab, day, typed } = currentCapture();
+  const { draft } = useDraft.getState();
+  const resumed =
+    draft?.place === 'upcoming' ? draft.section : tab === 'upcoming' && typed.text ? day : undefined;
+  const chosen = readDay(resumed) ?? tomorrow;
+  return {
+    chosen,
+    showsToday: chosen === today,
+    viewFrom: chosen,
+    jumpTo: chosen === tomorrow ? null : chosen,
+  };
+}
+
 export function UpcomingScreen() {
   const region = useCalendar((calendar) => calendar.region);
   const { height } = useWindowDimensions();
   const content = useTabContent('upcoming');
   const { found, arrangement, query, today } = content;
   const tomorrow = shiftDay(today, 1);
-  const [position, setPosition] = useState<Position>(() => {
-    const { tab, day, typed } = currentCapture();
-    const resumed = (tab === 'upcoming' && typed.text && day) || useDraft.getState().draft?.section;
-    const chosen = readDay(resumed) ?? tomorrow;
-    return {
-      chosen,
-      showsToday: chosen === today,
-      viewFrom: chosen,
-      jumpTo: chosen === tomorrow ? null : chosen,
-    };
-  });
+  const [position, setPosition] = useState(() => firstPosition(today));
+  const [lastToday, setLastToday] = useState(today);
+  if (today !== lastToday) {
+    setLastToday(today);
+    if (position.chosen <= today) setPosition(firstPosition(today));
+  }
   const { jumpTo, viewFrom, showsToday } = position;
   const chosen = position.chosen < today ? today : position.chosen;
 

@@ -2,6 +2,7 @@ import { Reading } from '../components/Reading';
 import { CardList } from '../components/list/CardList';
 import { listItems } from '../components/list/listItems';
 import { useVersions } from '../data/fileQueries';
+import { useCurrentListLabel } from '../data/listStates';
 import { HistoryIcon } from '../icons/glyphs';
 import { plural } from '../lib/text';
 import { DAYS_KEPT } from '../saving/journal/versions';
@@ -16,11 +17,12 @@ const WHAT_IS_KEPT = `The list is copied once a day, and before anything replace
 
 export function VersionsScreen({ navigation }: PageProps<'Versions'>) {
   const { data, error } = useVersions();
+  const listName = useCurrentListLabel();
   const momentOf = useMomentOf();
   const lines = data?.map((version, id) => ({ ...version, id }));
   return (
     <Screen>
-      <TitleBar title="Earlier versions" onBack={navigation.goBack} />
+      <TitleBar title="Earlier versions" note={listName} onBack={navigation.goBack} />
       {!lines && <Reading error={error} />}
       {lines?.length === 0 && (
         <EmptyState icon={HistoryIcon} title="No earlier versions yet" text={WHAT_IS_KEPT} />

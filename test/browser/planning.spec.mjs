@@ -15,8 +15,12 @@ test('Upcoming shows next week in two taps, adds to the chosen day, and opens th
   await expect(app.box('Secret')).toBeHidden();
 
   await app.press('Thu 24 Jan');
+  await app.add('Ring due:today');
+  await expect(app.text('Added Ring to Today')).toBeVisible();
+  await app.role('textbox', 'Add a task').fill('Taxi 3pm');
+  await app.pressAll('Set due Thu 24 Jan, 15:00', 'Add');
   await app.add('Pack');
-  await expectFile(app.folder).toContain('Pack due:2030-01-24\n');
+  await expectFile(app.folder).toContain('Taxi due:2030-01-24 rem:15:00\n2030-01-14 Pack due:2030-01-24\n');
   await expect(app.box('Pack')).toBeInViewport();
   await app.button('Bins, repeats').first().click();
   await app.press('Skip this one');
@@ -73,15 +77,19 @@ test('postponing a bill moves only this one, and the toast offers the later ones
   await expectFile(app.folder).toBe('Rent due:2030-01-15 rec:+1m\n');
 });
 
-test('times come in order, and a folded Overdue opens when it grows', async ({ launch }) => {
+test('times come in order; at midnight a folded Overdue opens, and Upcoming moves on', async ({ launch }) => {
   const app = await launch(
     'Old due:2030-01-10\nLate due:2030-01-14 rem:18:00\nEarly due:2030-01-14 rem:13:00\n',
   );
+  await app.tab('Upcoming');
+  await app.button('Next week').waitFor();
   await app.tab('Today');
   await app.press('Overdue, 1');
   await expectTitles(app).toEqual(['Early', 'Late']);
   await app.page.clock.fastForward('12:01:00');
   await expect(app.button('Overdue, 3')).toHaveAttribute('aria-expanded', 'true');
+  await app.tab('Upcoming');
+  await expect(app.button('Wed 16 Jan')).toHaveAttribute('aria-pressed', 'true');
 });
 
 test('under fa-IR the month and its days are of one calendar', async ({ launch }) => {

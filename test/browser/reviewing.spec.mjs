@@ -12,6 +12,10 @@ test('a search can exclude, a chip filters, and no match leads to Archive', asyn
   await app.search('');
   await app.pressAll('Insert not', 'Insert @', 'Insert @someday');
   await expect(app.text('3 of 4')).toBeVisible();
+  await app.pressAll('Select tasks', 'Select all');
+  await expect(app.text('3 selected')).toBeVisible();
+  await app.press('Stop selecting');
+  await expect(app.role('textbox', 'Search tasks')).not.toBeFocused();
   await app.press('Cancel');
 
   await app.text('@phone').last().click();
@@ -31,9 +35,11 @@ test('a search can exclude, a chip filters, and no match leads to Archive', asyn
 });
 
 test('Archive beside Completed takes those shown, and can be undone', async ({ launch }) => {
-  const text = 'a +One\nx 2030-01-13 b +One\nx 2030-01-13 c\n';
+  const text = 'a +One\nx 2030-01-13 b +One too\nx 2030-01-13 c\n';
   const app = await launch(text);
-  await app.pressAll('Filter +One', 'Archive');
+  // The name in mid-sentence.
+  await app.text('+One').last().click();
+  await app.press('Archive');
   await expectFile(app.folder).toBe('a +One\nx 2030-01-13 c\n');
   await app.press('Undo');
   await expectFile(app.folder, 'done.txt').toBe('');
@@ -60,6 +66,10 @@ test('views are saved, have an address, pass on their names, and can be reordere
   await app.add('Ring bank');
   await expectTitles(app).toEqual(['Ring Kim', 'Ring vet', 'Ring bank']);
   await expectFile(app.folder).toContain('Ring bank @phone\n');
+  await app.pressAll('Views and lists', 'Now');
+  await app.add('Sail @someday');
+  await expect(app.text('Added Sail, but it is not in this view')).toBeVisible();
+  await app.pressAll('Undo', 'Views and lists', 'Calls');
 
   await app.pressAll('Views and lists', 'Edit views', 'Move Calls up', 'Rename Now');
   await app.enter('View name', 'Soon');
@@ -82,18 +92,27 @@ test('a selection follows an outside change, and each action on it is one undo',
   await app.press('Undo');
   await expectFile(app.folder).toBe(outside);
 
-  await app.select('a', 'c');
+  await app.select('a');
+  await app.tapRow('c', { delay: 600 });
   await app.press('Names for selected');
   await app.box('+Old').click();
   await app.enter('Find or add a name', '@town');
-  await app.press('Set names');
+  await expect(app.page.getByRole('dialog').getByRole('checkbox').first()).toHaveText('@town');
+  await app.pressAll('Set names', 'Filter +Old');
   await app.button('Filter +Old').click({ button: 'right' });
   await app.press('Rename');
   await app.enter('New name', 'Bills');
-  await app.pressAll('Select tasks', 'Select all', 'Complete selected');
+  await app.press('Undo');
+  await expect(app.button('Filter +Old')).toHaveAttribute('aria-pressed', 'true');
+  await app.keys('Control+Shift+z');
+  await app.pressAll('Filter +Bills', 'Select tasks', 'Select all', 'Complete selected');
   await expectFile(app.folder).toBe(
     'x 2030-01-14 New\nx 2030-01-14 c @town\nx 2030-01-14 b +Bills due:2030-01-10 rec:+1m\nx 2030-01-14 a @town pri:C\n2030-01-14 b +Bills due:2030-02-10 rec:+1m\n',
   );
+  await app.select('New');
+  await app.button('Reopen selected').waitFor();
+  app.folder.put(app.folder.text().replace(/.*\n/, ''));
+  await expect(app.button('Delete selected')).toBeDisabled();
 });
 
 test('at a desk, keys do it all', async ({ launch }) => {
@@ -101,7 +120,10 @@ test('at a desk, keys do it all', async ({ launch }) => {
   await app.swipesReady();
   await app.keys('j');
   await expect(app.box('a')).toBeFocused();
-  await app.keys('t', 'ArrowDown', 'x', 'j', 'x', 'm', 'j', 'Delete');
+  await app.keys('t', 'ArrowDown', 'x', 'j', 'x', 'm', 'j');
+  // The second is the first repeating, as it does while a key is held.
+  await app.page.keyboard.down('Delete');
+  await app.keys('Delete');
   await expectFile(app.folder).toBe('a due:2030-01-14\nb due:2030-01-15\nc due:2030-01-15\n');
   await app.keys('Control+z', 'Control+z', 'Control+z', 'Control+Shift+z');
   await expectFile(app.folder).toBe('a due:2030-01-14\nb\nc\nd\n');
@@ -116,6 +138,19 @@ test('at a desk, keys do it all', async ({ launch }) => {
   await expectFile(app.folder).toMatch(/^x 2030-01-14 a due:2030-01-14 \+One pri:B\n/);
   await app.keys('?');
   await expect(app.text('Due tomorrow')).toBeVisible();
+});
+
+test('keys act on the marked task, wherever Tab or the wheel has been', async ({ launch }) => {
+  const app = await launch(Array.from({ length: 99 }, (_, index) => `Task ${index}\n`).join(''), DESKTOP);
+  await app.swipesReady();
+  await app.keys('j', 'j', 'Shift+Tab');
+  await app.box('Task 5').hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 150);
+    await expect(app.box('Task 30')).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await app.keys('Space');
+  await expectFile(app.folder).toMatch(/^x 2030-01-14 Task 0\n[^x]*$/);
 });
 
 test('with a mouse: Shift and Ctrl select, the rail switches names, and actions show on hover', async ({

@@ -31,7 +31,11 @@ test('Today covers every list that is switched on, and a missing one blocks only
     'shopping.txt': 'Milk due:2030-01-14\nEggs due:2030-01-14\n',
   });
   await addList(app, 'shopping.txt');
+  await app.tab('Archive');
+  await expect(app.text('completed tasks to shopping.done.txt')).toBeVisible();
+  await app.tab('Today');
   await app.pressAll('Views and lists', 'todo.txt');
+  await expectTitles(app).toEqual(['Rake']);
   await app.tab('Today');
   await expect(app.text('shopping.txt')).toHaveCount(2);
   await expect(app.role('textbox', 'Add a task')).toHaveAttribute('placeholder', 'Add to todo.txt for today');
@@ -42,9 +46,9 @@ test('Today covers every list that is switched on, and a missing one blocks only
   await app.page.reload();
   await expect(app.text('shopping.txt needs a look')).toBeVisible();
   await expectTitles(app).toEqual(expect.arrayContaining(['Rake', 'Eggs']));
-  await app.visit('/lists');
+  await app.pressAll('Open', 'Open todo.txt', 'Settings', 'Lists');
   await app.role('switch', 'Show shopping.txt in Today').click();
-  await app.press('Back');
+  await app.pressAll('Back', 'Back');
   await app.tab('Today');
   await expectTitles(app).toEqual(['Rake']);
 });

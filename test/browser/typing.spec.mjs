@@ -83,6 +83,10 @@ test('on a small phone with its keyboard up, all else makes way for the editor',
   for (const name of ['Insert +House', 'Done'])
     await expect(app.button(name)).toBeInViewport({ ratio: 0.95 });
   await expect(app.role('textbox', 'Edit task line')).toBeInViewport({ ratio: 0.95 });
+  await app.press('Cancel edit');
+  await app.text('Get a reminder').waitFor();
+  await app.role('textbox', 'Add a task').fill('Sand');
+  await expect(app.text('Get a reminder')).toBeHidden();
 });
 
 test('a line of 1 MB is shown, can be ticked, and says why it cannot be edited', async ({ launch }) => {

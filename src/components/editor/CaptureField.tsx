@@ -3,9 +3,8 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { useCalendar } from '../../data/calendar';
 import { addCaptured, focusCapture, useCaptureFocus } from '../../data/capture';
 import { finishEditing } from '../../data/editing';
-import { listLabel, useCurrentListId, useListStates } from '../../data/listStates';
+import { useCurrentListId, useCurrentListLabel } from '../../data/listStates';
 import { navigationRef } from '../../data/navigation';
-import { openLists } from '../../data/services';
 import { NO_CAPTURE, currentCapture, setCapture, useCaptureDrafts } from '../../data/stored/captureDrafts';
 import type { TabPlace } from '../../data/tabView';
 import { input } from '../../device/input';
@@ -33,9 +32,7 @@ export function CaptureField({ tab, view, day, names }: Props) {
   const field = useRef<TextInput>(null);
   const inView = useInView();
   const listId = useCurrentListId();
-  const listName = useListStates(
-    ({ all }) => all.length > 1 && openLists.current && listLabel(openLists.current),
-  );
+  const listName = useCurrentListLabel();
   const { typed, noDate } = useCaptureDrafts(({ byList }) => (inView && byList[listId]) || NO_CAPTURE);
   const focusWanted = useCaptureFocus(({ wanted }) => wanted === tab) && inView;
 
@@ -65,6 +62,7 @@ export function CaptureField({ tab, view, day, names }: Props) {
       typed={typed}
       original=""
       meaning={capturedLines(typed, today, false, inherited)}
+      day={inherited.due}
       onChange={(next) =>
         setCapture({
           typed: next,

@@ -1,6 +1,7 @@
 import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import { type BlurEvent, type GestureResponderEvent, StyleSheet, type TextInput, View } from 'react-native';
 import { currentDay } from '../../data/calendar';
+import { datePhraseIn } from '../../data/capture';
 import { isWithinLimit } from '../../data/editing';
 import { type LineField, openSheet, useSheets } from '../../data/sheets';
 import { useKnownNames } from '../../data/stored/suggestionIndex';
@@ -10,7 +11,7 @@ import { PlusIcon } from '../../icons/glyphs';
 import { CARD_RADIUS, GUTTER, LAYOUT, ROW_INSET } from '../../theme/layout';
 import { TYPE } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
-import { findDatePhrase } from '../../todotxt/dates/phrases/findDatePhrase';
+import type { Day } from '../../todotxt/dates/days';
 import { type LineEdit, setTag } from '../../todotxt/line/lineEdits';
 import { parseLine, tagOf } from '../../todotxt/line/taskLine';
 import {
@@ -47,6 +48,8 @@ interface Props {
   original: string;
   /** The text as it would be saved. */
   meaning: string[];
+  /** When a new task is due, unless its text says otherwise. */
+  day?: Day;
   onChange(typed: TypedText): void;
   onNoDate?(): void;
   onSubmit(): void;
@@ -66,6 +69,7 @@ export function LineEditor({
   typed,
   original,
   meaning,
+  day,
   onChange,
   onNoDate,
   onSubmit,
@@ -129,7 +133,7 @@ export function LineEditor({
   };
 
   const words = open ? suggest(text, atCaret.caret, names) : [];
-  const phrase = open && text !== original ? findDatePhrase(text, new Date()) : null;
+  const phrase = open && text !== original ? datePhraseIn(text, day) : null;
   // Taking an offer removes the strip, and what lay behind it must not get a second tap.
   const take = (next: Typed) => {
     replace(next);

@@ -111,7 +111,7 @@ export function TaskSections({
   const keepRowInView = useRowInView(scroller, wanted.find((index) => index >= 0) ?? -1, jumpIndex >= 0);
   const accountForNewest = useEffectEvent(() => {
     if (!newest || !inView || newestIndex >= 0) return;
-    sayWhereItWent(newest, tab, sections.find(({ lines }) => lines.includes(newest))?.title);
+    sayWhereItWent(newest, { tab, view }, sections.find(({ lines }) => lines.includes(newest))?.title);
   });
   useEffect(() => accountForNewest(), [newest?.id]);
 

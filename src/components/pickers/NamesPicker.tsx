@@ -31,6 +31,8 @@ export function NamesPicker({ raws, onEdit }: Props) {
   const known = useKnownNames(true);
   const [typed, setTyped] = useState('');
   const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
+  // A name that was typed or searched for goes to the top, where its tick can be seen.
+  const [found, setFound] = useState<readonly string[]>([]);
   const carried = new Map(
     namesIn(parseLines(raws)).map(({ name, tasks }) => [
       name,
@@ -40,23 +42,23 @@ export function NamesPicker({ raws, onEdit }: Props) {
 
   const word = typed.trim();
   const fresh = (/^[+@]/.test(word) ? [word] : [`+${word}`, `@${word}`]).filter(isName);
-  const names = [...carried.keys(), ...known, ...choices.keys(), ...fresh]
+  const names = [...found, ...carried.keys(), ...known, ...fresh]
     .filter((name) => fold(name).includes(fold(word)))
-    .filter(
-      (name, index, all) =>
-        choices.has(name) ||
-        (index < MOST_LISTED && all.findIndex((other) => sameName(other, name)) === index),
-    );
+    .slice(0, MOST_LISTED + carried.size)
+    .filter((name, index, all) => all.findIndex((other) => sameName(other, name)) === index);
+  /** A whole name in the field, spelt as the list has it. */
+  const typedName = isName(word) ? (names.find((name) => sameName(name, word)) ?? word) : undefined;
 
   const stateOf = (name: string) => choices.get(name) ?? carried.get(name) ?? false;
   const choose = (name: string | undefined, chosen: boolean) => {
     if (name) setChoices(new Map(choices).set(name, chosen));
+    if (name && typed) setFound([name, ...found]);
     if (typed) shieldTaps();
     setTyped('');
   };
   const apply = () => {
     // A whole name that is still in the field was meant too.
-    const all = isName(word) ? new Map(choices).set(word, true) : choices;
+    const all = typedName ? new Map(choices).set(typedName, true) : choices;
     onEdit((raw) =>
       [...all]
         .sort(([, one], [, other]) => Number(other) - Number(one))
@@ -73,11 +75,11 @@ export function NamesPicker({ raws, onEdit }: Props) {
           placeholder="+project or @context"
           value={typed}
           onChangeText={setTyped}
-          onSubmitEditing={() => choose(word && (isName(word) ? word : names[0]), true)}
+          onSubmitEditing={() => choose(word && (typedName ?? names[0]), true)}
         />
       </PickerGroup>
       <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.names}>
-        {[...new Set(names)].map((name) => (
+        {names.map((name) => (
           <View key={name} style={[LAYOUT.row, styles.row]}>
             <Tap
               role="checkbox"

@@ -8,7 +8,7 @@ import { listLabel, listWithId, useListStates } from '../../data/listStates';
 import { isInTrouble, statusLine } from '../../data/saveStatus';
 import { askForText, closeSheet, openSheet } from '../../data/sheets';
 import { type SavedView, changeView, deleteView, swapViews } from '../../data/stored/savedViews';
-import { showView, switchToList, tasksUnderView, useViewsOnOffer } from '../../data/tabView';
+import { showList, showView, tasksUnderView, useViewsOnOffer } from '../../data/tabView';
 import {
   ChevronDownIcon,
   ChevronUpIcon,
@@ -27,6 +27,7 @@ import { usePalette } from '../../theme/usePalette';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { findTasks, queryText } from '../../todotxt/views/query';
 import { countActive } from '../../todotxt/views/sections';
+import type { TabId } from '../../todotxt/views/tabs';
 import { IconButton } from '../../ui/Button';
 import { FieldRow } from '../../ui/FieldRow';
 import { Label } from '../../ui/Label';
@@ -88,7 +89,7 @@ function ViewEditor({ view, above, below }: { view: SavedView; above?: SavedView
   );
 }
 
-export function ViewsAndLists({ viewId }: { viewId?: string }) {
+export function ViewsAndLists({ tab, viewId }: { tab: TabId | 'archive'; viewId?: string }) {
   const { accentTint } = usePalette();
   const { today, region } = useCalendar();
   const [isEditing, setIsEditing] = useState(false);
@@ -112,7 +113,7 @@ export function ViewsAndLists({ viewId }: { viewId?: string }) {
         label="All tasks"
         aria-label="All tasks"
         value={countOf(current)}
-        {...chosenIf(!viewId)}
+        {...chosenIf(tab === 'tasks' && !viewId)}
         onPress={closingSheet(showView)}
       />
       {views.map((view, index) =>
@@ -133,12 +134,14 @@ export function ViewsAndLists({ viewId }: { viewId?: string }) {
           />
         ),
       )}
-      <FieldRow
-        icon={PlusIcon}
-        tone="accent"
-        label="Save view"
-        onPress={() => openSheet({ kind: 'saveView', viewId })}
-      />
+      {tab === 'tasks' && (
+        <FieldRow
+          icon={PlusIcon}
+          tone="accent"
+          label="Save view"
+          onPress={() => openSheet({ kind: 'saveView', viewId })}
+        />
+      )}
 
       <SectionTitle title="Lists" />
       {states.map((state) => {
@@ -153,7 +156,7 @@ export function ViewsAndLists({ viewId }: { viewId?: string }) {
               note={statusLine(state, region)}
               value={countOf(state.lines)}
               {...chosenIf(list.id === currentId)}
-              onPress={closingSheet(() => switchToList(list))}
+              onPress={closingSheet(() => showList(list))}
             />
           )
         );

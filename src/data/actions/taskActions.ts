@@ -1,7 +1,6 @@
 /** What rows, Task detail, the selection bar and the keyboard ask of the dispatch. */
 import type { GestureResponderEvent } from 'react-native';
 import { plural } from '../../lib/text';
-import type { OpenList } from '../../lists/openList';
 import { tasksWithIds } from '../../todotxt/commands/command';
 import { completeTasks, reopenTasks } from '../../todotxt/commands/completion';
 import { deleteTasks, editTasks, renameEverywhere, skipOccurrences } from '../../todotxt/commands/editing';
@@ -10,21 +9,18 @@ import { shiftDay } from '../../todotxt/dates/days';
 import { postpone } from '../../todotxt/dates/scheduleEdits';
 import { shortTitle } from '../../todotxt/display/display';
 import type { LineEdit } from '../../todotxt/line/lineEdits';
-import { isName, sameName } from '../../todotxt/line/names';
+import { isName } from '../../todotxt/line/names';
 import { type TaskLine, rawsOf } from '../../todotxt/line/taskLine';
-import { namesIn } from '../../todotxt/views/nameGroups';
-import { isExclusion, nameOfFilter } from '../../todotxt/views/query';
 import { showToast } from '../../ui/toast';
 import { holdLayout } from '../../ui/underTheFinger';
 import { currentDay } from '../calendar';
 import { finishEditing } from '../editing';
 import { currentList, listLabel } from '../listStates';
 import { withErrorToast } from '../problems';
+import { hasName } from '../renaming';
 import { stopSelecting } from '../selection';
 import { dispatcher, openLists } from '../services';
 import { ask, askForText, openSheet } from '../sheets';
-import { changePrefs } from '../stored/listPrefs';
-import { changeView, useSavedViews } from '../stored/savedViews';
 import { askWhereArchiveGoes } from './addingLists';
 
 export function setCompleted(ids: readonly number[], completed: boolean): boolean {
@@ -116,9 +112,8 @@ export function askWhereToMove(tasks: readonly TaskLine[], onMoved: () => void =
 
 export function askToRename(name: string): void {
   const withSign = (typed: string) => (/^[+@]/.test(typed.trim()) ? '' : name.charAt(0)) + typed.trim();
-  const hasName = ({ lines }: OpenList) => namesIn(lines).some((group) => sameName(group.name, name));
   // A name that was met in Today may belong to another list than the current one.
-  const list = [currentList(), ...openLists.lists].find(hasName) ?? currentList();
+  const list = [currentList(), ...openLists.lists].find((each) => hasName(each, name)) ?? currentList();
   askForText({
     title: `Rename ${name}`,
     message: `Every task in ${list.name} that has it gets the new name. The archive stays as it is.`,
@@ -126,26 +121,6 @@ export function askToRename(name: string): void {
     initial: name,
     submit: 'Rename',
     faultOf: (typed) => (isName(withSign(typed)) ? null : 'A name is one word, with no spaces'),
-    onSubmit(typed) {
-      if (dispatcher.dispatch(list, renameEverywhere(name, withSign(typed))))
-        renameInFilters(name, withSign(typed), list.id);
-    },
+    onSubmit: (typed) => dispatcher.dispatch(list, renameEverywhere(name, withSign(typed))),
   });
-}
-
-/** So that what was filtered by the old name does not come up empty. */
-function renameInFilters(from: string, to: string, listId: string) {
-  const renamed = (term: string) =>
-    sameName(nameOfFilter(term), from) ? (isExclusion(term) ? '-' : '') + to : term;
-  changePrefs(
-    ({ filters }) => ({
-      filters: Object.fromEntries(Object.entries(filters).map(([scope, own]) => [scope, own.map(renamed)])),
-    }),
-    listId,
-  );
-  for (const { id, query, filters } of useSavedViews
-    .getState()
-    .views.filter((view) => view.listId === listId)) {
-    changeView(id, { query: query.replace(/\S+/g, renamed), filters: filters.map(renamed) });
-  }
 }

@@ -120,7 +120,7 @@ export function FieldCards({ task, onMoved }: { task: TaskLine; onMoved(): void 
           <FieldRow
             icon={FolderInputIcon}
             label="Move to another list"
-            value={listLabel(list)}
+            note={`Now in ${listLabel(list)}`}
             onPress={() => askWhereToMove([task], onMoved)}
           />
         )}

@@ -9,6 +9,7 @@ import { useCurrentListId, useIsLoaded } from '../../data/listStates';
 import { useIsSelecting } from '../../data/selection';
 import { openSheet } from '../../data/sheets';
 import { useShortcuts } from '../../data/shortcuts';
+import { useCaptureDrafts } from '../../data/stored/captureDrafts';
 import { countedIn, useSearch } from '../../data/tabView';
 import { useIsWide } from '../../theme/layout';
 import type { Day } from '../../todotxt/dates/days';
@@ -63,9 +64,11 @@ export function ListScreen({
   const isSelecting = useIsSelecting();
   const isSearching = useSearch((search) => search[tab] !== null);
   const isEditing = useDraft(({ draft }) => draft?.place === tab);
-  const newestId = useArranged(({ newest }) => newest);
+  const newest = useArranged((arranged) =>
+    arranged.newest === null ? undefined : arranged.current.findLast(({ id }) => id === arranged.newest),
+  );
   const [isCramped, setIsCramped] = useState(false);
-  const makesWay = isEditing && isCramped;
+  const makesWay = useCaptureDrafts(({ byList }) => isCramped && (isEditing || !!byList[listId]?.typed.text));
   useShortcuts(taskShortcuts(tab));
 
   const names = soleNames(view, { query, filters });
@@ -82,7 +85,7 @@ export function ListScreen({
       {!(isSearching && isCramped) && <CaptureField tab={tab} view={view} day={day} names={names} />}
     </>
   );
-  if (isSelecting) footer = <SelectionBar />;
+  if (isSelecting) footer = <SelectionBar sections={sections} />;
 
   const list = (
     <>
@@ -94,7 +97,7 @@ export function ListScreen({
         arrangement={JSON.stringify([listId, view?.id, arrangement, query, filters])}
         searching={!!query}
         implied={names.map(nameKey)}
-        newest={newestId === null ? undefined : tasks.findLast(({ id }) => id === newestId)}
+        newest={newest}
         actionFor={actionFor}
         agenda={agenda}
         header={isSearching && count ? <SectionTitle title={count} action={saveView} /> : undefined}
@@ -105,7 +108,7 @@ export function ListScreen({
   );
 
   return (
-    <Screen kind="tab" footer={!makesWay && footer} onCramped={setIsCramped}>
+    <Screen kind="tab" footer={!(makesWay && isEditing) && footer} onCramped={setIsCramped}>
       {isSelecting ? (
         <SelectionHeader sections={sections} />
       ) : (

@@ -15,6 +15,7 @@ import {
   AtSignIcon,
   CalendarIcon,
   CircleCheckIcon,
+  CircleIcon,
   FlagIcon,
   FolderInputIcon,
   type Glyph,
@@ -39,9 +40,18 @@ export function selectAll(): void {
   setSelected(idsOf(open.length ? open : shown), true);
 }
 
-export function SelectionHeader({ sections }: { sections: readonly Section[] }) {
+interface Props {
+  sections: readonly Section[];
+}
+
+/** Those that are still in the tab, which an outside change or a filter may have taken them from. */
+function useSelectedTasks(sections: Props['sections']): TaskLine[] {
   const selected = useSelection((selection) => selection.selected);
-  const count = new Set(sections.flatMap(({ lines }) => idsOf(lines).filter((id) => selected?.has(id)))).size;
+  return sections.flatMap(({ lines }) => lines.filter(({ id }) => selected?.has(id)));
+}
+
+export function SelectionHeader({ sections }: Props) {
+  const count = new Set(idsOf(useSelectedTasks(sections))).size;
   useCloseOnBack('selection', stopSelecting);
   return (
     <TitleBar>
@@ -79,6 +89,15 @@ interface BarAction {
   run(tasks: TaskLine[], press: GestureResponderEvent): void;
 }
 
+const COMPLETE: BarAction = {
+  label: 'Complete',
+  name: 'Complete selected',
+  icon: CircleCheckIcon,
+  run: toggleAll,
+};
+
+const REOPEN: BarAction = { label: 'Reopen', name: 'Reopen selected', icon: CircleIcon, run: toggleAll };
+
 const MOVE: BarAction = {
   label: 'Move',
   name: 'Move selected',
@@ -87,7 +106,6 @@ const MOVE: BarAction = {
 };
 
 const ACTIONS: BarAction[] = [
-  { label: 'Complete', name: 'Complete selected', icon: CircleCheckIcon, run: toggleAll },
   {
     label: 'Date',
     name: 'Date for selected',
@@ -106,30 +124,33 @@ const ACTIONS: BarAction[] = [
 ];
 
 /** Takes the place of the add field and the tab bar. */
-export function SelectionBar() {
+export function SelectionBar({ sections }: Props) {
   const { card, edge } = usePalette();
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = useIsWide() ? 0 : bottom;
   const hasSeveralLists = useListStates(({ all }) => all.length > 1);
-  const isEmpty = useSelection(({ selected }) => !selected?.size);
+  const tasks = useSelectedTasks(sections);
+  const areAllDone = tasks.length > 0 && tasks.every(({ completed }) => completed);
+  const actions = [
+    areAllDone ? REOPEN : COMPLETE,
+    ...ACTIONS.filter((action) => hasSeveralLists || action !== MOVE),
+  ];
   return (
     <View role="toolbar" style={[styles.bar, { backgroundColor: card, borderColor: edge, paddingBottom }]}>
-      {ACTIONS.filter((action) => hasSeveralLists || action !== MOVE).map(
-        ({ label, name, icon, tone = 'text', run }) => (
-          <Tap
-            key={name}
-            aria-label={name}
-            disabled={isEmpty}
-            onPress={(press) => run(targetTasks(), press)}
-            style={styles.action}
-          >
-            <Icon glyph={icon} size={22} tone={tone} />
-            <Label kind="tab" tone={tone} numberOfLines={1}>
-              {label}
-            </Label>
-          </Tap>
-        ),
-      )}
+      {actions.map(({ label, name, icon, tone = 'text', run }) => (
+        <Tap
+          key={name}
+          aria-label={name}
+          disabled={!tasks.length}
+          onPress={(press) => run(targetTasks(), press)}
+          style={styles.action}
+        >
+          <Icon glyph={icon} size={22} tone={tone} />
+          <Label kind="tab" tone={tone} numberOfLines={1}>
+            {label}
+          </Label>
+        </Tap>
+      ))}
     </View>
   );
 }

@@ -44,10 +44,14 @@ export function TabHeader({ title, note, tab, viewId }: Props) {
   const startSearching = () => {
     setSearch(tab, query ?? '');
     field.current?.focus();
+    shieldTaps();
   };
   useCloseOnBack('search', query !== null && stopSearching);
   useShortcuts({ search: startSearching });
 
+  const selectButton = tab !== 'archive' && (
+    <IconButton label="Select tasks" icon={ListChecksIcon} onPress={startSelecting} />
+  );
   if (query !== null) {
     return (
       <TitleBar>
@@ -55,7 +59,8 @@ export function TabHeader({ title, note, tab, viewId }: Props) {
           <Icon glyph={SearchIcon} size={18} />
           <TextInput
             ref={field}
-            autoFocus
+            // A search that comes back with its text, as after a selection, leaves the keyboard down.
+            autoFocus={!query}
             aria-label="Search tasks"
             placeholder={`Search ${title}`}
             placeholderTextColor={quiet}
@@ -70,6 +75,7 @@ export function TabHeader({ title, note, tab, viewId }: Props) {
             style={[TYPE.field, styles.field, { color: text }]}
           />
         </View>
+        {selectButton}
         <TextButton label="Cancel" onPress={stopSearching} />
       </TitleBar>
     );
@@ -80,13 +86,11 @@ export function TabHeader({ title, note, tab, viewId }: Props) {
       note={note}
       menu={{
         label: 'Views and lists',
-        onPress: (press) => openSheet({ kind: 'viewsAndLists', viewId }, press),
+        onPress: (press) => openSheet({ kind: 'viewsAndLists', tab, viewId }, press),
       }}
     >
       <IconButton label="Search" icon={SearchIcon} onPress={startSearching} />
-      {tab !== 'archive' && (
-        <IconButton label="Select tasks" icon={ListChecksIcon} onPress={startSelecting} />
-      )}
+      {selectButton}
       {tab !== 'archive' && (tab !== 'upcoming' || wide) && (
         <IconButton
           label="View options"

@@ -16,6 +16,7 @@ export function WithCalendar({ calendar, children }: PropsWithChildren<{ calenda
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row-reverse' },
-  beside: { width: 346, paddingTop: 16, marginLeft: -8 },
+  // Level with the first card, which has a heading above it.
+  beside: { width: 346, paddingTop: 48, marginLeft: -8 },
   above: { flexShrink: 1, width: '100%', maxWidth: 680, alignSelf: 'center' },
 });

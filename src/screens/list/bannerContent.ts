@@ -32,10 +32,10 @@ import { titlesLabel } from '../../todotxt/display/outcomeLabels';
 import type { BannerProps } from '../../ui/Banner';
 
 /** No message calls edits safe unless a kill would leave them in the journal. */
-export const safetyOf = ({ isJournaled }: ListState) =>
+export const safetyOf = ({ isJournaled, record }: ListState) =>
   isJournaled
     ? 'Your edits are safe on this device.'
-    : 'Your edits will be lost if the app closes now. Export todo.txt to keep them.';
+    : `Your edits will be lost if the app closes now. Export ${record.todo.name} to keep them.`;
 
 export function statusBanner(list: ListState): BannerProps | null {
   const { status } = list;

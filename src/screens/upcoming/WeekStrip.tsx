@@ -180,6 +180,6 @@ const styles = StyleSheet.create({
   },
   dots: { flexDirection: 'row', gap: 2, height: 4 },
   dot: { width: 4, height: 4, borderRadius: 2 },
-  control: { minWidth: '14.28%', minHeight: TOUCH, marginVertical: -6 },
+  control: { minWidth: '14.28%', minHeight: TOUCH, marginTop: -6 },
   handle: { width: 36, height: 4, borderRadius: 2 },
 });
