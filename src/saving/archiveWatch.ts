@@ -14,7 +14,7 @@ import {
 } from '../todotxt/commands/historyEntry';
 import { dayOf } from '../todotxt/dates/days';
 import { takeFields } from '../todotxt/line/fields';
-import { keyOfTick } from '../todotxt/line/likeness';
+import { hasTwinAmong, keyOfTick } from '../todotxt/line/likeness';
 import { type TaskLine, completionDateOf, parseLine, parseLines, rawsOf } from '../todotxt/line/taskLine';
 import { type LineMove, type Tail, readTail, shortened } from './files/archiveFile';
 import { encode, linesOf } from './files/fileText';
@@ -108,10 +108,12 @@ async function findLostArchives(
   const arrivals = [...stepsById(context.lastDaysHistory()).keys()].filter((id) =>
     hasArrived(context.deps.history.entries, id),
   );
-  const backInList = runAtOnce(matchSurely(lacking, tasksWithIds(context.state.lines, arrivals)));
+  const arrived = tasksWithIds(context.state.lines, arrivals);
+  const backInList = runAtOnce(matchSurely(lacking, arrived));
   return lacking.flatMap((line): LostChange[] => {
     const back = backInList.get(line.id);
-    if (back?.due !== line.due) return [{ raw: line.raw }];
+    if (back?.due !== line.due || (!back.completed && hasTwinAmong(arrived, back)))
+      return [{ raw: line.raw }];
     return back.completed ? [] : [{ task: refOf(back), raw: takeFields(back.raw, line.raw, ['done']) }];
   });
 }

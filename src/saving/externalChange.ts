@@ -121,7 +121,7 @@ export async function applyExternalChange(context: WriterContext, text: string):
   const { lines, disputes, overruled } = mergeAligned(work, state.lines, theirs, archived);
   const changes = earlier.text === null ? [] : describeChanges(state.lines, lines, theirs);
 
-  const lostChanges = offersAfter(context, known, theirs, work);
+  const lostChanges = offersAfter(context, known, theirs, work, archived);
 
   if (changes.length || overruled.length) {
     const outcome = {

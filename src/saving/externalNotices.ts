@@ -26,6 +26,7 @@ export function offersAfter(
   known: readonly TaskLine[],
   theirs: Alignment,
   work: OurWork,
+  archived: readonly TaskLine[],
 ): LostChange[] {
   const { unconfirmedWrite, notices } = context.state;
   const removed = [...theirs.gone.values()].flatMap(({ was, archivedAs, impliedTick, lookalike }) =>
@@ -36,6 +37,7 @@ export function offersAfter(
   const offered = new Set(notices.lostChanges.flatMap(({ task, raw }) => (task && raw ? task.id : [])));
   const lost = findLostChanges(theirs, {
     recent: context.lastDaysHistory(),
+    archived,
     unsaved: work.changed,
     isOffered: (id) => offered.has(id),
     offerAll: mayBeCutOff || countOpen(removed) * 2 > countOpen(known),

@@ -37,12 +37,14 @@ export function cardsForLookalikes(
   const pairs = changes.length * stepsById(recent).size;
   if (!pairs || pairs > MOST_PAIRS_GUESSED) return [];
   const arrivals = indexById(arrivalsIn(changes));
-  const changedLately = [...tasksWithIds(lines, [...stepsById(recent).keys()]), ...archivedIn(recent)];
+  const archived = archivedIn(recent);
+  const changedLately = [...tasksWithIds(lines, [...stepsById(recent).keys()]), ...archived];
 
   return [...arrivals.values()].flatMap((their) => {
     const our = changedLately.find(
       (line) =>
         !arrivals.has(line.id) &&
+        !(their.completed && archived.includes(line)) &&
         line.due === their.due &&
         line.creationDate === their.creationDate &&
         keyIgnoringTokens(line) !== keyIgnoringTokens(their) &&

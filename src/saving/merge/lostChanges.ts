@@ -74,6 +74,8 @@ function returnedTasks({ added, gone }: Alignment, recent: readonly HistoryEntry
 interface Circumstances {
   /** The history of the last day. */
   recent: readonly HistoryEntry[];
+  /** What others have put in done.txt meanwhile. */
+  archived: readonly TaskLine[];
   /** The merge has kept these already. */
   unsaved: OurWork['changed'];
   /** Whether the task has an offer already, which follows it. */
@@ -85,7 +87,7 @@ interface Circumstances {
 /** Our edits that a task has lost. They come too late for an archived task, but not for its next copy. */
 function lostEdits(
   { edited, gone, added }: Alignment,
-  { recent, unsaved, isOffered }: Circumstances,
+  { recent, archived, unsaved, isOffered }: Circumstances,
 ): LostChange[] {
   const finished = [...gone.values()].flatMap(({ was, archivedAs, impliedTick }) => {
     const now = archivedAs ?? impliedTick;
@@ -93,7 +95,7 @@ function lostEdits(
   });
   const changed = [...edited.values(), ...finished];
   const chainOf = copyChainFinder(
-    added,
+    added.concat(archived),
     changed.map(({ now }) => now),
   );
 

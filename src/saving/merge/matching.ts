@@ -28,7 +28,9 @@ const cameBefore = (line: TaskLine, copy: TaskLine) =>
 
 /** For two lines with equal words: how much their names and due dates agree. */
 function evidence(old: TaskLine, fresh: TaskLine): number {
-  const isOtherOccurrence = old.rec && (tickImpliedBy(old, fresh) || cameBefore(fresh, old));
+  const isOtherOccurrence =
+    old.rec &&
+    ((old.creationDate !== fresh.creationDate && tickImpliedBy(old, fresh)) || cameBefore(fresh, old));
   if (isOtherOccurrence || (createdApart(old, fresh) && !(old.rec && fresh.rec))) return 0;
   return (
     { equal: 2, nested: 1, different: 0 }[compareNames(old, fresh)] +
@@ -79,7 +81,7 @@ function rivalFinder(olds: readonly TaskLine[], { bystanders = [], departed = []
     const ownsTheNames = (other: TaskLine) => compareNames(other, line) === 'equal';
     return (
       bystandersLike(line).filter(isOther).some(fitsAsWell) ||
-      departedLike(line).filter(isOther).some(fitsBetter) ||
+      [...departedLike(line), ...oldsLike(line)].filter(isOther).some(fitsBetter) ||
       (isRenamed(pair) &&
         [oldsLike(line), bystandersLike(line), departedLike(line)].flat().filter(isOther).some(ownsTheNames))
     );

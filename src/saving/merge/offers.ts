@@ -2,7 +2,7 @@
 import { groupBy, indexById, multisetMatcher } from '../../lib/collections';
 import { type LineChange, arrivalsIn, refOf } from '../../todotxt/commands/edits';
 import { takeFields } from '../../todotxt/line/fields';
-import { keepsAllWords, lacksTick } from '../../todotxt/line/likeness';
+import { hasTwinAmong, keepsAllWords, lacksTick } from '../../todotxt/line/likeness';
 import { reopen } from '../../todotxt/line/lineEdits';
 import { mergeLine, passEditsOn } from '../../todotxt/line/lineMerge';
 import { copyChainFinder } from '../../todotxt/line/nextCopies';
@@ -45,6 +45,7 @@ export function withoutFound(lost: readonly LostChange[], lines: readonly TaskLi
     const { lookalike, impliedTick } = gone.get(old.id) ?? {};
     const now = edited.get(old.id)?.now;
     if (now && (old.due ? old.due !== now.due : change.lookalike && old.raw !== now.raw)) return [change];
+    if (now && lacksTick(old, now) && hasTwinAmong(lines, now)) return [change];
     if (now && lacksTick(old, now))
       return [{ task: refTo(now), raw: takeFields(now.raw, old.raw, ['done']) }];
     if (!lookalike || !keepsAllWords(old, lookalike) || old.due !== lookalike.due)

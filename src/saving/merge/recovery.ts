@@ -17,8 +17,12 @@ import { latestIdFinder } from './lastingIds';
 import type { LostChange } from './lostChanges';
 import { redone } from './offers';
 
-/** A repeat has one open line, so a line that would be its second is left out. */
-function withoutSecondCopies(edits: readonly Edit[], lines: readonly TaskLine[]): Edit[] {
+/** A repeat has one open line, so a line that would be its second is left out. Lines that a card asks about do not count. */
+function withoutSecondCopies(
+  edits: readonly Edit[],
+  lines: readonly TaskLine[],
+  disputed?: ReadonlySet<number | undefined>,
+): Edit[] {
   const current = indexById(
     tasksWithIds(
       lines,
@@ -30,7 +34,9 @@ function withoutSecondCopies(edits: readonly Edit[], lines: readonly TaskLine[])
     lines,
     edits.filter(({ id }) => current.has(id)),
   ).lines;
-  const hasOpenLine = multisetMatcher(after.filter(isOpenRepeat).map(seriesKey));
+  const hasOpenLine = multisetMatcher(
+    after.filter((line) => isOpenRepeat(line) && !disputed?.has(line.id)).map(seriesKey),
+  );
   return edits.filter(({ id, raw }) => {
     const line = parseLine(raw ?? '');
     return current.has(id) || !isOpenRepeat(line) || !hasOpenLine(seriesKey(line));
@@ -69,14 +75,20 @@ export const redoLostChanges =
       const line = task && raw === null && base && current.get(task.id);
       const isNextCopy = (other: TaskLine) =>
         !other.completed &&
-        [base, task?.raw].some((one) => seriesKey(other) === seriesKey(parseLine(one ?? '')));
+        [base, task?.raw].some((one) =>
+          keepsAllWords({ ...parseLine(one ?? ''), creationDate: null }, other),
+        );
       const copy =
         line && line.rec && applyEdits(lines, wanted).lines.find((other) => other.rec && isNextCopy(other));
       if (copy) wanted.push({ id: copy.id, raw: passEditsOn(base, line.raw, copy.raw) });
     }
     const named = lost.map(({ task, raw }) => ({ raw: raw ?? task?.raw ?? '' }));
     return {
-      edits: withoutSecondCopies([...indexById(wanted).values()], lines),
+      edits: withoutSecondCopies(
+        [...indexById(wanted).values()],
+        lines,
+        new Set(disputes.map(({ lookalike }) => lookalike?.id)),
+      ),
       disputes,
       outcome: outcomeFor('broughtBack', named),
     };

@@ -23,7 +23,8 @@ export function mergeEdits(
     const archived = [their, ours[place]].find((line) => line && isArchived(line));
     if (archived) {
       if (changedFields(archived.raw, raw).length) overruled.push(raw);
-      edits.set(id, { id, raw: null });
+      // A sync may have taken our line out of the archive, so their done line is not given up for it.
+      if (!their?.completed) edits.set(id, { id, raw: null });
       return;
     }
     edits.set(id, { id, raw });

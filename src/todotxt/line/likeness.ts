@@ -81,3 +81,6 @@ export function resemblance(old: TaskLine, fresh: TaskLine): number {
 }
 
 export const lacksTick = (ours: TaskLine, theirs: TaskLine) => ours.completed && !theirs.completed;
+
+export const hasTwinAmong = (lines: readonly TaskLine[], { raw }: TaskLine) =>
+  lines.filter((line) => line.raw === raw).length > 1;

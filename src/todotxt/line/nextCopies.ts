@@ -71,7 +71,7 @@ export function copyChainFinder(lines: readonly TaskLine[], ticks: readonly Task
 /** The done line that `fresh` implies, if it reads as the next copy of the open task `old`. */
 export function tickImpliedBy(old: TaskLine, fresh: TaskLine): TaskLine | null {
   const day = fresh.creationDate;
-  if (old.completed || !fresh.rec || !day || day <= (old.creationDate ?? '')) return null;
+  if (old.completed || !fresh.rec || !day || day < (old.creationDate ?? '')) return null;
   const copy = nextCopy(old, day);
   return copy && dayOfLine(parseLine(copy)) === dayOfLine(fresh) ? parseLine(complete(old.raw, day)) : null;
 }

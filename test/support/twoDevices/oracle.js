@@ -54,6 +54,7 @@ export class Oracle {
 
   noteAdded(task, device) {
     task.exists = true;
+    task.isNew = !!device;
     if (device) task.touchedBy.add(device);
   }
 
@@ -65,7 +66,7 @@ export class Oracle {
         ? task.ticks + 1
         : 1;
     task.touchedBy.add(device);
-    task.changedAfterDeletion ||= task.twins === 1 && task.deletions > 0;
+    task.isContested ||= task.twins === 1 && task.deletions > 0;
   }
 
   noteStamped(raw, stamp, device) {
@@ -73,21 +74,25 @@ export class Oracle {
     task.stamps.add(stamp);
     task.owed.set(stamp[0], stamp);
     task.touchedBy.add(device);
-    task.changedAfterDeletion ||= task.deletions > 0;
+    task.isContested ||= task.deletions > 0;
     if (stamp[0] === 'w') task.rewordedBy.add(device);
   }
 
   noteDeleted(raw, device) {
     const task = this.taskOf(raw);
     task.deletions++;
-    task.changedBeforeDeletion = task.twins === 1 && task.touchedBy.has(device);
+
     task.touchedBy.add(device);
   }
 
-  /** A copy may hold a change that its device made before deleting the task. The other device cannot know the order. */
+  /** A device that merges the other's change has made that change itself, and cannot know that a deletion came later. */
   noteMergedOn(device) {
     for (const task of this.tasks)
-      task.changedAfterDeletion ||= task.changedBeforeDeletion && !task.touchedBy.has(device);
+      task.isContested ||=
+        task.twins === 1 &&
+        task.touchedBy.size > 0 &&
+        !task.touchedBy.has(device) &&
+        (task.stamps.size > 0 || task.ticks > 0 || task.isNew);
   }
 
   /** Where a card shows two values for one tag, the user gives up the other. */
@@ -130,7 +135,7 @@ export class Oracle {
 
     const expected = exists ? (repeats ? ticks + 1 : Math.max(0, twins - deletions)) : 0;
     // A line that one device deleted and the other changed stays, or is offered back. Either end is right.
-    const isContested = deletions > 0 && (touchedBy.size > 1 || task.changedAfterDeletion);
+    const isContested = deletions > 0 && (touchedBy.size > 1 || task.isContested);
     if (lines.length < expected) faults.push('lost');
     if (lines.length > (isContested ? 1 : expected)) faults.push(deletions ? 'revived' : 'doubled');
     if (repeats && new Set(lines.map(occurrenceOf)).size < lines.length) faults.push('an occurrence doubled');
