@@ -61,9 +61,9 @@ function Item({
   kind = icon ? 'task' : 'data',
   ...tap
 }: ItemProps) {
-  const { accentTint } = usePalette();
+  const { railTint } = usePalette();
   return (
-    <Tap {...tap} filled={chosen} style={[styles.item, chosen && { backgroundColor: accentTint }]}>
+    <Tap {...tap} filled={chosen} style={[styles.item, chosen && { backgroundColor: railTint }]}>
       {icon && <Icon glyph={icon} tone={tone} size={18} />}
       <Label kind={kind} tone={tone} numberOfLines={1} style={styles.itemLabel}>
         {label}

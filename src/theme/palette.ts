@@ -60,12 +60,14 @@ const ACCENTS: Record<ThemeName, Record<Scheme, [accent: string, tint: string]>>
   graphite: { light: ['#33332F', '#E6E6E0'], dark: ['#DADAD3', '#33332F'] },
 };
 
-export type Palette = typeof LIGHT & { accent: string; accentTint: string };
+export type Palette = typeof LIGHT & { accent: string; accentTint: string; railTint: string };
 export type Tone = keyof Palette;
 
 export function paletteOf(theme: ThemeName, scheme: Scheme): Palette {
   const [accent, accentTint] = ACCENTS[theme][scheme];
-  return { ...(scheme === 'dark' ? DARK : LIGHT), accent, accentTint };
+  // Graphite's light tint is all but the rail's own colour.
+  const railTint = theme === 'graphite' && scheme === 'light' ? LIGHT.card : accentTint;
+  return { ...(scheme === 'dark' ? DARK : LIGHT), accent, accentTint, railTint };
 }
 
 type PriorityTones = Record<'text' | 'tint' | 'ring', Tone>;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../device/frame';
 import { Icon } from '../icons/Icon';
 import { ChevronDownIcon, ChevronLeftIcon } from '../icons/glyphs';
-import { CONTROL_RADIUS, LAYOUT, useIsWide } from '../theme/layout';
+import { CONTROL_RADIUS, GUTTER, LAYOUT, useIsWide } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
 import { IconButton } from './Button';
 import { Label } from './Label';
@@ -42,7 +42,7 @@ export function Screen({ kind = 'page', footer, onCramped, children }: Props) {
       >
         <View style={LAYOUT.fill}>
           {children}
-          {inView && kind !== 'pane' && <ToastBar />}
+          {inView && kind !== 'pane' && <ToastBar gap={footer ? 0 : GUTTER} />}
         </View>
         {footer}
       </View>

@@ -12,13 +12,14 @@ import { useToast } from './toast';
 /** How much a scrolling view leaves free at its end, so that the toast never hides its last row. */
 export const TOAST_ROOM = 64;
 
-export function ToastBar() {
+/** `gap` is left free below it. */
+export function ToastBar({ gap }: { gap: number }) {
   const toast = useDeferredValue(useToast((state) => state.toast));
   const { text } = usePalette();
   return (
     <View role="status" {...input.keepsFieldFocus} style={styles.place}>
       {toast && (
-        <View style={[styles.toast, { backgroundColor: text }]}>
+        <View style={[styles.toast, { backgroundColor: text, marginBottom: gap }]}>
           <Icon glyph={toast.failure ? TriangleAlertIcon : CheckIcon} tone="onFill" size={18} weight={2.2} />
           <View style={styles.message}>
             <Label kind="choice" tone="onFill" style={styles.words}>

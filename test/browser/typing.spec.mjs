@@ -77,12 +77,14 @@ test('on a small phone with its keyboard up, all else makes way for the editor',
   const app = await launch(
     'a +House due:2030-01-20\nb\nPaint the hall, the landing and the back bedroom before the carpets come\n',
   );
+  await app.box('b').click();
   await app.tapRow(/^Paint/);
   await app.page.setViewportSize({ width: 360, height: 380 });
   await app.page.keyboard.type(' +H');
   for (const name of ['Insert +House', 'Done'])
     await expect(app.button(name)).toBeInViewport({ ratio: 0.95 });
   await expect(app.role('textbox', 'Edit task line')).toBeInViewport({ ratio: 0.95 });
+  expect(await app.button('Undo').count()).toBe(0);
   await app.press('Cancel edit');
   await app.text('Get a reminder').waitFor();
   await app.role('textbox', 'Add a task').fill('Sand');

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Reading } from '../../components/Reading';
 import { CaptureField } from '../../components/editor/CaptureField';
 import { FilterStrip } from '../../components/list/FilterPills';
@@ -19,6 +19,7 @@ import { soleNames } from '../../todotxt/views/query';
 import type { Section } from '../../todotxt/views/sections';
 import { Screen } from '../../ui/Screen';
 import { type Action, SectionTitle } from '../../ui/SectionTitle';
+import { showToast } from '../../ui/toast';
 import { Banners } from './Banners';
 import { HiddenByFilters, NoMatches } from './NoMatches';
 import { QueryTerms } from './QueryTerms';
@@ -63,13 +64,19 @@ export function ListScreen({
   const listId = useCurrentListId();
   const isSelecting = useIsSelecting();
   const isSearching = useSearch((search) => search[tab] !== null);
-  const isEditing = useDraft(({ draft }) => draft?.place === tab);
+  const editedId = useDraft(({ draft }) => (draft?.place === tab ? draft.taskId : null));
+  const isEditing = editedId !== null;
   const newest = useArranged((arranged) =>
     arranged.newest === null ? undefined : arranged.current.findLast(({ id }) => id === arranged.newest),
   );
   const [isCramped, setIsCramped] = useState(false);
   const makesWay = useCaptureDrafts(({ byList }) => isCramped && (isEditing || !!byList[listId]?.typed.text));
   useShortcuts(taskShortcuts(tab));
+
+  // An earlier toast would cover the editor's buttons, with Undo where Done is.
+  useEffect(() => {
+    if (isCramped && editedId !== null) showToast(null);
+  }, [isCramped, editedId]);
 
   const names = soleNames(view, { query, filters });
   const total = countedIn(tab, tasks, today).length;
