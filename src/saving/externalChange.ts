@@ -16,7 +16,7 @@ import { type Alignment, align, alignInSlices } from './merge/align';
 import { eachDifference, lineChangesBetween } from './merge/changes';
 import { cardsForLookalikes } from './merge/lookalikes';
 import { matchSurely } from './merge/matching';
-import { hintsFor, mergeAligned, ourWork } from './merge/merge';
+import { type Merge, hintsFor, mergeAligned, ourWork } from './merge/merge';
 import type { WriterContext } from './writerContext';
 import { type WriterState, stillLeaving } from './writerState';
 
@@ -73,13 +73,15 @@ function describeChanges(
   from: readonly TaskLine[],
   to: readonly TaskLine[],
   { gone }: Alignment,
+  standIns: Merge['standIns'],
 ): LineChange[] {
   const changes = lineChangesBetween(from, to);
   for (const change of changes) {
     const { archivedAs, impliedTick, lookalike } = (change.after === null && gone.get(change.id)) || {};
     const done = archivedAs ?? impliedTick;
     if (done) change.movedTo = { destination: ARCHIVE, raw: done.raw };
-    if (lookalike) change.lookalike = refOf(lookalike);
+    const successor = lookalike ?? standIns?.get(change.id);
+    if (successor) change.lookalike = refOf(successor);
   }
   return changes;
 }
@@ -118,8 +120,8 @@ export async function applyExternalChange(context: WriterContext, text: string):
   // Nothing waits from here on, so the user's edits of the meantime are all in `state`.
   const { state } = context;
   const work = ourWork(known, state.lines);
-  const { lines, disputes, overruled } = mergeAligned(work, state.lines, theirs, archived);
-  const changes = earlier.text === null ? [] : describeChanges(state.lines, lines, theirs);
+  const { lines, disputes, overruled, standIns } = mergeAligned(work, state.lines, theirs, archived);
+  const changes = earlier.text === null ? [] : describeChanges(state.lines, lines, theirs, standIns);
 
   const lostChanges = offersAfter(context, known, theirs, work, archived);
 
@@ -129,7 +131,7 @@ export async function applyExternalChange(context: WriterContext, text: string):
       count: changes.length,
     };
     context.record({ outcome, changes, overruled, version: version ?? undefined });
-    disputes.push(...cardsForLookalikes(changes, lines, context.lastDaysHistory(), disputes));
+    disputes.push(...cardsForLookalikes(changes, lines, context.lastDaysHistory()));
   }
   context.update({
     base: { text, format: formatOf(text, base.format), lines: theirs.lines },

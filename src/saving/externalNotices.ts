@@ -1,3 +1,4 @@
+/** What to offer and ask after an outside change. */
 import { subtract } from '../lib/collections';
 import { type LineChange, refOf } from '../todotxt/commands/edits';
 import { type TaskLine, rawsOf } from '../todotxt/line/taskLine';
@@ -8,7 +9,6 @@ import type { OurWork } from './merge/merge';
 import type { WriterContext } from './writerContext';
 import { type Notices, joinNotices, noticesAfter } from './writerState';
 
-/** What to offer and ask after an outside change. */
 /** A write can be cut off inside a line, and what is left of that line may then be edited elsewhere. */
 function cutOffLine(written: readonly TaskLine[], raws: readonly string[]): LostChange[] {
   const { edited, gone } = align(written, raws);

@@ -2,16 +2,11 @@ import pLimit from 'p-limit';
 import { multisetMatcher } from '../lib/collections';
 import { logged } from '../lib/errorLog';
 import { type CommandResult, outcomeFor } from '../todotxt/commands/command';
-import { type Destination, addition, applyEdits } from '../todotxt/commands/edits';
-import {
-  type ChangeSource,
-  type HistoryEntry,
-  hasArrived,
-  isRecovery,
-} from '../todotxt/commands/historyEntry';
+import { type Destination, addition } from '../todotxt/commands/edits';
+import type { ChangeSource, HistoryEntry } from '../todotxt/commands/historyEntry';
 import { type Day, dayOf } from '../todotxt/dates/days';
-import { type TaskLine, isCompleted } from '../todotxt/line/taskLine';
-import { watchArchive, withReturned } from './archiveWatch';
+import type { TaskLine } from '../todotxt/line/taskLine';
+import { watchArchive } from './archiveWatch';
 import type { LineMove } from './files/archiveFile';
 import { type Bytes, FileError } from './files/fileAccess';
 import { isText } from './files/fileText';
@@ -19,7 +14,7 @@ import type { FileKind } from './files/listNames';
 import { Journal } from './journal/journal';
 import { withTaskIds } from './journal/journalSchema';
 import { keepDailyVersion, keepDamagedVersion } from './journal/versions';
-import { cardsForLookalikes } from './merge/lookalikes';
+import { applyOwnChange } from './ownChange';
 import { readTodo } from './reading';
 import { saveAll, transferLines } from './transfer';
 import { type ChangeLog, WriterContext, type WriterDeps, type WriterFiles } from './writerContext';
@@ -29,12 +24,8 @@ import {
   type WriterState,
   hasUnsavedWork,
   joinNotices,
-  noticesAfter,
   snapshotOf,
-  stillLeaving,
 } from './writerState';
-
-const MOST_TOKENS_KEPT = 50;
 
 /**
  * The one way to a list's files. Edits apply at once, in memory and in the journal. Reads and writes wait their
@@ -66,45 +57,8 @@ export class TodoWriter {
     return this.context.journal.id;
   }
 
-  /** Null if nothing changed. A `token` is journalled with the edits, so that `state.tokens` can tell a repeat. */
-  apply(
-    { edits, outcome, disputes = [], overruled, transfer }: CommandResult,
-    source?: ChangeSource,
-    token?: string,
-  ): HistoryEntry | null {
-    const { state } = this;
-    const { lines, changes } = applyEdits(state.lines, edits);
-    if (!changes.length && !overruled?.length) return null;
-    const entry = this.context.record({ outcome, source, changes, overruled });
-
-    // A line that is edited on its way out stays here, so the other file has to give it up.
-    const isOnItsWay = multisetMatcher(state.transfer ? stillLeaving(state) : []);
-    const returning = changes.flatMap(({ before, returnsFrom }) =>
-      state.leaving && before !== null && isOnItsWay(before)
-        ? { destination: state.leaving.destination, raw: before }
-        : (returnsFrom ?? []),
-    );
-    const recovered = isRecovery(entry) ? changes.filter(({ id }) => !transfer?.ids.includes(id)) : [];
-    const recent = recovered.length ? this.context.lastDaysHistory() : [];
-    // A restored version is one whole list, whose lines the user has seen side by side.
-    const cards = outcome.kind === 'restored' ? [] : cardsForLookalikes(recovered, lines, recent, disputes);
-    const notices = noticesAfter(state.notices, changes, true);
-    this.context.update({
-      lines,
-      tokens: token ? [...state.tokens, token].slice(-MOST_TOKENS_KEPT) : state.tokens,
-      pendingRemovals: state.pendingRemovals.concat(returning),
-      archive: withReturned(
-        state.archive,
-        recovered.flatMap(({ id, after }) =>
-          after && isCompleted(after) && hasArrived(recent, id) ? after : [],
-        ),
-      ),
-      notices:
-        disputes.length || cards.length
-          ? joinNotices(notices, { disputes: [...disputes, ...cards] })
-          : notices,
-    });
-    return entry;
+  apply(result: CommandResult, source?: ChangeSource, token?: string): HistoryEntry | null {
+    return applyOwnChange(this.context, result, source, token);
   }
 
   /** This list's half of a move between lists. A repeat with the same token changes nothing. */

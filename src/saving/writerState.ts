@@ -4,6 +4,7 @@ import type { Destination, LineChange } from '../todotxt/commands/edits';
 import { type TaskLine, rawsOf } from '../todotxt/line/taskLine';
 import type { ArchiveStep, LineMove, Tail } from './files/archiveFile';
 import { PLAIN_FORMAT, type TextFormat, textOf } from './files/fileText';
+import { oneCardPerPair } from './merge/lookalikes';
 import type { LostChange } from './merge/lostChanges';
 import { joinLostChanges, stillLost } from './merge/offers';
 
@@ -98,7 +99,7 @@ export const stillLeaving = (state: WriterState) =>
 
 export const joinNotices = (earlier: Notices, later: Partial<Notices>): Notices => ({
   external: later.external ?? earlier.external,
-  disputes: earlier.disputes.concat(later.disputes ?? []),
+  disputes: oneCardPerPair(earlier.disputes.concat(later.disputes ?? [])),
   lostChanges: joinLostChanges(earlier.lostChanges, later.lostChanges ?? []),
   unreadableEdits: earlier.unreadableEdits + (later.unreadableEdits ?? 0),
 });

@@ -253,3 +253,64 @@ test('a twin that was added elsewhere for the same day does not hide the one add
   desk.bringBack();
   expect(desk.shown().slice(-2)).toEqual(['Water @office due:2030-01-20', 'Water @cabin due:2030-01-20']);
 });
+
+describe('where both devices have worked on one task', () => {
+  const DONE_COPY = 'done.sync-conflict-1.txt';
+
+  test('an edit reaches the open copy of a repeat that was ticked twice more, and archived', async () => {
+    const desk = await Desk.with(`${OTHERS}${DONE}\n${COPY}\n`);
+    desk.set(4, `${COPY} can:2`);
+    await desk.settle();
+    const last = COPY.replace('01-21', '02-04');
+    const ticks = [DONE, `x 2030-01-14 ${COPY}`, `x 2030-01-14 ${COPY.replace('01-21', '01-28')}`];
+    await desk.elsewhere(`${OTHERS}${last}\n`, `${ticks.join('\n')}\n`);
+    desk.bringBack();
+    expect(desk.shown().slice(3)).toEqual([`${last} can:2`]);
+  });
+
+  test('a draft on our next copy meets theirs in a card', async () => {
+    const desk = await Desk.with(`${WATER}\n`);
+    desk.tick(0);
+    desk.type(1, `${COPY} can:2`);
+    await desk.elsewhere(`${DONE}\n${COPY} @yard\n`);
+    desk.submit();
+    desk.answer('ours');
+    expect(desk.shown()).toEqual([DONE, expect.stringMatching(/^(?=.* @yard)(?=.* can:2)/)]);
+  });
+
+  test('a tick that survives only in a copy of done.txt finishes the reopened task', async () => {
+    const desk = await Desk.with({ 'todo.txt': OTHERS, 'done.txt': '' });
+    desk.tick(0);
+    await desk.settle();
+    desk.folder.put(DONE_COPY, 'x 2030-01-14 Rake\n');
+    await desk.elsewhere(OTHERS);
+    await desk.mergeCopies();
+    expect([desk.folder.text(), desk.folder.text('done.txt')]).toEqual([
+      'Weed\nSow\n',
+      'x 2030-01-14 Rake\n',
+    ]);
+  });
+
+  test('a line that a merge brings back is asked about, as it would be after Bring back', async () => {
+    const desk = await Desk.with({ 'todo.txt': `${OTHERS}Order paint\n`, 'done.txt': '' });
+    desk.set(3, 'Order paint today');
+    desk.tick(3);
+    await desk.settle();
+    desk.folder.put(DONE_COPY, 'x 2030-01-14 Order paint today\n');
+    await desk.elsewhere(`${OTHERS}Order paint online\n`);
+    await desk.mergeCopies();
+    expect(desk.notices.disputes).toMatchObject([{ theirs: 'Order paint online' }]);
+    desk.answer('ours');
+    expect(desk.shown()).toEqual(['Rake', 'Weed', 'Sow']);
+  });
+
+  test('one of two identical done lines, lost by a sync and brought back, is archived again', async () => {
+    const pill = 'x 2030-01-14 Take pill\n';
+    const desk = await Desk.with(pill + pill + OTHERS);
+    await desk.archive();
+    await desk.elsewhere(undefined, pill);
+    desk.bringBack();
+    await desk.archive();
+    expect(desk.folder.text('done.txt')).toBe(pill + pill);
+  });
+});

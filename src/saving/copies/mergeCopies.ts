@@ -2,8 +2,8 @@ import { indexById } from '../../lib/collections';
 import { runAtOnce } from '../../lib/slices';
 import { type Command, type CommandResult, outcomeFor } from '../../todotxt/commands/command';
 import { ARCHIVE, applyEdits, refOf } from '../../todotxt/commands/edits';
-import { hasArrived } from '../../todotxt/commands/historyEntry';
-import { type TaskLine, parseLines } from '../../todotxt/line/taskLine';
+import { type Step, hasArrived, isOurs, stepsOf } from '../../todotxt/commands/historyEntry';
+import { type TaskLine, isCompleted, parseLines } from '../../todotxt/line/taskLine';
 import { lineChangesBetween } from '../merge/changes';
 import { matchSurely } from '../merge/matching';
 import type { CopyToMerge } from './copyAncestor';
@@ -41,7 +41,9 @@ export const mergeConflictCopies =
 
     // Lines for done.txt pass through the list, so that they take the same safe way as any archive, and one undo.
     const done = parseLines(doneLines);
-    const mayBeArchived = ({ id, completed }: TaskLine) => completed || hasArrived(context.history, id);
+    const wasReopenedElsewhere = (step: Step) => !isOurs(step) && isCompleted(step.change.before ?? '');
+    const mayBeArchived = ({ id, completed }: TaskLine) =>
+      completed || hasArrived(context.history, id) || stepsOf(context.history, id).some(wasReopenedElsewhere);
     const listed = runAtOnce(matchSurely(done, done.length ? lines.filter(mayBeArchived) : []));
     const toArchive = done.map((line) => {
       const own = listed.get(line.id);

@@ -65,7 +65,7 @@ export const withLastingIds = memoizeWeak((history: readonly HistoryEntry[]): re
     changes: [...groupBy(entry.changes, ({ id }) => latestIdOf(id))].map(([id, [one, other]]): LineChange =>
       other
         ? { id, at: other.at, before: one!.before ?? other.before, after: one!.after ?? other.after }
-        : { ...one!, id },
+        : { ...one!, id, copy: one!.copy && { ...one!.copy, id: latestIdOf(one!.copy.id) } },
     ),
   }));
 });

@@ -1,4 +1,4 @@
-import { indexById } from '../../lib/collections';
+import { groupBy, indexById } from '../../lib/collections';
 import { type Dispute, tasksWithIds } from '../../todotxt/commands/command';
 import { type LineChange, arrivalsIn, refOf } from '../../todotxt/commands/edits';
 import {
@@ -27,13 +27,7 @@ export function cardsForLookalikes(
   changes: readonly LineChange[],
   lines: readonly TaskLine[],
   recent: readonly HistoryEntry[],
-  waiting: readonly Dispute[],
 ): Dispute[] {
-  const asked = new Set(
-    waiting.flatMap(({ ours, lookalike }) =>
-      lookalike ? [`${ours.id} ${lookalike.id}`, `${lookalike.id} ${ours.id}`] : [],
-    ),
-  );
   const pairs = changes.length * stepsById(recent).size;
   if (!pairs || pairs > MOST_PAIRS_GUESSED) return [];
   const arrivals = indexById(arrivalsIn(changes));
@@ -57,9 +51,15 @@ export function cardsForLookalikes(
               resemblance(line, their) > 0),
         ),
     );
-    if (!our || asked.has(`${our.id} ${their.id}`)) return [];
+    if (!our) return [];
     // What only one of them has counts as its change, so that making one task of them keeps it all.
     const base = wordsOf(keepsAllWords(our, their) ? our : their);
     return { base, ours: refOf(our), theirs: their.raw, lookalike: refOf(their) };
   });
+}
+
+/** Keeps the first card that asks about each pair of lines. */
+export function oneCardPerPair(cards: readonly Dispute[]): Dispute[] {
+  const pairOf = (card: Dispute) => (card.lookalike ? [card.ours.id, card.lookalike.id].sort().join() : card);
+  return [...groupBy(cards, pairOf).values()].map(([first]) => first!);
 }

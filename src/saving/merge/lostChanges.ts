@@ -17,6 +17,7 @@ import { passEditsOn } from '../../todotxt/line/lineMerge';
 import { copyChainFinder } from '../../todotxt/line/nextCopies';
 import { type TaskLine, parseLine, rawsOf } from '../../todotxt/line/taskLine';
 import type { Alignment } from './align';
+import { withLastingIds } from './lastingIds';
 import { matchSurely } from './matching';
 import type { OurWork } from './merge';
 import { revertedFields } from './revertedFields';
@@ -41,7 +42,7 @@ const JOINING: readonly OutcomeKind[] = ['merged', 'settled'];
 
 /** Which of the added lines are tasks that we deleted, or that were archived after a change of ours. */
 function returnedTasks({ added, gone }: Alignment, recent: readonly HistoryEntry[]) {
-  const left = [...stepsById(recent)].flatMap(([id, steps]) => {
+  const left = [...stepsById(withLastingIds(recent))].flatMap(([id, steps]) => {
     const last = steps.at(-1)!;
     const { was, archivedAs } = gone.get(id) ?? {};
     const wasArchived = !!archivedAs || last.change.movedTo?.destination === ARCHIVE;
@@ -91,7 +92,7 @@ function lostEdits(
 ): LostChange[] {
   const finished = [...gone.values()].flatMap(({ was, archivedAs, impliedTick }) => {
     const now = archivedAs ?? impliedTick;
-    return now && !unsaved.has(was.id) && !isOffered(was.id) ? { was, now } : [];
+    return now && !isOffered(was.id) ? { was, now } : [];
   });
   const changed = [...edited.values(), ...finished];
   const chainOf = copyChainFinder(
@@ -99,9 +100,16 @@ function lostEdits(
     changed.map(({ now }) => now),
   );
 
+  // Several occurrences of one repeat end in the same copy, which `chainOf` gives out only once.
+  const lastCopies = new Map<TaskLine, TaskLine>();
+  const lastCopyOf = (line: TaskLine) => {
+    if (!lastCopies.has(line)) chainOf(line).forEach((link, _, chain) => lastCopies.set(link, chain.at(-1)!));
+    return lastCopies.get(line)!;
+  };
+
   return changed.flatMap(({ was, now }): LostChange[] => {
     if (!stepsOf(recent, was.id).length || unsaved.get(was.id)?.now === null) return [];
-    const copy = chainOf(now).at(-1)!;
+    const copy = lastCopyOf(now);
     // A tick that is only implied had whatever its next copy has.
     const theirs = gone.get(was.id)?.impliedTick ? passEditsOn(was.raw, copy.raw, now.raw) : now.raw;
     const restored = takeFields(theirs, was.raw, revertedFields(was, parseLine(theirs), recent));

@@ -20,6 +20,8 @@ export interface Merge {
   disputes: Dispute[];
   /** Lines of either side that lost, and are in no file now. */
   overruled: string[];
+  /** By the id of a next copy of ours, their copy that has taken its place. */
+  standIns?: Map<number, TaskLine>;
 }
 
 export interface OurWork {
@@ -132,13 +134,13 @@ export function mergeAligned(
     } else {
       const chainOf = (side: typeof ourChainOf, line: TaskLine) => (was.completed ? [line] : side(line));
       const isArchived = (line: TaskLine) => line === impliedTick || inArchive.has(line);
-      const { edits, disputes, overruled } = mergeEdits(
-        was.raw,
-        chainOf(ourChainOf, now),
-        chainOf(theirChainOf, their),
-        isArchived,
-      );
+      const [ourChain, theirChain] = [chainOf(ourChainOf, now), chainOf(theirChainOf, their)];
+      const { edits, disputes, overruled } = mergeEdits(was.raw, ourChain, theirChain, isArchived);
       for (const { id, raw } of edits) results.set(id, raw === null ? null : parseLine(raw, id));
+      ourChain.forEach(({ id }, place) => {
+        const standIn = place && results.get(theirChain[place]?.id ?? 0);
+        if (standIn) (merged.standIns ??= new Map()).set(id, standIn);
+      });
       // Their done line has not been seen, so ours is the only record of the tick.
       if (impliedTick && now.completed) results.set(now.id, now);
       merged.disputes.push(...disputes);

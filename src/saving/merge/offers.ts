@@ -1,5 +1,6 @@
 /** Keeps the offers to redo lost changes true while the list goes on changing. */
 import { groupBy, indexById, multisetMatcher } from '../../lib/collections';
+import type { Dispute } from '../../todotxt/commands/command';
 import { type LineChange, arrivalsIn, refOf } from '../../todotxt/commands/edits';
 import { takeFields } from '../../todotxt/line/fields';
 import { hasTwinAmong, keepsAllWords, lacksTick } from '../../todotxt/line/likeness';
@@ -91,4 +92,13 @@ export function stillLost(
       : [{ raw: redone(item, before ?? ''), lookalike, base: item.task?.raw }];
   });
   return left.length === lost.length && left.every((item, index) => item === lost[index]) ? lost : left;
+}
+
+/** A line on offer that has a lookalike needs a card once it is back, whichever way it came. */
+export function cardsForOffersTaken(lost: readonly LostChange[], changes: readonly LineChange[]): Dispute[] {
+  const arrivals = groupBy(lost.length ? arrivalsIn(changes) : [], ({ raw }): string | null => raw);
+  return lost.flatMap(({ task, raw, lookalike, base }) => {
+    const ours = !task && lookalike && arrivals.get(raw)?.pop();
+    return ours ? { base: base ?? ours.raw, ours: refOf(ours), theirs: lookalike.raw, lookalike } : [];
+  });
 }

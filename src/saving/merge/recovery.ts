@@ -13,7 +13,7 @@ import { seriesKey } from '../../todotxt/line/nextCopies';
 import { type TaskLine, isCompleted, parseLine } from '../../todotxt/line/taskLine';
 import { align } from './align';
 import { eachDifference } from './changes';
-import { latestIdFinder } from './lastingIds';
+import { latestIdFinder, withLastingIds } from './lastingIds';
 import type { LostChange } from './lostChanges';
 import { redone } from './offers';
 
@@ -43,6 +43,15 @@ function withoutSecondCopies(
   });
 }
 
+/** The next copy takes the place of an occurrence that came back, so it gets what was typed into that. */
+function passedToNextCopy(base: string, returned: TaskLine, lines: readonly TaskLine[]): Edit[] {
+  const wordings = [parseLine(base), returned].map((line) => ({ ...line, creationDate: null }));
+  const copy = lines.find(
+    (line) => line.rec && !line.completed && wordings.some((wording) => keepsAllWords(wording, line)),
+  );
+  return copy ? [{ id: copy.id, raw: passEditsOn(base, returned.raw, copy.raw) }] : [];
+}
+
 export const redoLostChanges =
   (lost: readonly LostChange[]): Command =>
   ({ lines }) => {
@@ -52,10 +61,8 @@ export const redoLostChanges =
         lost.map(({ task }) => task?.id ?? 0),
       ),
     );
-    const disputes: Dispute[] = [];
-
     const wanted = lost.flatMap((change): Edit[] => {
-      const { task, raw, lookalike, base } = change;
+      const { task, raw } = change;
       const line = task && current.get(task.id);
       if (line) {
         const result = redone(change, line.raw);
@@ -63,33 +70,21 @@ export const redoLostChanges =
         if (result) current.set(line.id, parseLine(result, line.id));
         return [{ id: line.id, raw: result }];
       }
-      if (task || !raw) return [];
-      const ours = addition(raw);
-      if (lookalike) disputes.push({ base: base ?? raw, ours, theirs: lookalike.raw, lookalike });
-
-      return [ours];
+      return task || !raw ? [] : [addition(raw)];
     });
-
-    // The next copy takes the place of an occurrence that came back, so it gets what was typed into that.
     for (const { task, raw, base } of lost) {
-      const line = task && raw === null && base && current.get(task.id);
-      const isNextCopy = (other: TaskLine) =>
-        !other.completed &&
-        [base, task?.raw].some((one) =>
-          keepsAllWords({ ...parseLine(one ?? ''), creationDate: null }, other),
-        );
-      const copy =
-        line && line.rec && applyEdits(lines, wanted).lines.find((other) => other.rec && isNextCopy(other));
-      if (copy) wanted.push({ id: copy.id, raw: passEditsOn(base, line.raw, copy.raw) });
+      const returned = task && raw === null && current.get(task.id);
+      if (returned && returned.rec && base)
+        wanted.push(...passedToNextCopy(base, returned, applyEdits(lines, wanted).lines));
     }
+
     const named = lost.map(({ task, raw }) => ({ raw: raw ?? task?.raw ?? '' }));
     return {
       edits: withoutSecondCopies(
         [...indexById(wanted).values()],
         lines,
-        new Set(disputes.map(({ lookalike }) => lookalike?.id)),
+        new Set(lost.map(({ lookalike }) => lookalike?.id)),
       ),
-      disputes,
       outcome: outcomeFor('broughtBack', named),
     };
   };
@@ -131,7 +126,7 @@ export const settleDispute =
     const inArchive = (ref: TaskRef) =>
       archivedIn(context.history).find(({ id }) => id === latestIdOf(ref.id));
     const ours = inList(dispute.ours);
-    const chainOf = copyChainsIn(context);
+    const chainOf = copyChainsIn({ ...context, history: withLastingIds(context.history) });
     const outcome = {
       ...outcomeFor('settled', [answer === 'theirs' ? { raw: theirs } : dispute.ours]),
       value: answer,

@@ -14,7 +14,8 @@ function copyLikelihood(done: TaskLine, given: TaskLine, line: TaskLine): number
   const names = compareNames(done, line);
   const sameDay = dayOfLine(line) === dayOfLine(given);
   const sameWords = keyIgnoringTokens(line) === keyIgnoringTokens(done);
-  const madeThen = line.creationDate === done.completionDate;
+  const isSameOccurrence = !sameDay && dayOfLine(line) === dayOfLine(done);
+  const madeThen = line.creationDate === done.completionDate && !isSameOccurrence;
   const fits = sameWords ? sameDay || madeThen : madeThen && resemblance(done, line) > 0;
   if (!fits || names === 'different') return 0;
   return 1 + 4 * Number(sameWords) + 2 * Number(names === 'equal') + Number(sameDay);
