@@ -22,6 +22,9 @@ export function TextField({ label, ...props }: Props) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
+        // The keyboard stays after a refused entry. React Native for Web knows only the older of these two props.
+        submitBehavior="submit"
+        blurOnSubmit={false}
         {...props}
         aria-label={label}
         placeholderTextColor={quiet}

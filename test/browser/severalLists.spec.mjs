@@ -59,6 +59,7 @@ test('tasks move to a new list and back, and removing a list leaves its file', a
   for (const name of ['../escape', 'Notes']) {
     await app.enter('List name', name);
     await expect(app.button('Create list')).toBeVisible();
+    await expect(app.role('textbox', 'List name')).toBeFocused();
   }
   await app.enter('List name', 'shopping');
   await app.role('heading', 'Shopping').waitFor();
