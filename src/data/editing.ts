@@ -12,13 +12,8 @@ export const useDraft = create<{ draft: Draft | null }>(() => ({ draft: null }))
 const listWithDraft = () => openLists.lists.find(({ draft }) => draft.current);
 
 export function mirrorDrafts(): void {
-  let stops: (() => void)[] = [];
   const publish = () => useDraft.setState({ draft: listWithDraft()?.draft.current ?? null });
-  openLists.state.subscribe(({ lists }) => {
-    stops.forEach((stop) => stop());
-    stops = lists.map(({ draft }) => draft.state.subscribe(publish));
-    publish();
-  });
+  openLists.subscribeToEach(({ draft }) => draft.state, publish);
 }
 
 export const tooLongMessage = (limit: number) =>

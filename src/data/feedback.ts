@@ -1,5 +1,5 @@
 /** Turns what the dispatch reports into toasts, haptics and the like. */
-import { completionHaptic } from '../device/feedback';
+import { completionHaptic } from '../device/haptics';
 import { logged } from '../lib/errorLog';
 import type { DispatchReport } from '../lists/dispatch';
 import type { Command, Outcome } from '../todotxt/commands/command';

@@ -22,17 +22,12 @@ export const useIsLoaded = () =>
   useListStates(({ current }) => !!current && current.status.kind !== 'loading');
 
 export function mirrorListStates(): void {
-  let stops: (() => void)[] = [];
   const publish = () =>
     useListStates.setState(({ current }) => ({
       all: openLists.lists.map(({ state }) => state.getState()),
       current: openLists.current?.state.getState() ?? current,
     }));
-  openLists.state.subscribe(({ lists }) => {
-    stops.forEach((stop) => stop());
-    stops = lists.map(({ state }) => state.subscribe(publish));
-    publish();
-  });
+  openLists.subscribeToEach(({ state }) => state, publish);
 }
 
 export function currentList(): OpenList {

@@ -40,7 +40,5 @@ export function memoizeWeak<K extends object, V>(compute: (key: K) => V): (key: 
 export const indexById = <T extends { id: number }>(items: readonly T[]) =>
   new Map(items.map((item) => [item.id, item]));
 
-export function toggled<T>(list: readonly T[], item: T, same = (one: T, other: T) => one === other) {
-  const rest = list.filter((other) => !same(item, other));
-  return rest.length < list.length ? rest : [...list, item];
-}
+export const toggled = <T>(list: readonly T[], item: T) =>
+  list.includes(item) ? list.filter((other) => other !== item) : [...list, item];

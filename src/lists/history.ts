@@ -7,7 +7,7 @@ import { type HistoryEntry, isExternal } from '../todotxt/commands/historyEntry'
 import type { TaskLine } from '../todotxt/line/taskLine';
 import { entryText, readEntries, withIds, withoutEchoes } from './storedHistory';
 
-export const MOST_ENTRIES = 1000;
+const MOST_ENTRIES = 1000;
 
 const MOST_LINES_IN_ENTRY = 300;
 const LONGEST_ENTRY = 60_000;

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { createStore } from 'zustand/vanilla';
+import { type StoreApi, createStore } from 'zustand/vanilla';
 import type { DeviceFolder, Folders } from '../device/folders/types';
 import { logged } from '../lib/errorLog';
 import { uniqueId } from '../lib/text';
@@ -82,6 +82,19 @@ export class OpenLists {
     this.allRead = opening.then((lists) =>
       Promise.all(lists.map((list) => (list === current ? firstRead : list.refresh()))),
     );
+  }
+
+  /** Calls back whenever the lists change, or this store of any of them does. */
+  subscribeToEach(
+    storeOf: (list: OpenList) => Pick<StoreApi<unknown>, 'subscribe'>,
+    listener: () => void,
+  ): void {
+    let stops: (() => void)[] = [];
+    this.state.subscribe(({ lists }) => {
+      stops.forEach((stop) => stop());
+      stops = lists.map((list) => storeOf(list).subscribe(listener));
+      listener();
+    });
   }
 
   /** The list that holds this task, or last held it. */

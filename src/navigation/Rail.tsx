@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { type GestureResponderEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useFilterControl, useFilterNames } from '../components/list/FilterPills';
-import { listIcon } from '../components/pickers/ViewsAndLists';
+import { listIcon } from '../components/listIcon';
 import { useArranged } from '../data/arrangedTasks';
 import { useCalendar } from '../data/calendar';
 import { listLabel, listWithId, useCurrentListId, useListStates } from '../data/listStates';

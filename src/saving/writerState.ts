@@ -90,7 +90,7 @@ export const snapshotOf = (lines: readonly TaskLine[], format: TextFormat): Snap
 export const hasUnsavedWork = ({ base, unconfirmedWrite, lines, transfer, pendingRemovals }: WriterState) =>
   lines !== base.lines || unconfirmedWrite !== null || transfer !== null || pendingRemovals.length > 0;
 
-export const removalsFrom = ({ pendingRemovals }: WriterState, destination: Destination) =>
+const removalsFrom = ({ pendingRemovals }: WriterState, destination: Destination) =>
   pendingRemovals.filter((removal) => removal.destination === destination).map(({ raw }) => raw);
 
 /** Of the lines that are leaving, those that have not been called back. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { listIcon } from '../components/pickers/ViewsAndLists';
+import { listIcon } from '../components/listIcon';
 import { addList, askToRemoveList, setListInToday } from '../data/actions/listActions';
 import { useCalendar } from '../data/calendar';
 import { listLabel, listWithId, useListStates } from '../data/listStates';

@@ -50,11 +50,10 @@ interface ChoicesProps<Value> {
   onChoose(value: Value, ...press: Parameters<NonNullable<TapProps['onPress']>>): void;
   /** Lays them out as a grid. */
   columns?: number;
-  tonesOf?(value: Value): Props['tones'];
 }
 
 /** One choice among several. */
-export function Choices<Value>({ label, options, value, onChoose, columns, tonesOf }: ChoicesProps<Value>) {
+export function Choices<Value>({ label, options, value, onChoose, columns }: ChoicesProps<Value>) {
   return (
     <Box role="radiogroup" aria-label={label} style={LAYOUT.pills}>
       {options.map(([option, name]) => (
@@ -64,7 +63,7 @@ export function Choices<Value>({ label, options, value, onChoose, columns, tones
           aria-checked={option === value}
           chosen={option === value}
           label={name}
-          tones={tonesOf?.(option)}
+
           onPress={(press) => onChoose(option, press)}
           style={!!columns && { minWidth: `${Math.floor(10_000 / columns) / 100}%` }}
         />

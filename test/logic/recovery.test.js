@@ -258,7 +258,8 @@ describe('where both devices have worked on one task', () => {
   const DONE_COPY = 'done.sync-conflict-1.txt';
 
   test('an edit reaches the open copy of a repeat that was ticked twice more, and archived', async () => {
-    const desk = await Desk.with(`${OTHERS}${DONE}\n${COPY}\n`);
+    const desk = await Desk.with(`${OTHERS}${WATER}\n`);
+    desk.tick(3);
     desk.set(4, `${COPY} can:2`);
     await desk.settle();
     const last = COPY.replace('01-21', '02-04');

@@ -5,23 +5,19 @@ import { addList } from '../../data/actions/listActions';
 import { useArranged } from '../../data/arrangedTasks';
 import { useCalendar } from '../../data/calendar';
 import { listLabel, listWithId, useListStates } from '../../data/listStates';
-import { isInTrouble, statusLine } from '../../data/saveStatus';
+import { statusLine } from '../../data/saveStatus';
 import { askForText, closeSheet, openSheet } from '../../data/sheets';
 import { type SavedView, changeView, deleteView, swapViews } from '../../data/stored/savedViews';
 import { showList, showView, tasksUnderView, useViewsOnOffer } from '../../data/tabView';
 import {
   ChevronDownIcon,
   ChevronUpIcon,
-  CloudOffIcon,
-  FileTextIcon,
   FunnelIcon,
   ListTodoIcon,
   PencilIcon,
   PlusIcon,
   TrashIcon,
-  TriangleAlertIcon,
 } from '../../icons/glyphs';
-import type { ListState } from '../../lists/openList';
 import { LAYOUT, ROW_INSET } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
 import type { TaskLine } from '../../todotxt/line/taskLine';
@@ -33,15 +29,13 @@ import { FieldRow } from '../../ui/FieldRow';
 import { Label } from '../../ui/Label';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { shieldTaps } from '../../ui/underTheFinger';
+import { listIcon } from '../listIcon';
 import { viewNameFault } from './SaveViewForm';
 
 const closingSheet = (run: () => void) => () => {
   closeSheet();
   run();
 };
-
-export const listIcon = (list: ListState) =>
-  list.status.kind === 'offline' ? CloudOffIcon : isInTrouble(list) ? TriangleAlertIcon : FileTextIcon;
 
 function ViewEditor({ view, above, below }: { view: SavedView; above?: SavedView; below?: SavedView }) {
   const { name } = view;

@@ -10,7 +10,7 @@ import { postpone } from '../../todotxt/dates/scheduleEdits';
 import { shortTitle } from '../../todotxt/display/display';
 import type { LineEdit } from '../../todotxt/line/lineEdits';
 import { isName } from '../../todotxt/line/names';
-import { type TaskLine, rawsOf } from '../../todotxt/line/taskLine';
+import { type TaskLine, isOpenRepeat, rawsOf } from '../../todotxt/line/taskLine';
 import { showToast } from '../../ui/toast';
 import { holdLayout } from '../../ui/underTheFinger';
 import { currentDay } from '../calendar';
@@ -67,6 +67,14 @@ const subjectOf = (tasks: readonly TaskLine[]) =>
 const editingAll = (tasks: readonly TaskLine[]) => (edit: LineEdit) =>
   changeTasks(idsOf(tasks), edit) && stopSelecting();
 
+/** Ticks the tasks, or unticks them if they are all done. */
+export function toggleAll(tasks: readonly TaskLine[]): void {
+  const isAnyOpen = tasks.some(({ completed }) => !completed);
+  if (setCompleted(idsOf(tasks), isAnyOpen)) stopSelecting();
+}
+
+export const deleteAll = (tasks: readonly TaskLine[]) => removeTasks(idsOf(tasks)) && stopSelecting();
+
 export function pickFieldFor(
   tasks: readonly TaskLine[],
   field: 'due' | 'priority',
@@ -76,8 +84,7 @@ export function pickFieldFor(
   if (!first || !finishEditing()) return;
   // The picker shows a present value only if they all have it.
   const raw = tasks.every((task) => task[field] === first[field]) ? first.raw : '';
-  const repeats = tasks.every(({ rec, completed }) => rec && !completed);
-  const onSkip = repeats ? () => skipThisOne(idsOf(tasks)) && stopSelecting() : undefined;
+  const onSkip = tasks.every(isOpenRepeat) ? () => skipThisOne(idsOf(tasks)) && stopSelecting() : undefined;
   openSheet(
     {
       kind: 'field',

@@ -1,7 +1,13 @@
 import { indexById } from '../../lib/collections';
 import { runAtOnce } from '../../lib/slices';
-import { type Command, type CommandResult, outcomeFor } from '../../todotxt/commands/command';
-import { ARCHIVE, applyEdits, refOf } from '../../todotxt/commands/edits';
+import {
+  type Command,
+  type CommandContext,
+  type CommandResult,
+  outcomeFor,
+  tasksWithIds,
+} from '../../todotxt/commands/command';
+import { ARCHIVE, type TaskRef, applyEdits, refOf } from '../../todotxt/commands/edits';
 import { type Step, hasArrived, isOurs, stepsOf } from '../../todotxt/commands/historyEntry';
 import { type TaskLine, isCompleted, parseLines } from '../../todotxt/line/taskLine';
 import { lineChangesBetween } from '../merge/changes';
@@ -18,6 +24,32 @@ export interface CopiesToMerge {
   archived: readonly string[];
   /** The last lines of done.txt, whoever put them there. */
   archiveEnd: readonly string[];
+}
+
+/** Each done line takes the place of its task in the list, unless the merge has `removed` that task already. */
+function asListedTasks(
+  done: readonly TaskLine[],
+  removed: readonly TaskLine[],
+  { lines, history }: CommandContext,
+): TaskRef[] {
+  const wasReopenedElsewhere = (step: Step) => !isOurs(step) && isCompleted(step.change.before ?? '');
+  const mayBeArchived = ({ id, completed }: TaskLine) =>
+    completed || hasArrived(history, id) || stepsOf(history, id).some(wasReopenedElsewhere);
+  const candidates = done.length ? lines.filter(mayBeArchived) : [];
+  const listed = runAtOnce(
+    matchSurely(done, [
+      ...candidates.filter(({ completed }) => completed),
+      ...removed,
+      ...candidates.filter(({ completed }) => !completed),
+    ]),
+  );
+  const isRemoved = new Set(removed);
+  return done.map((line) => {
+    const own = listed.get(line.id);
+    return own?.due === line.due && !isRemoved.has(own)
+      ? { id: own.id, raw: own.completed ? own.raw : line.raw }
+      : refOf(line);
+  });
 }
 
 export const mergeConflictCopies =
@@ -40,14 +72,10 @@ export const mergeConflictCopies =
     const changes = lineChangesBetween(context.lines, lines);
 
     // Lines for done.txt pass through the list, so that they take the same safe way as any archive, and one undo.
-    const done = parseLines(doneLines);
-    const wasReopenedElsewhere = (step: Step) => !isOurs(step) && isCompleted(step.change.before ?? '');
-    const mayBeArchived = ({ id, completed }: TaskLine) =>
-      completed || hasArrived(context.history, id) || stepsOf(context.history, id).some(wasReopenedElsewhere);
-    const listed = runAtOnce(matchSurely(done, done.length ? lines.filter(mayBeArchived) : []));
-    const toArchive = done.map((line) => {
-      const own = listed.get(line.id);
-      return own?.due === line.due ? { id: own.id, raw: own.completed ? own.raw : line.raw } : refOf(line);
+    const removed = changes.flatMap(({ id, after }) => (after === null ? id : []));
+    const toArchive = asListedTasks(parseLines(doneLines), tasksWithIds(context.lines, removed), {
+      ...context,
+      lines,
     });
     const named = [...changes.map(({ before, after }) => ({ raw: after ?? before ?? '' })), ...toArchive];
     return {

@@ -5,7 +5,7 @@ import { reopenTasks } from '../../todotxt/commands/completion';
 import type { LineChange } from '../../todotxt/commands/edits';
 import type { HistoryEntry } from '../../todotxt/commands/historyEntry';
 import { undoEntry } from '../../todotxt/commands/undo';
-import { isCompleted, parseLine } from '../../todotxt/line/taskLine';
+import { isCompleted, isOpenRepeat, parseLine } from '../../todotxt/line/taskLine';
 import { bringBackLine } from './recovery';
 
 export interface HistoryLine extends Pick<LineChange, 'before' | 'after'> {
@@ -39,16 +39,16 @@ export function wayBack(
 ): { label: string; command: Command } | null {
   const undo = undoEntry(entry, { changes: [...changes], exact: true });
   const old = before === null ? null : parseLine(before);
-  const isOpenRepeat = !!old?.rec && !old.completed;
+  const wasOpenRepeat = !!old && isOpenRepeat(old);
   if (
     changes[0] &&
     entry.outcome.kind !== 'received' &&
-    !(isOpenRepeat && after === null) &&
+    !(wasOpenRepeat && after === null) &&
     !('refusal' in undo(context))
   ) {
     // Unticking a repeat takes its next copy back too.
     const command =
-      isOpenRepeat && isCompleted(after ?? '') && changes.length === 1 ? reopenTasks([changes[0].id]) : undo;
+      wasOpenRepeat && isCompleted(after ?? '') && changes.length === 1 ? reopenTasks([changes[0].id]) : undo;
     return { label: after === null ? 'Bring back' : 'Undo', command };
   }
   return before !== null && !context.lines.some(({ raw }) => raw === before)

@@ -10,7 +10,7 @@ import { changedFields, fieldsOf, takeFields } from '../../todotxt/line/fields';
 import { keepsAllWords } from '../../todotxt/line/likeness';
 import { passEditsOn } from '../../todotxt/line/lineMerge';
 import { seriesKey } from '../../todotxt/line/nextCopies';
-import { type TaskLine, isCompleted, parseLine } from '../../todotxt/line/taskLine';
+import { type TaskLine, isCompleted, isOpenRepeat, parseLine } from '../../todotxt/line/taskLine';
 import { align } from './align';
 import { eachDifference } from './changes';
 import { latestIdFinder, withLastingIds } from './lastingIds';
@@ -29,7 +29,7 @@ function withoutSecondCopies(
       edits.map(({ id }) => id),
     ),
   );
-  const isOpenRepeat = ({ rec, completed }: TaskLine) => !!rec && !completed;
+
   const after = applyEdits(
     lines,
     edits.filter(({ id }) => current.has(id)),
@@ -47,7 +47,7 @@ function withoutSecondCopies(
 function passedToNextCopy(base: string, returned: TaskLine, lines: readonly TaskLine[]): Edit[] {
   const wordings = [parseLine(base), returned].map((line) => ({ ...line, creationDate: null }));
   const copy = lines.find(
-    (line) => line.rec && !line.completed && wordings.some((wording) => keepsAllWords(wording, line)),
+    (line) => isOpenRepeat(line) && wordings.some((wording) => keepsAllWords(wording, line)),
   );
   return copy ? [{ id: copy.id, raw: passEditsOn(base, returned.raw, copy.raw) }] : [];
 }

@@ -2,11 +2,11 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   askWhereToMove,
+  deleteAll,
   idsOf,
   pickFieldFor,
   pickNamesFor,
-  removeTasks,
-  setCompleted,
+  toggleAll,
 } from '../../data/actions/taskActions';
 import { useListStates } from '../../data/listStates';
 import { setSelected, shownTasks, stopSelecting, targetTasks, useSelection } from '../../data/selection';
@@ -34,7 +34,7 @@ import { Tap } from '../../ui/Tap';
 import { useCloseOnBack } from '../../ui/backButton';
 
 /** The open tasks that are shown, or all of them if none is open. */
-export function selectAll(): void {
+function selectAll(): void {
   const shown = shownTasks();
   const open = shown.filter(({ completed }) => !completed);
   setSelected(idsOf(open.length ? open : shown), true);
@@ -67,19 +67,6 @@ export function SelectionHeader({ sections }: Props) {
     </TitleBar>
   );
 }
-
-/** Ticks the tasks, or unticks them if they are all done. */
-export function toggleAll(tasks: readonly TaskLine[]): void {
-  if (
-    setCompleted(
-      idsOf(tasks),
-      tasks.some(({ completed }) => !completed),
-    )
-  )
-    stopSelecting();
-}
-
-export const deleteAll = (tasks: readonly TaskLine[]) => removeTasks(idsOf(tasks)) && stopSelecting();
 
 interface BarAction {
   label: string;

@@ -1,4 +1,4 @@
-import { idsOf, pickFieldFor, postponeTasks } from '../../data/actions/taskActions';
+import { deleteAll, idsOf, pickFieldFor, postponeTasks, toggleAll } from '../../data/actions/taskActions';
 import { focusCapture } from '../../data/capture';
 import { startEditing } from '../../data/editing';
 import { findTask } from '../../data/listStates';
@@ -6,7 +6,6 @@ import { moveCursor, stopSelecting, targetTasks, toggleSelected, useSelection } 
 import type { ShortcutHandlers } from '../../data/shortcuts';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import type { TabId } from '../../todotxt/views/tabs';
-import { deleteAll, toggleAll } from './SelectionBar';
 
 /** What the keys do in a tab. They act on the selection, or else on the task under the cursor. */
 export function taskShortcuts(tab: TabId): ShortcutHandlers {

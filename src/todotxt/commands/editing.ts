@@ -13,7 +13,7 @@ import {
 } from '../line/lineEdits';
 import { sameName } from '../line/names';
 import { seriesKey } from '../line/nextCopies';
-import { type TaskLine, isCompleted, namesOf, parseLine } from '../line/taskLine';
+import { type TaskLine, isCompleted, isOpenRepeat, namesOf, parseLine } from '../line/taskLine';
 import { hasWords } from '../line/words';
 import { type Command, type CommandResult, type Outcome, onTasks, outcomeFor } from './command';
 import { addition, refOf } from './edits';
@@ -39,7 +39,7 @@ export const addAgain =
     let raw = setTag(task.raw, 'uuid', null);
     if (task.due && task.due < today) raw = setTag(setDue(raw, null), 't', null);
     const stillRepeats =
-      task.rec && lines.some((line) => line.rec && !line.completed && seriesKey(line) === seriesKey(task));
+      task.rec && lines.some((line) => isOpenRepeat(line) && seriesKey(line) === seriesKey(task));
     if (stillRepeats) raw = setRecurrence(raw, null, today);
     return addTasks([setCreationDate(raw, addCreationDate ? today : null)])(context);
   };

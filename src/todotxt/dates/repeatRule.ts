@@ -31,7 +31,7 @@ export const onWeekdays = (weekdays: readonly number[]): RepeatDays => ({
 });
 
 /** Undefined where the value means nothing for that unit, which leaves it an ordinary tag. */
-export function readRepeatDays(text: string, unit: Unit): RepeatDays | undefined {
+function readRepeatDays(text: string, unit: Unit): RepeatDays | undefined {
   if (unit === 'w') {
     const weekdays = text.split(',').map(weekdayNamed);
     return weekdays.includes(-1) ? undefined : onWeekdays(weekdays);

@@ -86,7 +86,7 @@ export function relativeLabel(day: Day, today: Day, region: Region): string {
 export const monthLabel = (day: Day, today: Day, region: Region) =>
   format(region, sameYear(day, today) ? 'month' : 'monthYear', day);
 
-export const weekdayLabel = (day: Day, region: Region) => format(region, 'weekday', day);
+const weekdayLabel = (day: Day, region: Region) => format(region, 'weekday', day);
 
 export const weekdayInitial = (day: Day, region: Region) => format(region, 'initial', day);
 

@@ -20,7 +20,7 @@ export const keyIgnoringTokens = memoizeWeak((task: TaskLine) =>
 
 const nameSetOf = memoizeWeak((task: TaskLine) => new Set(namesOf(task).map(nameKey)));
 
-export const wordSetOf = memoizeWeak((task: TaskLine) => new Set(keyIgnoringTokens(task).split(/[\s\x10]+/)));
+const wordSetOf = memoizeWeak((task: TaskLine) => new Set(keyIgnoringTokens(task).split(/[\s\x10]+/)));
 
 const lacking = (set: Set<string>, other: Set<string>) => [...set].filter((member) => !other.has(member));
 

@@ -133,3 +133,5 @@ export const namesOf = (task: TaskLine) => [
   ...task.projects.map((name) => `+${name}`),
   ...task.contexts.map((name) => `@${name}`),
 ];
+
+export const isOpenRepeat = ({ rec, completed }: TaskLine) => !!rec && !completed;

@@ -70,7 +70,7 @@ export const needsRepair = (text: string, original = '') =>
 const LIST_MARK = /^\s*(?:[-*•◦–]|\d{1,3}[.)])\s+(?:\[([ xX])\]\s+)?/;
 
 /** Pasted lines lose their bullets, numbers and boxes. A ticked box becomes a tick. */
-export const withoutListMark = (line: string) =>
+const withoutListMark = (line: string) =>
   line.replace(LIST_MARK, (_, box?: string) => (box?.trim() ? 'x ' : ''));
 
 /** What the screen gives to a task that is added on it. */

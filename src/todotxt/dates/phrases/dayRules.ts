@@ -48,7 +48,7 @@ export function dateFrom(from: Day, month: string, date: string, year?: string):
     .find((day) => day >= from);
 }
 
-export const nextDateOfMonth = (from: Day, date: number) =>
+const nextDateOfMonth = (from: Day, date: number) =>
   [0, 1, 2]
     .map((ahead) => withDate(shiftDay(from, ahead, 'm'), date))
     .find((day) => dateOf(day) === date && day >= from);
