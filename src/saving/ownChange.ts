@@ -5,10 +5,11 @@ import { type LineChange, applyEdits } from '../todotxt/commands/edits';
 import {
   type ChangeSource,
   type HistoryEntry,
+  archivedIn,
   hasArrived,
   isRecovery,
 } from '../todotxt/commands/historyEntry';
-import { isCompleted } from '../todotxt/line/taskLine';
+import { isCompleted, rawsOf } from '../todotxt/line/taskLine';
 import { withReturned } from './archiveWatch';
 import { cardsForLookalikes } from './merge/lookalikes';
 import { cardsForOffersTaken } from './merge/offers';
@@ -27,17 +28,18 @@ function calledBack(state: WriterState, changes: readonly LineChange[]): WriterS
   );
 }
 
-/** The recovered done lines that done.txt may have already. One that was on offer is known to be in neither file. */
+/** The recovered done lines that done.txt may have already. That leaves out any that it was seen to lose. */
 function mayBeArchived(
   { lostChanges }: Notices,
   recovered: readonly LineChange[],
   recent: readonly HistoryEntry[],
 ) {
+  const isOnOffer = multisetMatcher(lostChanges.map(({ task, raw }) => (task ? null : raw)));
   return subtract(
     recovered.flatMap(({ id, after }) =>
       after && isCompleted(after) && hasArrived(recent, id) ? after : [],
     ),
-    lostChanges.flatMap(({ task, raw }) => (task ? [] : (raw ?? []))),
+    rawsOf(archivedIn(recent)).filter(isOnOffer),
   );
 }
 

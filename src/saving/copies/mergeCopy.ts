@@ -9,8 +9,7 @@ import { refOf } from '../../todotxt/commands/edits';
 import { archivedIn, formerLines, stepsOf } from '../../todotxt/commands/historyEntry';
 import { takeFields } from '../../todotxt/line/fields';
 import { keepsAllWords, keyIgnoringStatus, lacksTick } from '../../todotxt/line/likeness';
-import { seriesKey } from '../../todotxt/line/nextCopies';
-import { type TaskLine, isOpenRepeat, parseLine, parseLines, rawsOf } from '../../todotxt/line/taskLine';
+import { type TaskLine, parseLine, parseLines, rawsOf } from '../../todotxt/line/taskLine';
 import type { Alignment } from '../merge/align';
 import { withLastingIds } from '../merge/lastingIds';
 import { type Merge, type OurWork, mergeAligned } from '../merge/merge';
@@ -36,11 +35,10 @@ export function mergeConflictCopy(
   const offList = [...archivedHere, ...parseLines(archivedUnseen)];
   const ours = [...lines, ...offList];
 
-  const archived = parseLines(archivedByOthers);
+  const archived = withoutRepeatsIn(copy.raws, parseLines(archivedByOthers));
   const { base, theirs } = alignCopy(copy.raws, ancestor, ours, archived, history);
   const work = workBetween(base, ours);
   const { outdated, disputes } = weighRemovedTasks(theirs, ancestor, indexById(ours), inList);
-  outdated.push(...finishedOccurrences(theirs.added, offList, lines));
   const guesses = keepLackingTasks(theirs, work, base, inList);
   const merged = mergeAligned(work, ours, theirs, archived);
 
@@ -53,6 +51,12 @@ export function mergeConflictCopy(
     disputes: [...disputes, ...guesses, ...merged.disputes.filter(({ ours: { id } }) => !dropped.has(id))],
     overruled: [...rawsOf(outdated), ...merged.overruled],
   };
+}
+
+/** A copy that still holds an occurrence of a repeat is older than its archiving, which then explains nothing. */
+function withoutRepeatsIn(copy: readonly string[], archived: readonly TaskLine[]): TaskLine[] {
+  const held = new Set(archived.some(({ rec }) => rec) ? parseLines(copy).map(keyIgnoringStatus) : []);
+  return archived.filter((line) => !line.rec || !held.has(keyIgnoringStatus(line)));
 }
 
 type TasksById = ReadonlyMap<number, TaskLine>;
@@ -87,18 +91,6 @@ function weighRemovedTasks(
     outdated: outdated.concat(theirs.added.filter(({ raw }) => outgrown.has(raw) && !matched.has(raw))),
     disputes,
   };
-}
-
-/** The copy's open repeats that are ticked in the archive, and whose series has moved on in the list. */
-function finishedOccurrences(
-  added: readonly TaskLine[],
-  archived: readonly TaskLine[],
-  lines: readonly TaskLine[],
-) {
-  const ticked = new Set(archived.filter(({ rec }) => rec).map(keyIgnoringStatus));
-  const finished = added.filter((line) => isOpenRepeat(line) && ticked.has(keyIgnoringStatus(line)));
-  const goingOn = new Set(finished.length ? lines.filter(isOpenRepeat).map(seriesKey) : []);
-  return finished.filter((line) => goingOn.has(seriesKey(line)));
 }
 
 /** Puts back into `theirs` the tasks that the copy merely lacks. Answers a card for each that has a lookalike there. */

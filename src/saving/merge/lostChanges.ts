@@ -8,6 +8,7 @@ import {
   archivedIn,
   formerLines,
   isOurs,
+  isRecovery,
   stepsById,
   stepsOf,
 } from '../../todotxt/commands/historyEntry';
@@ -45,7 +46,9 @@ function returnedTasks({ added, gone }: Alignment, recent: readonly HistoryEntry
   const left = [...stepsById(withLastingIds(recent))].flatMap(([id, steps]) => {
     const last = steps.at(-1)!;
     const { was, archivedAs } = gone.get(id) ?? {};
-    const wasArchived = !!archivedAs || last.change.movedTo?.destination === ARCHIVE;
+    const departure = steps.findLast(({ entry, change }) => change.after === null && !isRecovery(entry));
+    const wasArchived =
+      !!archivedAs || (last.change.after === null && departure?.change.movedTo?.destination === ARCHIVE);
     const counts = wasArchived
       ? steps.some(isOurs)
       : last.change.after === null && isOurs(last) && !JOINING.includes(last.entry.outcome.kind);
