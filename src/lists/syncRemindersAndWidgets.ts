@@ -35,8 +35,10 @@ async function update({ lists }: OpenLists, settings: OutsideSettings) {
   const { theme, colorMode, badgeSource, defaultReminder, region } = settings;
   const now = new Date();
   const tasks = tasksInToday(lists);
+  // A browser has no widgets, and cannot change its badge ahead of time.
+  const daysWanted = widgets ? undefined : 1;
   // With no list yet, the widget asks to be opened, and does not call the day clear.
-  const days = lists.length ? outlookOf(tasks, settings, dayOf(now), region) : [];
+  const days = lists.length ? outlookOf(tasks, settings, dayOf(now), region, daysWanted) : [];
 
   async function updateWidgets() {
     const snapshot = { theme, colorMode, days };

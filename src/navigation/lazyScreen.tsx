@@ -1,6 +1,5 @@
 import { type ComponentType, createElement, useEffect } from 'react';
 import { preloadGestureParts } from '../components/lazyGestures';
-import { preloadCalendarPart } from '../components/pickers/lazyCalendar';
 import { useIsLoaded } from '../data/listStates';
 import type * as LaterScreens from '../screens/lazyScreens';
 import { lazyModule } from '../ui/lazyModule';
@@ -19,7 +18,6 @@ export function lazyScreen<Props extends object>(
 const PRELOADS = [
   [preloadGestureParts, 500],
   [preloadScreens, 600],
-  [preloadCalendarPart, 2500],
 ] as const;
 
 /** Once the first rows are drawn, fetches the rest before anyone asks for it. */

@@ -1,26 +1,21 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
+import { preloadCalendarPart } from '../components/pickers/lazyCalendar';
 import type { TabRoutes } from '../data/navigation';
-import { input } from '../device/input';
 import { ArchiveIcon, CalendarDaysIcon, ListTodoIcon, SunIcon } from '../icons/glyphs';
-import { useFinger } from '../ui/underTheFinger';
+import { runInPauses } from '../ui/idleWork';
 
 const ICONS = { Tasks: ListTodoIcon, Today: SunIcon, Upcoming: CalendarDaysIcon, Archive: ArchiveIcon };
 
-const PRELOAD_EVERY_MS = 800;
-
-/** Draws the other tabs out of view, one in each pause, so that the first visit is as quick as later ones. */
+/** Draws the other tabs out of view, so that the first visit is as quick as later ones. The calendar follows. */
 export function usePreloadedTabs({ navigation }: BottomTabBarProps): void {
   useEffect(() => {
-    const waiting = Object.keys(ICONS);
-    const timer = setInterval(() => {
-      if (useFinger.getState().isHolding || input.isTyping()) return;
-      const name = waiting.shift();
-      if (!name) return clearInterval(timer);
-      // Preloading sets the tab's params, and those of Tasks name its saved view.
+    const { routes, index } = navigation.getState();
+    // Preloading sets the tab's params, and those of Tasks name its saved view.
+    const preloading = (name: string) => () =>
       navigation.preload(name, navigation.getState().routes.find((route) => route.name === name)?.params);
-    }, PRELOAD_EVERY_MS);
-    return () => clearInterval(timer);
+    const others = routes.filter((_, place) => place !== index);
+    return runInPauses([...others.map(({ name }) => preloading(name)), preloadCalendarPart]);
   }, [navigation]);
 }
 

@@ -85,6 +85,7 @@ export function ArchiveScreen() {
   const tasks = useWhileInView(useArranged(({ current }) => current));
   const today = useCalendar((calendar) => calendar.today);
   const typed = useSearch(({ archive }) => archive);
+  // An archive can be very long, so a key shows in the search field first, and the rows follow.
   const query = useAfterPaint(typed?.trim() ?? '');
   const waiting = tasks.filter(({ completed }) => completed).length;
   // The end of done.txt is known already, and fills the screen while the rest is read.

@@ -5,7 +5,9 @@ import { CARD_RADIUS, GUTTER, ROW_INSET } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
 import { Box } from './plain';
 
-interface SliceProps extends ViewProps {
+type CardProps = Pick<ViewProps, 'style' | 'children' | 'aria-hidden'>;
+
+interface SliceProps extends CardProps {
   first: boolean;
   last: boolean;
   dividerInset?: number;
@@ -15,7 +17,7 @@ interface SliceProps extends ViewProps {
 export function CardSlice({ first, last, dividerInset, style, children, ...props }: SliceProps) {
   const { card, edge, divider } = usePalette();
   return (
-    <View
+    <Box
       {...props}
       style={[styles.slice, first && styles.first, last && styles.last, fillOf(card), borderOf(edge), style]}
     >
@@ -29,11 +31,11 @@ export function CardSlice({ first, last, dividerInset, style, children, ...props
         />
       )}
       {children}
-    </View>
+    </Box>
   );
 }
 
-export const Card = ({ style, ...props }: ViewProps) => (
+export const Card = ({ style, ...props }: CardProps) => (
   <CardSlice first last {...props} style={[styles.padded, style]} />
 );
 
@@ -53,6 +55,7 @@ export function RowCard({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   slice: {
+    position: 'relative',
     marginHorizontal: GUTTER,
     borderLeftWidth: 1,
     borderRightWidth: 1,

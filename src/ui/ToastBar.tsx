@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { input } from '../device/input';
 import { Icon } from '../icons/Icon';
@@ -7,6 +6,7 @@ import { CONTROL_RADIUS, GUTTER, TOUCH } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
 import { TextButton } from './Button';
 import { Label } from './Label';
+import { useAfterPaint } from './afterPaint';
 import { useToast } from './toast';
 
 /** How much a scrolling view leaves free at its end, so that the toast never hides its last row. */
@@ -14,7 +14,7 @@ export const TOAST_ROOM = 64;
 
 /** `gap` is left free below it. */
 export function ToastBar({ gap }: { gap: number }) {
-  const toast = useDeferredValue(useToast((state) => state.toast));
+  const toast = useAfterPaint(useToast((state) => state.toast));
   const { text } = usePalette();
   return (
     <View role="status" {...input.keepsFieldFocus} style={styles.place}>

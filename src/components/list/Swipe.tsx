@@ -1,4 +1,11 @@
-import { type PropsWithChildren, useEffect, useLayoutEffect } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,10 +18,12 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../icons/Icon';
 import { fillOf } from '../../theme/colorStyles';
+import { LAYOUT } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { Label } from '../../ui/Label';
 import { Tap } from '../../ui/Tap';
+import { Box } from '../../ui/plain';
 import type { RowAction } from './rowActions';
 import { closeSwipedRow, noteDrag, useSwipedRow } from './swipedRow';
 
@@ -60,6 +69,15 @@ function Actions({ task, side, actions }: Pick<Props, 'task' | 'actions'> & Pick
   );
 }
 
+function beginDrag(rowKey: string, towards: number) {
+  noteDrag(true);
+  useSwipedRow.setState({ rowKey, side: towards > 0 ? 'left' : 'right' });
+}
+
+// The row is passed around the gesture and the animation, which are dear to render and need not know when it changes.
+const RowContext = createContext<ReactNode>(null);
+const Row = () => useContext(RowContext);
+
 export function Swipe({ task, rowKey, actions, children }: Props) {
   const widthOf = (of: RowAction['side']) =>
     actions.filter((action) => action.side === of).length * ACTION_WIDTH;
@@ -69,7 +87,11 @@ export function Swipe({ task, rowKey, actions, children }: Props) {
   const offset = useSharedValue(0);
   const limit = useSharedValue(0);
 
-  useLayoutEffect(() => offset.set(0), [offset, rowKey]);
+  const ownKey = useSharedValue(rowKey);
+  useLayoutEffect(() => {
+    ownKey.set(rowKey);
+    offset.set(0);
+  }, [offset, ownKey, rowKey]);
   useEffect(() => {
     if (!side) return;
     return () => {
@@ -78,11 +100,6 @@ export function Swipe({ task, rowKey, actions, children }: Props) {
       if (useSwipedRow.getState().rowKey === rowKey) noteDrag(false);
     };
   }, [offset, side, rowKey]);
-
-  const begin = (towards: number) => {
-    noteDrag(true);
-    useSwipedRow.setState({ rowKey, side: towards > 0 ? 'left' : 'right' });
-  };
 
   const pan = Gesture.Pan()
     .enabled(actions.length > 0)
@@ -93,7 +110,7 @@ export function Swipe({ task, rowKey, actions, children }: Props) {
       // One drag works one side: the open one, or the one that it first moves to.
       if (!limit.get() && changeX) {
         limit.set((offset.get() || changeX) > 0 ? leftWidth : -rightWidth);
-        scheduleOnRN(begin, limit.get());
+        scheduleOnRN(beginDrag, ownKey.get(), limit.get());
       }
       offset.set(clamp(offset.get() + changeX, Math.min(0, limit.get()), Math.max(0, limit.get())));
     })
@@ -113,17 +130,21 @@ export function Swipe({ task, rowKey, actions, children }: Props) {
   }));
 
   return (
-    <View>
+    <Box style={LAYOUT.anchor}>
       {side === 'left' && <Actions task={task} side={side} actions={actions} />}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[fillOf(card), slide]}>{children}</Animated.View>
-      </GestureDetector>
+      <RowContext value={children}>
+        <GestureDetector gesture={pan} touchAction="pan-y">
+          <Animated.View style={[fillOf(card), slide]}>
+            <Row />
+          </Animated.View>
+        </GestureDetector>
+      </RowContext>
       {side === 'right' && (
         <Uncovering offset={offset}>
           <Actions task={task} side={side} actions={actions} />
         </Uncovering>
       )}
-    </View>
+    </Box>
   );
 }
 

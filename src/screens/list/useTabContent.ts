@@ -14,7 +14,6 @@ import type { Day } from '../../todotxt/dates/days';
 import { type TaskLine, parseLine } from '../../todotxt/line/taskLine';
 import { type Query, findTasks } from '../../todotxt/views/query';
 import type { TabId } from '../../todotxt/views/tabs';
-import { useAfterPaint } from '../../ui/afterPaint';
 import { useWhileInView } from '../../ui/inView';
 
 /** The task that is being edited keeps its row, whatever becomes of it in the file meanwhile. */
@@ -44,8 +43,7 @@ export function useTabContent(tab: TabId, view?: SavedView): TabContent {
   const editedId = useDraft(({ draft }) => (draft?.place === tab ? draft.taskId : undefined));
   const editedRaw = useDraft(({ draft }) => (draft?.place === tab ? draft.base : undefined));
   const tasks = withPinned(useTabTasks({ tab, view }), editedId, editedRaw);
-  // A key shows in the search field first, and the rows follow.
-  const query = useAfterPaint(useSearch((search) => search[tab]?.trim() ?? ''));
+  const query = useSearch((search) => search[tab]?.trim() ?? '');
   const filters = useFilters(scopeOf({ tab, view }));
   const arrangement = useWhileInView(useArrangement(view));
   const found = findTasks(tasks, { query, filters }, today);

@@ -120,39 +120,41 @@ export function WeekStrip({ agenda, chosen, onChoose }: Props) {
   );
   const arrow = { tone: 'quiet', size: 16, style: styles.control } as const;
   return (
-    <CardSlice first last {...panHandlers} style={styles.card}>
-      <View aria-hidden style={LAYOUT.row}>
-        {days.slice(0, 7).map((day) => (
-          <Label key={weekdayOf(day)} kind="weekday" tone="quiet" style={[styles.cell, LAYOUT.centredText]}>
-            {weekdayInitial(day, region)}
-          </Label>
-        ))}
-      </View>
-      <View style={showsMonth ? styles.month : styles.oneWeek}>
-        {Array.from({ length: length / 7 }, (_, week) => (
-          <View key={week} style={styles.week}>
-            {cells.slice(week * 7, week * 7 + 7)}
-          </View>
-        ))}
-      </View>
-      <View style={LAYOUT.row}>
-        <IconButton
-          {...arrow}
-          label={`Previous ${span}`}
-          icon={ChevronLeftIcon}
-          disabled={firstOf(chosen) <= today}
-          onPress={() => turn(-1)}
-        />
-        <Tap
-          aria-label={showsMonth ? 'Show week' : 'Show month'}
-          onPress={() => show(!showsMonth)}
-          style={[LAYOUT.fill, LAYOUT.centred, styles.control]}
-        >
-          <View style={[styles.handle, { backgroundColor: edge }]} />
-        </Tap>
-        <IconButton {...arrow} label={`Next ${span}`} icon={ChevronRightIcon} onPress={() => turn(1)} />
-      </View>
-    </CardSlice>
+    <View {...panHandlers} style={LAYOUT.shrink}>
+      <CardSlice first last style={styles.card}>
+        <View aria-hidden style={LAYOUT.row}>
+          {days.slice(0, 7).map((day) => (
+            <Label key={weekdayOf(day)} kind="weekday" tone="quiet" style={[styles.cell, LAYOUT.centredText]}>
+              {weekdayInitial(day, region)}
+            </Label>
+          ))}
+        </View>
+        <View style={showsMonth ? styles.month : styles.oneWeek}>
+          {Array.from({ length: length / 7 }, (_, week) => (
+            <View key={week} style={styles.week}>
+              {cells.slice(week * 7, week * 7 + 7)}
+            </View>
+          ))}
+        </View>
+        <View style={LAYOUT.row}>
+          <IconButton
+            {...arrow}
+            label={`Previous ${span}`}
+            icon={ChevronLeftIcon}
+            disabled={firstOf(chosen) <= today}
+            onPress={() => turn(-1)}
+          />
+          <Tap
+            aria-label={showsMonth ? 'Show week' : 'Show month'}
+            onPress={() => show(!showsMonth)}
+            style={[LAYOUT.fill, LAYOUT.centred, styles.control]}
+          >
+            <View style={[styles.handle, { backgroundColor: edge }]} />
+          </Tap>
+          <IconButton {...arrow} label={`Next ${span}`} icon={ChevronRightIcon} onPress={() => turn(1)} />
+        </View>
+      </CardSlice>
+    </View>
   );
 }
 

@@ -48,10 +48,11 @@ export function outlookOf(
   order: SortOrder,
   today: Day,
   region: Region,
+  days = DAYS_COVERED,
 ): DayOutlook[] {
-  const lastDay = shiftDay(today, DAYS_COVERED - 1);
+  const lastDay = shiftDay(today, days - 1);
   const candidates = tasks.filter((task) => isForToday(task, lastDay));
-  return Array.from({ length: DAYS_COVERED }, (_, ahead) => {
+  return Array.from({ length: days }, (_, ahead) => {
     const day = shiftDay(today, ahead);
     const sections = todaySections(candidates, order, day);
     const first = sections.flatMap(({ lines }) => lines.slice(0, TASKS_SHOWN)).slice(0, TASKS_SHOWN);
