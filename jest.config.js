@@ -49,11 +49,15 @@ const phone = (platform, other) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/support/slowestFirst.js',
   projects: [
     {
       displayName: 'logic',
       testEnvironment: '<rootDir>/test/support/zonedEnvironment.js',
       testMatch: ['<rootDir>/test/logic/**/*.test.js'],
+      // Jest's sandbox makes every use of a global slow, which doubles the models' time.
+      sandboxInjectedGlobals: 'Array Date JSON Map Math Number Object Promise Set String Symbol'.split(' '),
       transform: { [SCRIPT]: babel({ platform: 'ios' }) },
       transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY.join('|')})`],
     },

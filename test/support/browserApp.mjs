@@ -91,7 +91,11 @@ export class BrowserApp {
       locale: 'en-GB',
       timezoneId: 'UTC',
       serviceWorkers: 'block',
-      args: ['--disable-quic'],
+      // The address bar's own pages take a third of each launch.
+      args: [
+        '--disable-quic',
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PaintHolding,MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch,AimEnabled',
+      ],
     };
     this.context = await chromium.launchPersistentContext(profile, {
       executablePath: findChromium(),
