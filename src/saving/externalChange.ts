@@ -71,11 +71,10 @@ function calledBack(state: WriterState, { edited }: Alignment): WriterState['pen
 
 function describeChanges(
   from: readonly TaskLine[],
-  to: readonly TaskLine[],
+  { lines, standIns }: Merge,
   { gone }: Alignment,
-  standIns: Merge['standIns'],
 ): LineChange[] {
-  const changes = lineChangesBetween(from, to);
+  const changes = lineChangesBetween(from, lines);
   for (const change of changes) {
     const { archivedAs, impliedTick, lookalike } = (change.after === null && gone.get(change.id)) || {};
     const done = archivedAs ?? impliedTick;
@@ -117,14 +116,21 @@ export async function applyExternalChange(context: WriterContext, text: string):
     earlier.text !== null && context.state.lines !== base.lines && displaced + theirs.added.length > 0;
   const external = hasToMerge() ? await keep(text, 'merge') : null;
 
+  function* mergeWithOurs() {
+    const { state } = context;
+    const work = ourWork(known, state.lines);
+    const merged = mergeAligned(work, state.lines, theirs, archived);
+    const changes = earlier.text === null ? [] : describeChanges(state.lines, merged, theirs);
+    yield;
+    const lostChanges = offersAfter(context, known, theirs, work, archived);
+    yield;
+    return { ...merged, state, changes, lostChanges };
+  }
+  const attempt = await runWithPauses(mergeWithOurs(), timing);
+
   // Nothing waits from here on, so the user's edits of the meantime are all in `state`.
-  const { state } = context;
-  const work = ourWork(known, state.lines);
-  const { lines, disputes, overruled, standIns } = mergeAligned(work, state.lines, theirs, archived);
-  const changes = earlier.text === null ? [] : describeChanges(state.lines, lines, theirs, standIns);
-
-  const lostChanges = offersAfter(context, known, theirs, work, archived);
-
+  const { state, lines, disputes, overruled, changes, lostChanges } =
+    attempt.state === context.state ? attempt : runAtOnce(mergeWithOurs());
   if (changes.length || overruled.length) {
     const outcome = {
       ...outcomeFor('external', [{ raw: changes[0]?.after ?? changes[0]?.before ?? overruled[0]! }]),

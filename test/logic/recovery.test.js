@@ -315,3 +315,12 @@ describe('where both devices have worked on one task', () => {
     expect(desk.folder.text('done.txt')).toBe(pill + pill);
   });
 });
+
+test('thousands of removed lines are no longer offered once they are back, edited or not', async () => {
+  const text = Array.from({ length: 6000 }, (_, number) => `Task ${number}\n`).join('');
+  const desk = await Desk.with(text);
+  await desk.elsewhere('Rake\n');
+  expect(desk.notices.lostChanges).toHaveLength(6000);
+  await desk.elsewhere(text.replace('Task 7\n', '(A) Task 7\n').replace('Task 9\n', 'Rake\n'));
+  expect(desk.notices.lostChanges).toEqual([{ raw: 'Task 9' }]);
+});

@@ -30,6 +30,20 @@ export function joinLostChanges(
   );
 }
 
+// Aligning more lines than this would hold up the user's next tap.
+const MOST_ALIGNED = 5000;
+
+/** For a bulk change, equal lines are struck off first. Answers the other offers, and the other changes if they are few. */
+function withoutEqualLines(lost: readonly LostChange[], changes: readonly LineChange[]) {
+  const isArrival = ({ before }: LineChange) => before === null;
+  const hasArrived = multisetMatcher(changes.filter(isArrival).map(({ after }) => after));
+  const found: (string | null)[] = [];
+  const offers = lost.filter(({ task, raw }) => task || !(hasArrived(raw) && found.push(raw)));
+  const wasFound = multisetMatcher(found);
+  const others = changes.filter((change) => isArrival(change) && !wasFound(change.after));
+  return { offers, arrivals: offers.length + others.length > MOST_ALIGNED ? [] : others };
+}
+
 /**
  * Without those whose task is among `lines`, which have just appeared in the list or in done.txt. Where only our
  * tick is still lacking, that alone is offered.
@@ -71,13 +85,17 @@ export function stillLost(
   madeHere: boolean,
 ): readonly LostChange[] {
   if (!lost.length) return lost;
-  const changesById = indexById(changes);
-  const arrived = arrivalsIn(changes);
+  const { offers, arrivals } =
+    lost.length + changes.length > MOST_ALIGNED
+      ? withoutEqualLines(lost, changes)
+      : { offers: lost, arrivals: changes };
+  const arrived = arrivalsIn(arrivals);
   const offered = new Set(lost.map(({ task }) => task?.id));
+  const changesById = indexById(changes.filter(({ id }) => offered.has(id)));
   const isRedone = multisetMatcher<string | null>(
     changes.flatMap(({ id, after }) => (offered.has(id) ? [] : (after ?? []))),
   );
-  const left = withoutFound(lost, arrived).flatMap((item): LostChange[] => {
+  const left = withoutFound(offers, arrived).flatMap((item): LostChange[] => {
     const change = item.task && changesById.get(item.task.id);
     // The change may have been redone on the task's identical twin.
     if (!change) return item.task && isRedone(item.raw) ? [] : [item];
