@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import type { AgendaScrolling } from '../components/list/TaskSections';
 import { useCalendar } from '../data/calendar';
@@ -73,7 +73,6 @@ export function UpcomingScreen() {
   const { height } = useWindowDimensions();
   const content = useTabContent('upcoming');
   const { found, arrangement, query, today } = content;
-  const tomorrow = shiftDay(today, 1);
   const [position, setPosition] = useState(() => firstPosition(today));
   const [lastToday, setLastToday] = useState(today);
   if (today !== lastToday) {
@@ -87,11 +86,14 @@ export function UpcomingScreen() {
     if (jumpTo) return realTiming.after(JUMP_MS, () => setPosition((now) => ({ ...now, jumpTo: null })));
   }, [jumpTo]);
 
-  const agenda = agendaOf(found, today);
-  const inView = daysInViewFrom(agenda, viewFrom);
-  const first = showsToday || chosen === today || query ? today : tomorrow;
-  const isEmpty = !agenda.byDay.size && !agenda.repeats.length;
-  const sections = isEmpty ? [] : agendaSections(agenda, first, query ? null : viewFrom, inView, arrangement);
+  const agenda = useMemo(() => agendaOf(found, today), [found, today]);
+  const inView = useMemo(() => daysInViewFrom(agenda, viewFrom), [agenda, viewFrom]);
+  const startsToday = showsToday || chosen === today || !!query;
+  const sections = useMemo(() => {
+    const first = shiftDay(agenda.today, startsToday ? 0 : 1);
+    const isEmpty = !agenda.byDay.size && !agenda.repeats.length;
+    return isEmpty ? [] : agendaSections(agenda, first, query ? null : viewFrom, inView, arrangement);
+  }, [agenda, startsToday, query, viewFrom, inView, arrangement]);
 
   const choose = (day: Day) =>
     setPosition({ chosen: day, showsToday: showsToday || day === today, viewFrom: day, jumpTo: day });

@@ -93,10 +93,12 @@ export function FilterStrip({ most, ...place }: TabPlace & { most: number }) {
   const scope = scopeOf(place);
   const today = useCalendar((calendar) => calendar.today);
   const filters = useFilters(scope);
-  const leading = useSteady(filters).map(nameOfFilter);
+  const steadyFilters = useSteady(filters);
+  const tasks = useTabTasks(place);
   // Counting every name can wait for the first rows. The strip keeps its room meanwhile.
   const names = useFilterNames(place, useHasPainted() ? most : 0).map(({ name }) => name);
-  const hasNames = countedIn(place.tab, useTabTasks(place), today).some(isNamed) && most > 0;
+  const leading = steadyFilters.map(nameOfFilter);
+  const hasNames = most > 0 && countedIn(place.tab, tasks, today).some(isNamed);
   if (!leading.length && !hasNames) return null;
   return (
     <PillStrip rewindOn={leading.length}>

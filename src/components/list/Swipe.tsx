@@ -5,6 +5,7 @@ import {
   useContext,
   useEffect,
   useLayoutEffect,
+  useMemo,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -74,34 +75,17 @@ function beginDrag(rowKey: string, towards: number) {
   useSwipedRow.setState({ rowKey, side: towards > 0 ? 'left' : 'right' });
 }
 
-// The row is passed around the gesture and the animation, which are dear to render and need not know when it changes.
-const RowContext = createContext<ReactNode>(null);
-const Row = () => useContext(RowContext);
+interface Drag {
+  ownKey: SharedValue<string>;
+  offset: SharedValue<number>;
+  /** The offset at which the side being dragged is fully open. */
+  limit: SharedValue<number>;
+}
 
-export function Swipe({ task, rowKey, actions, children }: Props) {
-  const widthOf = (of: RowAction['side']) =>
-    actions.filter((action) => action.side === of).length * ACTION_WIDTH;
+function panGesture(actions: readonly RowAction[], { ownKey, offset, limit }: Drag) {
+  const widthOf = (of: RowAction['side']) => actions.filter(({ side }) => side === of).length * ACTION_WIDTH;
   const [leftWidth, rightWidth] = [widthOf('left'), widthOf('right')];
-  const { card } = usePalette();
-  const side = useSwipedRow((swiped) => (swiped.rowKey === rowKey ? swiped.side : null));
-  const offset = useSharedValue(0);
-  const limit = useSharedValue(0);
-
-  const ownKey = useSharedValue(rowKey);
-  useLayoutEffect(() => {
-    ownKey.set(rowKey);
-    offset.set(0);
-  }, [offset, ownKey, rowKey]);
-  useEffect(() => {
-    if (!side) return;
-    return () => {
-      offset.set(withTiming(0, SNAP));
-      // The row itself may be going, in the middle of its drag.
-      if (useSwipedRow.getState().rowKey === rowKey) noteDrag(false);
-    };
-  }, [offset, side, rowKey]);
-
-  const pan = Gesture.Pan()
+  return Gesture.Pan()
     .enabled(actions.length > 0)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
@@ -123,7 +107,33 @@ export function Swipe({ task, rowKey, actions, children }: Props) {
         }),
       );
     });
+}
 
+// The row is passed around the gesture and the animation, which are dear to render and need not know when it changes.
+const RowContext = createContext<ReactNode>(null);
+const Row = () => useContext(RowContext);
+
+export function Swipe({ task, rowKey, actions, children }: Props) {
+  const { card } = usePalette();
+  const side = useSwipedRow((swiped) => (swiped.rowKey === rowKey ? swiped.side : null));
+  const offset = useSharedValue(0);
+  const limit = useSharedValue(0);
+
+  const ownKey = useSharedValue(rowKey);
+  useLayoutEffect(() => {
+    ownKey.set(rowKey);
+    offset.set(0);
+  }, [offset, ownKey, rowKey]);
+  useEffect(() => {
+    if (!side) return;
+    return () => {
+      offset.set(withTiming(0, SNAP));
+      // The row itself may be going, in the middle of its drag.
+      if (useSwipedRow.getState().rowKey === rowKey) noteDrag(false);
+    };
+  }, [offset, side, rowKey]);
+
+  const pan = useMemo(() => panGesture(actions, { ownKey, offset, limit }), [actions, ownKey, offset, limit]);
   // To the left the row moves only as far as its ring, and the buttons slide over it. So its title stays in view.
   const slide = useAnimatedStyle(() => ({
     transform: offset.get() ? [{ translateX: Math.max(offset.get(), -RING_HIDDEN) }] : AT_REST,

@@ -50,8 +50,8 @@ export function RepeatPicker({ task, onPick }: Props) {
     // The sheet grows or shrinks with the choice of days.
     if (next.unit !== rec.unit) shieldTaps();
   };
-  const changeStep = (count: number | string, unit: string = rec.unit) => {
-    const step = count !== '' && readRecurrence(`${count}${unit}`);
+  const changeStep = (count: number | string, unit?: string) => {
+    const step = count !== '' && readRecurrence(`${count}${unit ?? rec.unit}`);
     if (step)
       change({ ...rec, count: step.count, unit: step.unit, on: step.unit === rec.unit ? rec.on : undefined });
   };

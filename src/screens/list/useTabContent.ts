@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useCalendar } from '../../data/calendar';
 import { useDraft } from '../../data/editing';
 import { useFilters } from '../../data/stored/listPrefs';
@@ -42,11 +43,12 @@ export function useTabContent(tab: TabId, view?: SavedView): TabContent {
   const today = useCalendar((calendar) => calendar.today);
   const editedId = useDraft(({ draft }) => (draft?.place === tab ? draft.taskId : undefined));
   const editedRaw = useDraft(({ draft }) => (draft?.place === tab ? draft.base : undefined));
-  const tasks = withPinned(useTabTasks({ tab, view }), editedId, editedRaw);
+  const tabTasks = useTabTasks({ tab, view });
   const query = useSearch((search) => search[tab]?.trim() ?? '');
   const filters = useFilters(scopeOf({ tab, view }));
   const arrangement = useWhileInView(useArrangement(view));
-  const found = findTasks(tasks, { query, filters }, today);
+  const tasks = useMemo(() => withPinned(tabTasks, editedId, editedRaw), [tabTasks, editedId, editedRaw]);
+  const found = useMemo(() => findTasks(tasks, { query, filters }, today), [tasks, query, filters, today]);
   return {
     tab,
     view,

@@ -116,6 +116,9 @@ function testOf({ text, as }: Term, today: Day): TaskTest | 'unfinished' | null 
 
 const foldedRaw = memoizeWeak((line: { raw: string }) => fold(line.raw));
 
+/** While a query is typed only its last clause changes, so what each of the others found is kept. */
+const lastNarrowingOf = memoizeWeak((_: readonly object[]) => ({ key: '', found: [] as readonly object[] }));
+
 /** `taskOf` parses a line. It is called only for terms that need more than the line's text. */
 export function findLines<Line extends { raw: string }>(
   lines: readonly Line[],
@@ -136,12 +139,19 @@ export function findLines<Line extends { raw: string }>(
     return [(line) => (test ? test(taskOf(line)) : holdsText(line)) !== term.negated];
   }
 
-  return clausesOf(query).reduce((found, clause) => {
+  function narrowed(found: readonly Line[], clause: Clause) {
     const matchers = clause.flatMap(matcherOf);
     const [only] = matchers;
     return only
       ? found.filter(matchers.length > 1 ? (line) => matchers.some((matches) => matches(line)) : only)
       : found;
+  }
+
+  return clausesOf(query).reduce((found, clause) => {
+    const last = lastNarrowingOf(found);
+    const key = JSON.stringify([clause, today, lines.length]);
+    if (last.key !== key) Object.assign(last, { key, found: narrowed(found, clause) });
+    return last.found as readonly Line[];
   }, lines);
 }
 
