@@ -89,6 +89,9 @@ class Life {
       if (before) this.forget(after?.includes(stampOf(before, 'o')) ? '' : before);
       if (after) this.owed.u.set(taskOf(after), stampOf(after, 'u'));
       else this.deleted.u.add(before);
+      // Deleting a task also gives up whatever a torn write had cut from its line.
+      for (const side of !after && this.scrambled ? 'uo' : '')
+        if (!stampOf(before, side)) this.owed[side].delete(taskOf(before));
     }
   }
 
