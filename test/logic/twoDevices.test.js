@@ -7,7 +7,6 @@ test.each([0, 250, 500, 750])(
     for (let seed = first; seed < first + 250; seed++)
       await expect(liveOnTwoDevices(seed)).resolves.toBeGreaterThan(0);
   },
-  120_000,
 );
 
 // Each of these meets a case that comes up about once in 100,000 lives.
@@ -18,4 +17,4 @@ test.each([
 
 test('under 1% of merges on lifelike lists ask the user anything', async () => {
   expect(await shareOfMergesThatAsk(1000)).toBeLessThan(0.01);
-}, 120_000);
+});
