@@ -14,11 +14,13 @@ export const TOAST_ROOM = 64;
 
 /** `gap` is left free below it. */
 export function ToastBar({ gap }: { gap: number }) {
-  const toast = useAfterPaint(useToast((state) => state.toast));
+  const latest = useToast((state) => state.toast);
+  // It comes a frame after the change that it reports, and goes at once.
+  const toast = useAfterPaint(latest);
   const { text } = usePalette();
   return (
     <View role="status" {...input.keepsFieldFocus} style={styles.place}>
-      {toast && (
+      {latest && toast && (
         <View style={[styles.toast, { backgroundColor: text, marginBottom: gap }]}>
           <Icon glyph={toast.failure ? TriangleAlertIcon : CheckIcon} tone="onFill" size={18} weight={2.2} />
           <View style={styles.message}>
