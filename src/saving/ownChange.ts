@@ -34,6 +34,7 @@ function mayBeArchived(
   recovered: readonly LineChange[],
   recent: readonly HistoryEntry[],
 ) {
+  if (!recovered.length) return [];
   const isOnOffer = multisetMatcher(lostChanges.map(({ task, raw }) => (task ? null : raw)));
   return subtract(
     recovered.flatMap(({ id, after }) =>

@@ -26,7 +26,7 @@ import { setRecurrence } from '../../todotxt/dates/scheduleEdits';
 import { clockLabel, dateLabel, dayWithDate } from '../../todotxt/display/labels';
 import { intervalLabel } from '../../todotxt/display/repeatLabels';
 import { type LineEdit, priorityWhenOpen, setPriority } from '../../todotxt/line/lineEdits';
-import { type TaskLine, namesOf } from '../../todotxt/line/taskLine';
+import { type TaskLine, isOpenRepeat, namesOf } from '../../todotxt/line/taskLine';
 import { reminderClockOf } from '../../todotxt/views/reminderPlan';
 import { RowCard } from '../../ui/Card';
 import { FieldRow } from '../../ui/FieldRow';
@@ -38,11 +38,11 @@ export function FieldCards({ task, onMoved }: { task: TaskLine; onMoved(): void 
   const { today, region } = useCalendar();
   const defaultReminder = useSettings((settings) => settings.defaultReminder);
   const remindersOff = useReminderPermission(({ permission }) => permission !== 'granted');
-  const { id, raw, due, start, rec, reminder, completed } = task;
+  const { id, raw, due, start, rec, reminder } = task;
   const list = useListStates(({ all }) => (all.length > 1 ? openLists.listOf(id) : null));
 
   const onEdit = (edit: LineEdit) => changeTasks([id], edit);
-  const onSkip = rec && !completed ? () => skipThisOne([id]) : undefined;
+  const onSkip = isOpenRepeat(task) ? () => skipThisOne([id]) : undefined;
   const pick = (field: LineField) => (press: GestureResponderEvent) =>
     openSheet({ kind: 'field', field, raw, onEdit, onSkip }, press);
   const named = (day: Day) => dayWithDate(day, today, region);
