@@ -324,3 +324,11 @@ test('thousands of removed lines are no longer offered once they are back, edite
   await desk.elsewhere(text.replace('Task 7\n', '(A) Task 7\n').replace('Task 9\n', 'Rake\n'));
   expect(desk.notices.lostChanges).toEqual([{ raw: 'Task 9' }]);
 });
+
+test('thousands of removed lines are no longer offered when all come back edited', async () => {
+  const text = Array.from({ length: 6000 }, (_, number) => `Task ${number}\n`).join('');
+  const desk = await Desk.with(text);
+  await desk.elsewhere('Rake\n');
+  await desk.elsewhere(`Rake\n${text.replaceAll('Task', '(A) Task')}`);
+  expect(desk.notices.lostChanges.length).toBe(0);
+});

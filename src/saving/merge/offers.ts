@@ -30,18 +30,17 @@ export function joinLostChanges(
   );
 }
 
-// Aligning more lines than this would hold up the user's next tap.
-const MOST_ALIGNED = 5000;
+// Aligning more lines than this holds up the user's next tap.
+const BULK_FROM = 5000;
 
-/** For a bulk change, equal lines are struck off first. Answers the other offers, and the other changes if they are few. */
+/** For a bulk change, equal lines are struck off first. Answers the other offers, and the other arrivals. */
 function withoutEqualLines(lost: readonly LostChange[], changes: readonly LineChange[]) {
   const isArrival = ({ before }: LineChange) => before === null;
   const hasArrived = multisetMatcher(changes.filter(isArrival).map(({ after }) => after));
   const found: (string | null)[] = [];
   const offers = lost.filter(({ task, raw }) => task || !(hasArrived(raw) && found.push(raw)));
   const wasFound = multisetMatcher(found);
-  const others = changes.filter((change) => isArrival(change) && !wasFound(change.after));
-  return { offers, arrivals: offers.length + others.length > MOST_ALIGNED ? [] : others };
+  return { offers, arrivals: changes.filter((change) => isArrival(change) && !wasFound(change.after)) };
 }
 
 /**
@@ -86,7 +85,7 @@ export function stillLost(
 ): readonly LostChange[] {
   if (!lost.length) return lost;
   const { offers, arrivals } =
-    lost.length + changes.length > MOST_ALIGNED
+    lost.length + changes.length > BULK_FROM
       ? withoutEqualLines(lost, changes)
       : { offers: lost, arrivals: changes };
   const arrived = arrivalsIn(arrivals);
