@@ -105,6 +105,22 @@
           user-select: none;
         }
       }
+      .list {
+        flex: 1;
+        contain: strict;
+        overflow: hidden auto;
+        overflow-anchor: none;
+        will-change: scroll-position;
+      }
+      .swipes {
+        position: relative;
+        touch-action: pan-y pinch-zoom;
+      }
+      @media (prefers-reduced-motion) {
+        .swipes > * {
+          transition: none !important;
+        }
+      }
       @media (hover: hover) {
         .washes:hover {
           background-image: linear-gradient(#8a8a8212 0 0);

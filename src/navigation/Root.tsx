@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useGestureParts } from '../components/lazyGestures';
+import { useSheetPart } from '../components/pickers/lazySheet';
 import { useBlockingError } from '../data/blocking';
 import { useSheets } from '../data/sheets';
 import { hideSplash } from '../device/frame';
@@ -15,8 +15,8 @@ const BlockedScreen = lazyScreen((screens) => screens.BlockedScreen);
 
 function Sheets() {
   const open = useSheets((sheets) => sheets.open);
-  const parts = useGestureParts(!!open);
-  return open && parts && <parts.OpenSheet sheet={open.sheet} anchor={open.anchor} />;
+  const part = useSheetPart(!!open);
+  return open && part && <part.OpenSheet sheet={open.sheet} anchor={open.anchor} />;
 }
 
 /** The pages, and what can cover them. */

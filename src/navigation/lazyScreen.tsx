@@ -1,5 +1,5 @@
 import { type ComponentType, createElement, useEffect } from 'react';
-import { preloadGestureParts } from '../components/lazyGestures';
+import { preloadSheetPart } from '../components/pickers/lazySheet';
 import { useIsLoaded } from '../data/listStates';
 import type * as LaterScreens from '../screens/lazyScreens';
 import { lazyModule } from '../ui/lazyModule';
@@ -16,7 +16,7 @@ export function lazyScreen<Props extends object>(
 }
 
 const PRELOADS = [
-  [preloadGestureParts, 500],
+  [preloadSheetPart, 500],
   [preloadScreens, 600],
 ] as const;
 

@@ -1,6 +1,6 @@
 /** What has to happen when the user goes somewhere else, and where a restart takes them. */
 import type { NavigationState } from '@react-navigation/native';
-import { closeSwipedRow } from '../components/list/swipedRow';
+import { closeSwipedRow } from '../components/swipe/swipedRow';
 import { useCaptureFocus } from '../data/capture';
 import { finishEditing, useDraft } from '../data/editing';
 import { findTask } from '../data/listStates';

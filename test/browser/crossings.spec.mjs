@@ -27,6 +27,7 @@ test('nothing crosses into another folder: unsaved edits, a pane, Undo, versions
   await second.box('Dig').click();
   await app.page.bringToFront();
   await app.add('New');
+  await app.text('Not saved:').waitFor();
   await app.tapRow('Buy milk');
   await app.enter('Edit task line', '');
   await expect(app.text('Deleted Buy milk')).toBeVisible();

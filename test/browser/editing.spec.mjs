@@ -98,7 +98,7 @@ test('an editor that was scrolled away is saved when the add field is used', asy
   const app = await launch(numbered(80));
   await app.tapRow('Task 2');
   await app.page.keyboard.type(' half');
-  await app.swipesReady();
+  await app.rowsReady();
   await app.box('Task 5').hover();
   await app.page.mouse.wheel(0, 2500);
   await expect(app.role('textbox', 'Edit task line')).not.toBeInViewport();

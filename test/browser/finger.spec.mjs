@@ -3,7 +3,7 @@ import { expect, expectFile, expectTitles, test } from '../support/browserTest.m
 
 test('three ticks in a row, at any pace, tick the first three rows', async ({ launch }) => {
   const app = await launch('a\nb\nc\nd\ne\nf\n');
-  await app.swipesReady();
+  await app.rowsReady();
   const spots = await Promise.all([...'abc'].map((title) => app.box(title).boundingBox()));
   for (const { x, y } of spots) {
     await app.page.touchscreen.tap(x + 20, y + 20);
@@ -31,7 +31,7 @@ test('a double tap in Task detail or its sheets does one thing', async ({ launch
 test('a banner waits for a pause, so a double tap on a repeat stays on it', async ({ launch }) => {
   const text = 'First\nSecond\nWater due:2030-01-10 rec:1w\n';
   const app = await launch(text);
-  await app.swipesReady();
+  await app.rowsReady();
   await app.doubleTap(app.box('Water'));
   await expectFile(app.folder).toBe(text);
 });

@@ -102,7 +102,7 @@ test('a wide window has a rail and a detail pane', async ({ launch }) => {
 test('a keyboard alone can add, search, tick and edit', async ({ launch }) => {
   const app = await launch('One\n', DESKTOP);
   const { keyboard } = app.page;
-  await app.swipesReady();
+  await app.rowsReady();
   await keyboard.press('n');
   await keyboard.type('Two\n');
   await keyboard.press('Escape');
@@ -120,7 +120,7 @@ test('a keyboard alone can add, search, tick and edit', async ({ launch }) => {
 
 test('a mouse can swipe without opening the editor', async ({ launch }) => {
   const app = await launch('One\n', DESKTOP);
-  await app.swipesReady();
+  await app.rowsReady();
   const { x, y } = await app.spotOn('One');
   await app.page.mouse.move(x + 200, y);
   await app.page.mouse.down();

@@ -26,6 +26,7 @@ test('a stale file is shown, with a banner that names what it undid and redoes i
   await app.box('Rake').click();
   await app.add('Send invoice +Acme');
   await expectFile(app.folder).toContain('Acme');
+  await app.saveEnded();
   app.folder.put('Rake\nSow\n2030-01-14 Send invoice +Globex\n');
   await expect(app.text('undid what you did to “Rake” and “Send invoice”')).toBeVisible();
   await app.pressAll('Bring back', 'View', 'Keep both');

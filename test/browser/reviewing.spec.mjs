@@ -117,7 +117,7 @@ test('a selection follows an outside change, and each action on it is one undo',
 
 test('at a desk, keys do it all', async ({ launch }) => {
   const app = await launch('a\nb\nc\nd\n', DESKTOP);
-  await app.swipesReady();
+  await app.rowsReady();
   await app.keys('j');
   await expect(app.box('a')).toBeFocused();
   await app.keys('t', 'ArrowDown', 'x', 'j', 'x', 'm', 'j');
@@ -142,7 +142,7 @@ test('at a desk, keys do it all', async ({ launch }) => {
 
 test('keys act on the marked task, wherever Tab or the wheel has been', async ({ launch }) => {
   const app = await launch(Array.from({ length: 99 }, (_, index) => `Task ${index}\n`).join(''), DESKTOP);
-  await app.swipesReady();
+  await app.rowsReady();
   await app.keys('j', 'j', 'Shift+Tab');
   await app.box('Task 5').hover();
   await expect(async () => {

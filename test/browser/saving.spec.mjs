@@ -135,7 +135,7 @@ test('a conflict copy offers its own lines, stays quiet once merged, and is neve
   await expectFile(app.folder).toBe('a\nb\n');
   await app.page.reload();
   await expectTitles(app).toEqual(['a', 'b']);
-  await app.swipesReady();
+  await app.rowsReady();
   await expect(app.text('conflict copy')).toBeHidden();
   expect(app.folder.text(copy)).toBe('a\nb\n');
 });

@@ -259,18 +259,24 @@ export class BrowserApp {
   }
 
   async holdRow(title) {
-    await this.swipesReady();
     await this.touch('touchStart', await this.spotOn(title));
     await this.role('textbox', 'Task text').waitFor();
     await this.touch('touchEnd');
   }
 
-  swipesReady() {
-    return this.page.locator('[style*="pan-y"]').filter({ visible: true }).first().waitFor();
+  /** Until the first row is drawn and would take a tap. */
+  rowsReady() {
+    return this.page.getByRole('checkbox').first().hover({ trial: true });
+  }
+
+  /** A save that shows in the file is over once the app has read it back. */
+  async saveEnded() {
+    const isSaving = async () =>
+      (await navigator.locks.query()).held.some(({ name }) => name.endsWith('.files'));
+    while (await this.page.evaluate(isSaving)) await this.page.waitForTimeout(20);
   }
 
   async swipe(title, direction) {
-    await this.swipesReady();
     const { x, y } = await this.spotOn(title);
     await this.touch('touchStart', { x, y });
     for (let step = 1; step <= 7; step++)

@@ -1,21 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type RefObject, useLayoutEffect, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { input } from '../../device/input';
-import { LAYOUT } from '../../theme/layout';
+import { StyleSheet } from 'react-native';
 import type { Section } from '../../todotxt/views/sections';
 import { CardSlice } from '../../ui/Card';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { TOAST_ROOM } from '../../ui/ToastBar';
-import { useHasPainted } from '../../ui/afterPaint';
+import { type Scroller, VirtualList } from '../../ui/VirtualList';
+import { Box } from '../../ui/plain';
+import { closeSwipedRow } from '../swipe/swipedRow';
 import type { ListItem } from './listItems';
-import { closeSwipedRow } from './swipedRow';
-
-const ORDER_AFTER_MS = 100;
-const SCREENFUL = 30;
-// Rows beyond the screen, and spare ones, are all drawn again when the list is rearranged.
-const DRAW_AHEAD = Platform.OS === 'web' ? 120 : 250;
-const SPARE_ROWS = 3;
 
 /** For a list whose position is followed from outside, and whose rows can arrive above those in view. */
 export interface Following<Line> {
@@ -36,7 +28,7 @@ interface Props<Line> {
   onLaidOut?(): void;
   /** For a list with no controls in it, which a keyboard could not otherwise scroll. */
   readOnly?: boolean;
-  ref?: RefObject<FlashListRef<ListItem<Line>> | null>;
+  ref?: RefObject<Scroller | null>;
 }
 
 const keyOf = ({ section, line }: ListItem<{ id: number }>) => `${section.key} ${line?.id}`;
@@ -45,12 +37,6 @@ const typeOf = ({ line }: ListItem<unknown>) => (line ? 'line' : 'title');
 const plainTitle = ({ title, lines }: Section<unknown>) => (
   <SectionTitle title={title} count={lines.length} />
 );
-
-// The first screen is measured in batches, and each batch costs a layout.
-const FEW_PASSES = { initialDrawBatchSize: 8 };
-
-// The list must not follow its top row when that is ticked and moves to Completed.
-const STAY_PUT = { disabled: true };
 
 /** A virtualised list in which each section is a card. */
 export function CardList<Line extends { id: number }>({
@@ -66,26 +52,14 @@ export function CardList<Line extends { id: number }>({
   readOnly,
   ref,
 }: Props<Line>) {
-  const ownScroller = useRef<FlashListRef<ListItem<Line>>>(null);
+  const ownScroller = useRef<Scroller>(null);
   const scroller = ref ?? ownScroller;
-  const painted = useHasPainted();
-  const frame = useRef<View>(null);
-  const orderTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  useLayoutEffect(() => scroller.current?.scrollToTop({ animated: false }), [scroller, arrangement]);
-
-  const afterLayout = () => {
-    onLaidOut?.();
-    clearTimeout(orderTimer.current);
-    orderTimer.current = setTimeout(
-      () => input.afterTap(() => frame.current && input.orderRows(frame.current)),
-      ORDER_AFTER_MS,
-    );
-  };
+  useLayoutEffect(() => scroller.current?.scrollTo(0), [scroller, arrangement]);
 
   const onScroll = () => {
     closeSwipedRow();
-    const top = following && items[scroller.current?.getFirstVisibleIndex() ?? 0];
+    const top = following && items[scroller.current?.firstInView() ?? 0];
     if (top) following.onTopItem(top);
   };
 
@@ -104,31 +78,24 @@ export function CardList<Line extends { id: number }>({
   };
 
   return (
-    <View ref={frame} style={LAYOUT.fill}>
-      <FlashList
-        ref={scroller}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        data={painted ? items : items.slice(0, SCREENFUL)}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        drawDistance={painted ? DRAW_AHEAD : 0}
-        maxItemsInRecyclePool={SPARE_ROWS}
-        overrideProps={FEW_PASSES}
-        maintainVisibleContentPosition={following ? undefined : STAY_PUT}
-        keyboardShouldPersistTaps="handled"
-        // In a browser any scroll would count as a drag, the one to a new task included.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        tabIndex={readOnly ? 0 : undefined}
-        onScroll={onScroll}
-        onCommitLayoutEffect={afterLayout}
-        contentContainerStyle={styles.content}
-      />
-    </View>
+    <VirtualList
+      ref={scroller}
+      items={items}
+      keyOf={keyOf}
+      typeOf={typeOf}
+      renderItem={renderItem}
+      header={<Box style={styles.header}>{header}</Box>}
+      footer={<Box style={styles.footer}>{footer}</Box>}
+      // Any other list must not follow its top row when that is ticked and moves to Completed.
+      followsTopRow={!!following}
+      tabIndex={readOnly ? 0 : undefined}
+      onScroll={onScroll}
+      onLaidOut={onLaidOut}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 4, paddingBottom: TOAST_ROOM },
+  header: { paddingTop: 4 },
+  footer: { paddingBottom: TOAST_ROOM },
 });

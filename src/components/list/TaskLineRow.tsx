@@ -22,10 +22,10 @@ import { Flash, Spring } from '../../ui/motion';
 import { Box } from '../../ui/plain';
 import { shieldTaps } from '../../ui/underTheFinger';
 import { Ring } from '../Ring';
-import { useGestureParts } from '../lazyGestures';
+import { Swipe } from '../swipe/Swipe';
 import { ROW, TaskBody } from './TaskBody';
 import { type RowAction, useRowActions } from './rowActions';
-import { unlessSwiping } from './swipedRow';
+import { unlessSwiping } from '../swipe/swipedRow';
 
 interface Props {
   line: TaskLine;
@@ -59,7 +59,7 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
   const inDetail = useDetailTaskId((shown) => shown === id);
   const listName = useOtherListName(id);
   const actions = useRowActions(task);
-  const gestures = useGestureParts(false);
+
   const [isHovered, setIsHovered] = useState(false);
   const box = useRef<View>(null);
   const rowKey = `${tab} ${section} ${id}`;
@@ -68,7 +68,7 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
   // The focus follows the cursor, so that a screen reader does too. A row that is reused for another task gives it up.
   useEffect(() => {
     if (isCursor && box.current) return input.focusRow(box.current);
-  }, [isCursor, gestures]);
+  }, [isCursor]);
   const takeCursor = () => useSelection.setState({ cursor: { id, section } });
 
   const edit = () => startEditing(task, tab, section);
@@ -168,11 +168,10 @@ export const TaskLineRow = memo(function TaskLineRow({ line, tab, scope, section
       </Tap>
     </Box>
   );
-  if (!gestures) return row;
   return (
-    <gestures.Swipe task={task} rowKey={rowKey} actions={isSelecting ? NO_ACTIONS : actions}>
+    <Swipe task={task} rowKey={rowKey} actions={isSelecting ? NO_ACTIONS : actions}>
       {row}
-    </gestures.Swipe>
+    </Swipe>
   );
 });
 

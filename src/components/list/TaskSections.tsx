@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { idsOf } from '../../data/actions/taskActions';
@@ -11,6 +10,7 @@ import type { TaskLine } from '../../todotxt/line/taskLine';
 import type { AgendaLine } from '../../todotxt/views/agenda';
 import { OVERDUE, type Section, startsFolded } from '../../todotxt/views/sections';
 import { type Action, SectionTitle } from '../../ui/SectionTitle';
+import type { Scroller } from '../../ui/VirtualList';
 import { useCloseOnBack } from '../../ui/backButton';
 import { useInView } from '../../ui/inView';
 import { releaseLayout } from '../../ui/underTheFinger';
@@ -74,7 +74,7 @@ export function TaskSections({
   agenda,
   empty,
 }: Props) {
-  const scroller = useRef<FlashListRef<Item>>(null);
+  const scroller = useRef<Scroller>(null);
   const inView = useInView();
   const isSelecting = useIsSelecting();
   const flipped = useCurrentPrefs((prefs) => prefs.flippedSections);

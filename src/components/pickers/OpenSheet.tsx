@@ -1,3 +1,5 @@
+// A module runs when it is first used. This one is slow to start, so it runs as the sheets are preloaded.
+import '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

@@ -40,5 +40,4 @@ export const input: Input = {
   onAnyTouch: (listener) => ({ onTouchStart: listener }),
   onKeys: () => nothing,
   focusRow: () => nothing,
-  orderRows: nothing,
 };

@@ -1,4 +1,3 @@
-import { orderRows } from './orderRows';
 import type { Input } from './types';
 
 // In a browser, a ref to a view is its element.
@@ -88,6 +87,4 @@ export const input: Input = {
     if (!input.isTyping() && !hasFocus()) elementOf(control).focus({ preventScroll: true });
     return () => hasFocus() && elementOf(document.activeElement).blur();
   },
-
-  orderRows: (list) => orderRows(elementOf(list)),
 };

@@ -27,6 +27,5 @@ export interface Input {
   onKeys(actions: Record<string, (isHeld: boolean) => void>): () => void;
   /** Gives a row's control the focus, unless that row or a field has it. Returns the way to take it from the row. */
   focusRow(control: View): () => void;
-  /** Makes the reading and tab order of recycled rows match what is drawn. */
-  orderRows(list: View): void;
+  
 }

@@ -1,0 +1,40 @@
+import { create } from 'zustand';
+
+/** The one row that is swiped aside. It is kept outside the rows, which are recycled. */
+const useSwipedRow = create<{ rowKey: string | null; side: 'left' | 'right' }>(() => ({
+  rowKey: null,
+  side: 'left',
+}));
+
+const CLICK_AFTER_DRAG_MS = 100;
+let draggedKey: string | null = null;
+let endTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** The side whose buttons this row shows, if any. */
+export const useSwipedSide = (rowKey: string) =>
+  useSwipedRow((swiped) => (swiped.rowKey === rowKey ? swiped.side : null));
+
+/** Not while it is dragged: a list that scrolls a little would take the buttons from behind the moving row. */
+export function closeSwipedRow(): void {
+  if (useSwipedRow.getState().rowKey && !draggedKey) useSwipedRow.setState({ rowKey: null });
+}
+
+export function beginDrag(rowKey: string, towards: number): void {
+  clearTimeout(endTimer);
+  draggedKey = rowKey;
+  useSwipedRow.setState({ rowKey, side: towards > 0 ? 'left' : 'right' });
+}
+
+export function endDrag(rowKey: string): void {
+  if (draggedKey !== rowKey) return;
+  clearTimeout(endTimer);
+  endTimer = setTimeout(() => (draggedKey = null), CLICK_AFTER_DRAG_MS);
+}
+
+/** A mouse ends each drag with a click, and a tap on an open row only closes it. A tap on another row counts. */
+export function unlessSwiping(rowKey: string, act: () => void): void {
+  if (draggedKey) return;
+  const isOpen = useSwipedRow.getState().rowKey === rowKey;
+  closeSwipedRow();
+  if (!isOpen) act();
+}

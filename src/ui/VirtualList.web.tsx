@@ -1,0 +1,108 @@
+/**
+ * FlashList places each row itself, which in a browser takes several renders and layouts for every change. Here the
+ * rows in view follow one another on the page, so they are right at once, and in order for the keyboard and a screen reader.
+ */
+import { observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import { memo, useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { Dimensions } from 'react-native';
+import type { VirtualListProps } from './VirtualList';
+
+const USUAL_ROW_HEIGHT = 66;
+/** What a screen's bars usually take from the window. */
+const USUAL_BARS_HEIGHT = 230;
+// At the top, one row beyond the screen gives the Tab key somewhere to go. A moving list needs more.
+const ROWS_AHEAD = { atTop: 1, scrolled: 4 };
+
+function Row<Item>({ item, renderItem }: { item: Item } & Pick<VirtualListProps<Item>, 'renderItem'>) {
+  return renderItem({ item });
+}
+
+const SteadyRow = memo(Row) as typeof Row;
+
+export function VirtualList<Item>({
+  ref,
+  items,
+  keyOf,
+  renderItem,
+  header,
+  footer,
+  followsTopRow,
+  tabIndex,
+  onScroll,
+  onLaidOut,
+}: VirtualListProps<Item>) {
+  const frame = useRef<HTMLDivElement>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [, setHeight] = useState(0);
+
+  // The header and the footer are the first and the last row, so an item's row is one past its index.
+  const getItemKey = useCallback(
+    (row: number) => (row === 0 ? 'header' : row > items.length ? 'footer' : keyOf(items[row - 1]!)),
+    [items, keyOf],
+  );
+  // eslint-disable-next-line react-hooks/incompatible-library -- Nothing memoised is given the virtualizer.
+  const list = useVirtualizer({
+    count: items.length + 2,
+    getItemKey,
+    getScrollElement: () => frame.current,
+    estimateSize: (row) => (row ? USUAL_ROW_HEIGHT : 0),
+    initialRect: {
+      width: 0,
+      height: Math.max(USUAL_ROW_HEIGHT, Dimensions.get('window').height - USUAL_BARS_HEIGHT),
+    },
+    overscan: isScrolled ? ROWS_AHEAD.scrolled : ROWS_AHEAD.atTop,
+    // Anchoring to the end is how the library follows a row. With this threshold it never clings to the end itself.
+    anchorTo: followsTopRow ? 'end' : 'start',
+    scrollEndThreshold: -1,
+    // A new height counts as a new layout, even when the same rows are in view.
+    observeElementRect: (instance, report) =>
+      observeElementRect(instance, (rect) => {
+        report(rect);
+        setHeight(rect.height);
+      }),
+  });
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      rowAt(index) {
+        const row = index < 0 ? undefined : list.measurementsCache[index + 1];
+        return row && { top: row.start, height: row.size };
+      },
+      inView: () => ({ top: list.scrollOffset ?? 0, height: list.scrollRect?.height ?? 0 }),
+      firstInView: () =>
+        Math.max(0, (list.getVirtualItemForOffset((frame.current?.scrollTop ?? 0) + 1)?.index ?? 0) - 1),
+      scrollTo: (top) => list.scrollToOffset(top),
+    }),
+    [list],
+  );
+  useLayoutEffect(() => onLaidOut?.());
+
+  const rows = list.getVirtualItems();
+  const above = rows[0]?.start ?? 0;
+  return (
+    <div
+      ref={frame}
+      className="list"
+      tabIndex={tabIndex}
+      onScroll={({ currentTarget }) => {
+        setIsScrolled(currentTarget.scrollTop > 0);
+        onScroll();
+      }}
+    >
+      <div style={{ marginTop: above, minHeight: list.getTotalSize() - above }}>
+        {rows.map(({ key, index }) => (
+          <div key={key} ref={list.measureElement} data-index={index} className="box">
+            {key === 'header' ? (
+              header
+            ) : key === 'footer' ? (
+              footer
+            ) : (
+              <SteadyRow item={items[index - 1]!} renderItem={renderItem} />
+            )}
+          </div>
+        ))}
+      </div>
+    </div>
+  );
+}
