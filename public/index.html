@@ -105,6 +105,11 @@
           user-select: none;
         }
       }
+      .scenes {
+        flex: 1;
+        contain: strict;
+      }
+
       .list {
         flex: 1;
         contain: strict;

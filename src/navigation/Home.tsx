@@ -1,4 +1,4 @@
-import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type TabRoutes, navigationRef, showTab, showTaskWithKey } from '../data/navigation';
@@ -14,6 +14,7 @@ import { RAIL_WIDTH, Rail } from './Rail';
 import { sceneLayout } from './Scene';
 import { TabBar } from './TabBar';
 import { lazyScreen } from './lazyScreen';
+import { createBottomTabNavigator } from './navigators';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const UpcomingScreen = lazyScreen((screens) => screens.UpcomingScreen);

@@ -1,6 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Platform } from 'react-native';
+
 import { useScheme } from '../components/Themed';
 import { useListStates } from '../data/listStates';
 import { type StackRoutes, navigationRef } from '../data/navigation';
@@ -9,6 +8,7 @@ import { Home } from './Home';
 import { sceneLayout } from './Scene';
 import { lazyScreen } from './lazyScreen';
 import { linking } from './links';
+import { createNativeStackNavigator } from './navigators';
 import { onNavigationReady, onRouteChange } from './routeEffects';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -25,11 +25,7 @@ const Copies = lazyScreen((screens) => screens.CopiesScreen);
 const Lists = lazyScreen((screens) => screens.ListsScreen);
 const Help = lazyScreen((screens) => screens.HelpScreen);
 
-// In a browser a card would take the page below out of the layout, and a list without a size draws every row.
-const OPTIONS = {
-  headerShown: false,
-  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
-} as const;
+const OPTIONS = { headerShown: false };
 const TITLE = { formatter: (_: unknown, route?: { name: string }) => `${route?.name ?? 'Tasks'} · Plaindue` };
 
 export function Pages() {

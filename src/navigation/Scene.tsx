@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { LAYOUT } from '../theme/layout';
 import { InViewContext, useInView } from '../ui/inView';
 
 /** Hides what is out of view from the eye, the keyboard and assistive tools. It keeps its size, which lists need. */
 export function HiddenWhen({ hidden, children }: PropsWithChildren<{ hidden: boolean }>) {
   const inView = useInView() && !hidden;
   return (
-    <View collapsable={false} aria-hidden={hidden} style={[LAYOUT.fill, hidden && styles.hidden]}>
+    <View collapsable={false} aria-hidden={hidden} style={[StyleSheet.absoluteFill, hidden && styles.hidden]}>
       <InViewContext value={inView}>{children}</InViewContext>
     </View>
   );

@@ -1,6 +1,6 @@
 import { type ComponentType, createElement, useEffect } from 'react';
-import { preloadSheetPart } from '../components/pickers/lazySheet';
 import { useIsLoaded } from '../data/listStates';
+import { realTiming } from '../lib/timing';
 import type * as LaterScreens from '../screens/lazyScreens';
 import { lazyModule } from '../ui/lazyModule';
 
@@ -15,16 +15,12 @@ export function lazyScreen<Props extends object>(
   };
 }
 
-const PRELOADS = [
-  [preloadSheetPart, 500],
-  [preloadScreens, 600],
-] as const;
+const PRELOAD_AFTER_MS = 500;
 
-/** Once the first rows are drawn, fetches the rest before anyone asks for it. */
+/** Once the first rows are drawn, fetches the other screens before anyone asks for them. */
 export function usePreloading(): void {
   const loaded = useIsLoaded();
   useEffect(() => {
-    const timers = loaded ? PRELOADS.map(([preload, delay]) => setTimeout(preload, delay)) : [];
-    return () => timers.forEach(clearTimeout);
+    if (loaded) return realTiming.after(PRELOAD_AFTER_MS, preloadScreens);
   }, [loaded]);
 }

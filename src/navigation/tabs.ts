@@ -1,13 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
-import { preloadCalendarPart } from '../components/pickers/lazyCalendar';
+import { preloadSheetPart } from '../components/pickers/lazySheet';
 import type { TabRoutes } from '../data/navigation';
 import { ArchiveIcon, CalendarDaysIcon, ListTodoIcon, SunIcon } from '../icons/glyphs';
 import { runInPauses } from '../ui/idleWork';
 
 const ICONS = { Tasks: ListTodoIcon, Today: SunIcon, Upcoming: CalendarDaysIcon, Archive: ArchiveIcon };
 
-/** Draws the other tabs out of view, so that the first visit is as quick as later ones. The calendar follows. */
+/** Draws the other tabs out of view, so that the first visit is as quick as later ones. The sheets follow. */
 export function usePreloadedTabs({ navigation }: BottomTabBarProps): void {
   useEffect(() => {
     const { routes, index } = navigation.getState();
@@ -15,7 +15,7 @@ export function usePreloadedTabs({ navigation }: BottomTabBarProps): void {
     const preloading = (name: string) => () =>
       navigation.preload(name, navigation.getState().routes.find((route) => route.name === name)?.params);
     const others = routes.filter((_, place) => place !== index);
-    return runInPauses([...others.map(({ name }) => preloading(name)), preloadCalendarPart]);
+    return runInPauses([...others.map(({ name }) => preloading(name)), preloadSheetPart]);
   }, [navigation]);
 }
 

@@ -14,7 +14,7 @@ import { usePalette } from '../../theme/usePalette';
 import { type Day, MONDAY, SATURDAY, nextWeekday, shiftDay, weekdayOf } from '../../todotxt/dates/days';
 import { fullDateLabel } from '../../todotxt/display/labels';
 import { FieldRow } from '../../ui/FieldRow';
-import { useCalendarPart } from './lazyCalendar';
+import { MonthCalendar } from './MonthCalendar';
 
 interface Props {
   value: Day | null;
@@ -23,10 +23,10 @@ interface Props {
   onSkip?(): void;
 }
 
-/** The library's month view, which is loaded and drawn after whatever stands above it. */
+/** The library's month view, which is slow to draw, and so follows whatever stands above it. */
 export function CalendarSlot(props: { value: Day | null; onPick(day: Day): void }) {
-  const calendar = useDeferredValue(useCalendarPart(), null);
-  return <View style={styles.calendar}>{calendar && <calendar.MonthCalendar {...props} />}</View>;
+  const isDrawn = useDeferredValue(true, false);
+  return <View style={styles.calendar}>{isDrawn && <MonthCalendar {...props} />}</View>;
 }
 
 export function DayPicker({ value, onPick, onSkip }: Props) {

@@ -1,3 +1,0 @@
-import { lazyModule } from '../../ui/lazyModule';
-
-export const [useCalendarPart, preloadCalendarPart] = lazyModule(() => import('./MonthCalendar'));
