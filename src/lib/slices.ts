@@ -13,6 +13,12 @@ export function* eachInSlices<T>(items: readonly T[], visit: (item: T) => void):
   }
 }
 
+export function* flatMapInSlices<T, U>(items: readonly T[], map: (item: T) => readonly U[]): Sliced<U[]> {
+  const results: U[] = [];
+  yield* eachInSlices(items, (item) => results.push(...map(item)));
+  return results;
+}
+
 export function* groupInSlices<K, V>(values: readonly V[], keyOf: (value: V) => K): Sliced<Map<K, V[]>> {
   const groups = new Map<K, V[]>();
   yield* eachInSlices(values, (value) => addToGroup(groups, keyOf(value), value));

@@ -173,7 +173,7 @@ export async function readArchive(
 
   const { archive, notices } = context.state;
   const unexplained = explainEarlierRemovals(context, arrived);
-  const offers = joinLostChanges(withoutFound(notices.lostChanges, arrived), lost);
+  const offers = joinLostChanges(runAtOnce(withoutFound(notices.lostChanges, arrived)), lost);
   const hasNewOffers = lost.length || offers.length !== notices.lostChanges.length;
   context.update({
     archive: {

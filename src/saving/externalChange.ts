@@ -9,7 +9,7 @@ import { formerLines, stepsOf } from '../todotxt/commands/historyEntry';
 import { keepsAllWords } from '../todotxt/line/likeness';
 import { type TaskLine, parseLines } from '../todotxt/line/taskLine';
 import { archiveAfter, watchArchive } from './archiveWatch';
-import { noticesAfterExternal, offersAfter } from './externalNotices';
+import { offersAfter, withExternalNews } from './externalNotices';
 import { formatOf, linesOf } from './files/fileText';
 import { type VersionReason, keepVersion } from './journal/versions';
 import { type Alignment, align, alignInSlices } from './merge/align';
@@ -18,7 +18,7 @@ import { cardsForLookalikes } from './merge/lookalikes';
 import { matchSurely } from './merge/matching';
 import { type Merge, hintsFor, mergeAligned, ourWork } from './merge/merge';
 import type { WriterContext } from './writerContext';
-import { type WriterState, stillLeaving } from './writerState';
+import { type WriterState, noticesAfter, stillLeaving } from './writerState';
 
 /**
  * After an unconfirmed write, the file may stem from the text before it or after it. Each line of the write
@@ -124,13 +124,17 @@ export async function applyExternalChange(context: WriterContext, text: string):
     yield;
     const lostChanges = offersAfter(context, known, theirs, work, archived);
     yield;
-    return { ...merged, state, changes, lostChanges };
+    const notices = yield* noticesAfter(state.notices, changes, false);
+    yield;
+    return { ...merged, state, changes, lostChanges, notices };
   }
-  const attempt = await runWithPauses(mergeWithOurs(), timing);
+  // If the user edits during a pause, the merge begins again with that edit.
+  let attempt;
+  do attempt = await runWithPauses(mergeWithOurs(), timing);
+  while (attempt.state !== context.state);
 
-  // Nothing waits from here on, so the user's edits of the meantime are all in `state`.
-  const { state, lines, disputes, overruled, changes, lostChanges } =
-    attempt.state === context.state ? attempt : runAtOnce(mergeWithOurs());
+  // Nothing waits from here on, so `state` stays the latest.
+  const { state, lines, disputes, overruled, changes, lostChanges, notices } = attempt;
   if (changes.length || overruled.length) {
     const outcome = {
       ...outcomeFor('external', [{ raw: changes[0]?.after ?? changes[0]?.before ?? overruled[0]! }]),
@@ -144,7 +148,7 @@ export async function applyExternalChange(context: WriterContext, text: string):
     unconfirmedWrite: null,
     overtakenWrite: unconfirmedWrite && proven === base.lines ? hashOf(unconfirmedWrite.text) : null,
     lines,
-    notices: noticesAfterExternal(state.notices, changes, { external, disputes, lostChanges }),
+    notices: withExternalNews(state.notices, notices, { external, disputes, lostChanges }),
     pendingRemovals: state.pendingRemovals.concat(calledBack(state, theirs)),
     archive: archiveAfter(state.archive, earlier.text === null ? { ...theirs, added: [] } : theirs),
   });

@@ -1,13 +1,13 @@
 /** What to offer and ask after an outside change. */
 import { subtract } from '../lib/collections';
-import { type LineChange, refOf } from '../todotxt/commands/edits';
+import { refOf } from '../todotxt/commands/edits';
 import { type TaskLine, rawsOf } from '../todotxt/line/taskLine';
 import { wordStart } from '../todotxt/line/tokens';
 import { type Alignment, align } from './merge/align';
 import { type LostChange, findLostChanges } from './merge/lostChanges';
 import type { OurWork } from './merge/merge';
 import type { WriterContext } from './writerContext';
-import { type Notices, joinNotices, noticesAfter } from './writerState';
+import { type Notices, joinNotices } from './writerState';
 
 /** A write can be cut off inside a line, and what is left of that line may then be edited elsewhere. */
 function cutOffLine(written: readonly TaskLine[], raws: readonly string[]): LostChange[] {
@@ -46,13 +46,12 @@ export function offersAfter(
   return lost.concat(cutOff.filter(({ raw }) => !lost.some((change) => change.raw === raw)));
 }
 
-/** The earlier notices that still hold after these changes, with the new ones. */
-export function noticesAfterExternal(
+/** Adds the news to `notices`, which are those of `earlier` that the outside change has left standing. */
+export function withExternalNews(
   earlier: Notices,
-  changes: readonly LineChange[],
+  notices: Notices,
   news: Omit<Notices, 'unreadableEdits'>,
 ): Notices {
-  const notices = noticesAfter(earlier, changes, false);
   // A card whose line is on offer is needed again once that is brought back.
   const waiting = subtract(earlier.disputes, notices.disputes).filter(
     ({ ours, lookalike }) =>

@@ -1,5 +1,6 @@
 /** What becomes of a writer's state when a command changes the list. */
 import { multisetMatcher, subtract } from '../lib/collections';
+import { runAtOnce } from '../lib/slices';
 import type { CommandResult } from '../todotxt/commands/command';
 import { type LineChange, applyEdits } from '../todotxt/commands/edits';
 import {
@@ -66,7 +67,7 @@ export function applyOwnChange(
           cardsForLookalikes(recovered, lines, recent),
         )
       : disputes;
-  const notices = noticesAfter(state.notices, changes, true);
+  const notices = runAtOnce(noticesAfter(state.notices, changes, true));
   context.update({
     lines,
     tokens: token ? [...state.tokens, token].slice(-MOST_TOKENS_KEPT) : state.tokens,

@@ -1,4 +1,5 @@
 import { subtract } from '../lib/collections';
+import type { Sliced } from '../lib/slices';
 import type { Dispute } from '../todotxt/commands/command';
 import type { Destination, LineChange } from '../todotxt/commands/edits';
 import { type TaskLine, rawsOf } from '../todotxt/line/taskLine';
@@ -105,8 +106,12 @@ export const joinNotices = (earlier: Notices, later: Partial<Notices>): Notices 
 });
 
 /** Without the offers and questions that these changes have made moot. */
-export function noticesAfter(notices: Notices, changes: readonly LineChange[], madeHere: boolean): Notices {
-  const lostChanges = stillLost(notices.lostChanges, changes, madeHere);
+export function* noticesAfter(
+  notices: Notices,
+  changes: readonly LineChange[],
+  madeHere: boolean,
+): Sliced<Notices> {
+  const lostChanges = yield* stillLost(notices.lostChanges, changes, madeHere);
   const deleted = new Set(
     notices.disputes.length
       ? changes.filter(({ after, movedTo }) => after === null && !movedTo).map(({ id }) => id)

@@ -332,3 +332,27 @@ test('thousands of removed lines are no longer offered when all come back edited
   await desk.elsewhere(`Rake\n${text.replaceAll('Task', '(A) Task')}`);
   expect(desk.notices.lostChanges.length).toBe(0);
 });
+
+test('a huge rewrite pauses while it weighs the offers, and tasks added in its pauses are all saved', async () => {
+  const linesLike = (word) => Array.from({ length: 6000 }, (_, number) => `${word} ${number}\n`).join('');
+  const rewrite = async (earlier, addAtPauses = []) => {
+    const desk = await Desk.with(earlier);
+    await desk.elsewhere('Rake\n');
+    let pauses = 0;
+    // Each look at the clock finds the work's time used up.
+    desk.timing.now = () => new Date((desk.timing.time += 100));
+    desk.timing.onWait = () => addAtPauses.includes(++pauses) && desk.add(`Added in pause ${pauses}`);
+    await desk.elsewhere(`Rake\n${linesLike('Chore')}`);
+    return { desk, pauses };
+  };
+  const { pauses } = await rewrite(linesLike('Task'));
+  expect(pauses).toBeGreaterThan((await rewrite('Rake\n')).pauses + 10);
+
+  const { desk } = await rewrite(linesLike('Task'), [1, pauses - 5, pauses]);
+  expect(desk.folder.text('todo.txt').split('\n').slice(-5)).toEqual([
+    'Chore 5999',
+    ...[1, pauses - 5, pauses].map((pause) => `Added in pause ${pause}`),
+    '',
+  ]);
+  expect(desk.notices.lostChanges).toHaveLength(6000);
+});

@@ -1,5 +1,6 @@
 /** Keeps the offers to redo lost changes true while the list goes on changing. */
 import { groupBy, indexById, multisetMatcher } from '../../lib/collections';
+import { type Sliced, eachInSlices, flatMapInSlices } from '../../lib/slices';
 import type { Dispute } from '../../todotxt/commands/command';
 import { type LineChange, arrivalsIn, refOf } from '../../todotxt/commands/edits';
 import { takeFields } from '../../todotxt/line/fields';
@@ -8,7 +9,7 @@ import { reopen } from '../../todotxt/line/lineEdits';
 import { mergeLine, passEditsOn } from '../../todotxt/line/lineMerge';
 import { copyChainFinder } from '../../todotxt/line/nextCopies';
 import { type TaskLine, isCompleted, parseLine, rawsOf } from '../../todotxt/line/taskLine';
-import { align } from './align';
+import { alignInSlices } from './align';
 import type { LostChange } from './lostChanges';
 
 /** The line that redoing gives, now that the task reads `current`. What has changed since then holds. */
@@ -30,15 +31,17 @@ export function joinLostChanges(
   );
 }
 
-// Aligning more lines than this holds up the user's next tap.
+// Aligning more lines than this takes long enough to notice.
 const BULK_FROM = 5000;
 
 /** For a bulk change, equal lines are struck off first. Answers the other offers, and the other arrivals. */
-function withoutEqualLines(lost: readonly LostChange[], changes: readonly LineChange[]) {
+function* withoutEqualLines(lost: readonly LostChange[], changes: readonly LineChange[]) {
   const isArrival = ({ before }: LineChange) => before === null;
   const hasArrived = multisetMatcher(changes.filter(isArrival).map(({ after }) => after));
+  yield;
   const found: (string | null)[] = [];
   const offers = lost.filter(({ task, raw }) => task || !(hasArrived(raw) && found.push(raw)));
+  yield;
   const wasFound = multisetMatcher(found);
   return { offers, arrivals: changes.filter((change) => isArrival(change) && !wasFound(change.after)) };
 }
@@ -47,13 +50,19 @@ function withoutEqualLines(lost: readonly LostChange[], changes: readonly LineCh
  * Without those whose task is among `lines`, which have just appeared in the list or in done.txt. Where only our
  * tick is still lacking, that alone is offered.
  */
-export function withoutFound(lost: readonly LostChange[], lines: readonly TaskLine[]): readonly LostChange[] {
+export function* withoutFound(
+  lost: readonly LostChange[],
+  lines: readonly TaskLine[],
+): Sliced<readonly LostChange[]> {
   const missing = lines.length ? lost.filter(({ task }) => !task) : [];
   if (!missing.length) return lost;
-  const olds = new Map(missing.map((change) => [change, parseLine(change.raw ?? '')]));
-  const { gone, edited } = align([...olds.values()], rawsOf(lines), { wasShared: () => false });
+  const olds = new Map<LostChange, TaskLine>();
+  yield* eachInSlices(missing, (change) => olds.set(change, parseLine(change.raw ?? '')));
+  const { gone, edited } = yield* alignInSlices([...olds.values()], rawsOf(lines), {
+    wasShared: () => false,
+  });
   const refTo = ({ raw }: TaskLine) => refOf(lines.find((line) => line.raw === raw)!);
-  return lost.flatMap((change): LostChange[] => {
+  return yield* flatMapInSlices(lost, (change): LostChange[] => {
     const old = olds.get(change);
     if (!old) return [change];
     const { lookalike, impliedTick } = gone.get(old.id) ?? {};
@@ -78,23 +87,24 @@ function passedOn({ task, raw }: LostChange, tick: string, arrived: readonly Tas
 }
 
 /** What is still worth offering after these changes to the list. */
-export function stillLost(
+export function* stillLost(
   lost: readonly LostChange[],
   changes: readonly LineChange[],
   madeHere: boolean,
-): readonly LostChange[] {
+): Sliced<readonly LostChange[]> {
   if (!lost.length) return lost;
   const { offers, arrivals } =
     lost.length + changes.length > BULK_FROM
-      ? withoutEqualLines(lost, changes)
+      ? yield* withoutEqualLines(lost, changes)
       : { offers: lost, arrivals: changes };
-  const arrived = arrivalsIn(arrivals);
+  const arrived = yield* flatMapInSlices(arrivals, (change) => arrivalsIn([change]));
   const offered = new Set(lost.map(({ task }) => task?.id));
   const changesById = indexById(changes.filter(({ id }) => offered.has(id)));
   const isRedone = multisetMatcher<string | null>(
     changes.flatMap(({ id, after }) => (offered.has(id) ? [] : (after ?? []))),
   );
-  const left = withoutFound(offers, arrived).flatMap((item): LostChange[] => {
+  yield;
+  const left = yield* flatMapInSlices(yield* withoutFound(offers, arrived), (item): LostChange[] => {
     const change = item.task && changesById.get(item.task.id);
     // The change may have been redone on the task's identical twin.
     if (!change) return item.task && isRedone(item.raw) ? [] : [item];
