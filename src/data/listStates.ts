@@ -4,7 +4,7 @@ import type { ListState, OpenList } from '../lists/openList';
 import { sameFileName } from '../saving/files/listNames';
 import { openLists } from './services';
 
-interface ListStates {
+export interface ListStates {
   all: readonly ListState[];
   /** Null until a list has been chosen. It then keeps the last one, for screens that are on their way out. */
   current: ListState | null;

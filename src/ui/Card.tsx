@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
-  // The edge takes the padding's place, because the list does not notice a change of one pixel.
+  // The edge takes the padding's place, because FlashList does not notice a change of one pixel.
   last: {
     paddingBottom: 0,
     borderBottomWidth: 1,

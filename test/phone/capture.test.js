@@ -49,7 +49,7 @@ test('a screen reader can edit, prioritise, date and delete, and undo', async ()
 
 test('a keystroke re-renders no row', async () => {
   await app.openWith('Rake\nWeed\n');
-  const rowRenders = jest.spyOn(require('../../src/components/lazyGestures'), 'useGestureParts');
+  const rowRenders = jest.spyOn(require('../../src/components/list/rowActions'), 'useRowActions');
   await app.type('Add a task', 'Prune');
   await app.rowAction('Rake', 'Edit');
   await app.type('Edit task line', 'Rake leaves');

@@ -22,7 +22,7 @@ import type { TaskLine } from '../../todotxt/line/taskLine';
 import type { RowAction } from '../list/rowActions';
 import { SwipeButtons, UNCOVERING } from './SwipeButtons';
 import { SLOP, SNAP_MS, dragBy, restingOffset, rowShift, widthsOf } from './swipeRules';
-import { beginDrag, closeSwipedRow, endDrag, useSwipedSide } from './swipedRow';
+import { beginDrag, endDrag, useSwipedSide } from './swipedRow';
 
 const SNAP = { duration: SNAP_MS };
 
@@ -54,12 +54,8 @@ function panGesture(actions: readonly RowAction[], { ownKey, offset, limit }: Sh
     })
     .onEnd(({ velocityX }) => {
       const rest = restingOffset({ offset: offset.get(), limit: limit.get() }, velocityX);
-      scheduleOnRN(endDrag, ownKey.get());
-      offset.set(
-        withTiming(rest, SNAP, (finished) => {
-          if (finished && !rest) scheduleOnRN(closeSwipedRow);
-        }),
-      );
+      scheduleOnRN(endDrag, ownKey.get(), rest !== 0);
+      offset.set(withTiming(rest, SNAP));
     });
 }
 
@@ -78,7 +74,7 @@ export function Swipe({ task, rowKey, actions, children }: SwipeProps) {
     ownKey.set(rowKey);
     offset.set(0);
     // The row itself may be going, in the middle of its drag.
-    return () => endDrag(rowKey);
+    return () => endDrag(rowKey, false);
   }, [offset, ownKey, rowKey]);
   useEffect(() => {
     if (side) return () => offset.set(withTiming(0, SNAP));

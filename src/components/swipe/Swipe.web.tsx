@@ -5,7 +5,7 @@ import type { SwipeProps } from './Swipe';
 import { SwipeButtons, UNCOVERING } from './SwipeButtons';
 import { followSidewaysDrag } from './sidewaysDrag';
 import { SNAP_MS, dragBy, restingOffset, rowShift, widthsOf } from './swipeRules';
-import { beginDrag, closeSwipedRow, endDrag, useSwipedSide } from './swipedRow';
+import { beginDrag, endDrag, useSwipedSide } from './swipedRow';
 
 export function Swipe({ task, rowKey, actions, children }: SwipeProps) {
   const { card } = usePalette();
@@ -26,9 +26,8 @@ export function Swipe({ task, rowKey, actions, children }: SwipeProps) {
       },
       onEnd(velocity) {
         const rest = restingOffset(drag, velocity);
-        endDrag(rowKey);
+        endDrag(rowKey, rest !== 0);
         setMoved({ offset: rest, transition: `translate ${SNAP_MS}ms, width ${SNAP_MS}ms` });
-        if (!rest) setTimeout(closeSwipedRow, SNAP_MS);
       },
     });
   };

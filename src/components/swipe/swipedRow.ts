@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { SNAP_MS } from './swipeRules';
 
 /** The one row that is swiped aside. It is kept outside the rows, which are recycled. */
 const useSwipedRow = create<{ rowKey: string | null; side: 'left' | 'right' }>(() => ({
@@ -25,10 +26,15 @@ export function beginDrag(rowKey: string, towards: number): void {
   useSwipedRow.setState({ rowKey, side: towards > 0 ? 'left' : 'right' });
 }
 
-export function endDrag(rowKey: string): void {
+/** A row that is on its way back keeps its buttons until it covers them. */
+export function endDrag(rowKey: string, staysOpen: boolean): void {
   if (draggedKey !== rowKey) return;
+  const end = () => {
+    draggedKey = null;
+    if (!staysOpen) closeSwipedRow();
+  };
   clearTimeout(endTimer);
-  endTimer = setTimeout(() => (draggedKey = null), CLICK_AFTER_DRAG_MS);
+  endTimer = setTimeout(end, staysOpen ? CLICK_AFTER_DRAG_MS : SNAP_MS);
 }
 
 /** A mouse ends each drag with a click, and a tap on an open row only closes it. A tap on another row counts. */

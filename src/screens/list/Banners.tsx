@@ -4,6 +4,7 @@ import { useCalendar } from '../../data/calendar';
 import { useCurrentList, useListStates } from '../../data/listStates';
 import { useReminderPermission } from '../../data/reminderPermission';
 import { useSettings } from '../../data/stored/settings';
+import { memoizeWeak } from '../../lib/collections';
 import { CONTROL_RADIUS, GUTTER } from '../../theme/layout';
 import { Banner, type BannerProps } from '../../ui/Banner';
 import { useSteady } from '../../ui/underTheFinger';
@@ -24,18 +25,20 @@ function SteadyBanner({ banner }: { banner: BannerProps | null }) {
   return shown && <Banner {...shown} style={styles.banner} />;
 }
 
-export const StatusBanner = () => <SteadyBanner banner={statusBanner(useCurrentList((list) => list))} />;
+// Selecting the banner, and not the list, spares every tab a render at each edit. A selector must keep its answer.
+const [statusOf, newsOf] = [memoizeWeak(statusBanner), memoizeWeak(newsBanner)];
+const otherListOf = memoizeWeak(otherListBanner);
+
+export const StatusBanner = () => <SteadyBanner banner={useCurrentList(statusOf)} />;
 
 export function Banners({ coversOtherLists }: { coversOtherLists: boolean }) {
-  const list = useCurrentList((state) => state);
-  const all = useListStates((states) => states.all);
+  const news = useCurrentList(newsOf);
+  const otherList = useListStates((states) => (coversOtherLists ? otherListOf(states) : null));
   const offer = useReminderOffer();
   return (
     <>
       <StatusBanner />
-      <SteadyBanner
-        banner={newsBanner(list) ?? (coversOtherLists ? otherListBanner(all, list.record.id) : null) ?? offer}
-      />
+      <SteadyBanner banner={news ?? otherList ?? offer} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import {
   dismissMerge,
 } from '../../data/actions/recoveryActions';
 import { showBlockingScreen } from '../../data/blocking';
-import { listLabel, listWithId } from '../../data/listStates';
+import { type ListStates, listLabel, listWithId } from '../../data/listStates';
 import { navigationRef } from '../../data/navigation';
 import { explain } from '../../data/problems';
 import { turnRemindersOn } from '../../data/reminderPermission';
@@ -127,11 +127,13 @@ export function newsBanner({ notices, copies, history, record }: ListState): Ban
 }
 
 /** Today shows other lists' tasks too, so it says when one of those lists needs the user. */
-export function otherListBanner(lists: readonly ListState[], currentId: string): BannerProps | null {
+export function otherListBanner({ all, current }: ListStates): BannerProps | null {
   const needsUser = (list: ListState) =>
     (isInTrouble(list) && list.status.kind !== 'offline') ||
     (newsBanner(list)?.tone ?? 'accent') !== 'accent';
-  const state = lists.find((list) => list.record.id !== currentId && list.record.inToday && needsUser(list));
+  const state = all.find(
+    (list) => list.record.id !== current?.record.id && list.record.inToday && needsUser(list),
+  );
   const list = state && listWithId(state.record.id);
   if (!list) return null;
   const text = `${listLabel(list)} needs a look.`;
