@@ -27,5 +27,4 @@ export interface Input {
   onKeys(actions: Record<string, (isHeld: boolean) => void>): () => void;
   /** Gives a row's control the focus, unless that row or a field has it. Returns the way to take it from the row. */
   focusRow(control: View): () => void;
-  
 }
