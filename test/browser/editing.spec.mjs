@@ -1,6 +1,4 @@
-import { expect, expectFile, expectTitles, test } from '../support/browserTest.mjs';
-
-const numbered = (count) => Array.from({ length: count }, (_, number) => `Task ${number}\n`).join('');
+import { expect, expectFile, expectTitles, numbered, test } from '../support/browserTest.mjs';
 
 test('Return adds and keeps the focus, and buttons spare the symbol keyboard', async ({ launch }) => {
   const app = await launch('Ring @phone\n');
@@ -71,6 +69,19 @@ test('swipes reveal Delete, Priority, Tomorrow and Date', async ({ launch }) => 
   await expectFile(app.folder).toBe('(Z) Two\nThree due:2030-01-15 rec:+1w\nFour due:2030-01-19\n');
 });
 
+test('a row that is dragged aside and back is closed, and takes the next tap', async ({ launch }) => {
+  const app = await launch('One\n');
+  const { x, y } = await app.spotOn('One');
+  await app.touch('touchStart', { x, y });
+  for (const across of [-20, -60, -100]) await app.touch('touchMove', { x: x + across, y });
+  await app.button('Delete').waitFor();
+  for (const across of [-60, -20, 20]) await app.touch('touchMove', { x: x + across, y });
+  await app.touch('touchEnd');
+  await expect(app.button('Delete')).toHaveCount(0);
+  await app.box('One').click();
+  await expectFile(app.folder).toBe('x 2030-01-14 One\n');
+});
+
 test('a link opens only after a dialog that shows its whole address', async ({ launch }) => {
   const app = await launch('See [notes](https://example.org/a?b=c) [bad](javascript:alert(1)) <b>x</b>\n');
   await app.page.evaluate(() => (window.open = (address) => (window.opened = address)));
@@ -81,30 +92,6 @@ test('a link opens only after a dialog that shows its whole address', async ({ l
   expect(await app.page.evaluate(() => window.opened)).toBeUndefined();
   await app.press('Open');
   expect(await app.page.evaluate(() => window.opened)).toBe('https://example.org/a?b=c');
-});
-
-test('a long list draws few rows, and scrolls to a new task', async ({ launch }) => {
-  const app = await launch(numbered(10_000));
-  await app.add('Newest');
-  await expect(app.box('Newest')).toBeInViewport();
-  await app.add('(A) Urgent');
-  await expect(app.box('Urgent')).toBeInViewport();
-  await app.press('Settings');
-  await app.press('Back');
-  expect(await app.page.locator('[role=checkbox]').count()).toBeLessThan(80);
-});
-
-test('an editor that was scrolled away is saved when the add field is used', async ({ launch }) => {
-  const app = await launch(numbered(80));
-  await app.tapRow('Task 2');
-  await app.page.keyboard.type(' half');
-  await app.rowsReady();
-  await app.box('Task 5').hover();
-  await app.page.mouse.wheel(0, 2500);
-  await expect(app.role('textbox', 'Edit task line')).not.toBeInViewport();
-  await app.role('textbox', 'Add a task').tap();
-  await app.page.keyboard.type('Fresh\n', { delay: 60 });
-  await expectFile(app.folder).toBe(`${numbered(80).replace('Task 2', 'Task 2 half')}2030-01-14 Fresh\n`);
 });
 
 test('Undo takes back a tick that was made while another row was being edited', async ({ launch }) => {

@@ -1,6 +1,6 @@
 // Working a long list: queries, saved views, selections and the keyboard.
 import { DESKTOP } from '../support/browserApp.mjs';
-import { expect, expectFile, expectTitles, test } from '../support/browserTest.mjs';
+import { expect, expectFile, expectTitles, numbered, test } from '../support/browserTest.mjs';
 
 const LIST = '(A) Ring Kim +Job @phone\nWrite report +Job\nLearn Welsh @someday\nRing vet @phone\n';
 
@@ -141,7 +141,7 @@ test('at a desk, keys do it all', async ({ launch }) => {
 });
 
 test('keys act on the marked task, wherever Tab or the wheel has been', async ({ launch }) => {
-  const app = await launch(Array.from({ length: 99 }, (_, index) => `Task ${index}\n`).join(''), DESKTOP);
+  const app = await launch(numbered(99), DESKTOP);
   await app.rowsReady();
   await app.keys('j', 'j', 'Shift+Tab');
   await app.box('Task 5').hover();

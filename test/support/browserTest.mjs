@@ -11,6 +11,10 @@ export const test = base.extend({
   },
 });
 
+/** A file of `count` tasks, from Task 0. */
+export const numbered = (count, ending = () => '') =>
+  Array.from({ length: count }, (_, index) => `Task ${index}${ending(index)}\n`).join('');
+
 export const expectFile = (folder, name) => expect.poll(() => folder.text(name));
 export const expectTitles = (app) => expect.poll(() => app.titles());
 
