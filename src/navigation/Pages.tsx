@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-
 import { useScheme } from '../components/Themed';
 import { useListStates } from '../data/listStates';
 import { type StackRoutes, navigationRef } from '../data/navigation';
@@ -26,7 +25,8 @@ const Lists = lazyScreen((screens) => screens.ListsScreen);
 const Help = lazyScreen((screens) => screens.HelpScreen);
 
 const OPTIONS = { headerShown: false };
-const TITLE = { formatter: (_: unknown, route?: { name: string }) => `${route?.name ?? 'Tasks'} · Plaindue` };
+// The navigator's own title misses the tab when Back leads to an entry from before a reload.
+const TITLE = { enabled: false };
 
 export function Pages() {
   const { page } = usePalette();

@@ -18,28 +18,48 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import type { NativeStackNavigatorProps } from '@react-navigation/native-stack';
-import { Fragment, type ReactElement, useState } from 'react';
+import {
+  type ComponentType,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useState,
+} from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { input } from '../device/input';
 
 interface ScenesProps {
   routes: readonly { key: string }[];
   descriptors: Record<string, { render(): ReactElement }>;
+  Scene?: ComponentType<PropsWithChildren>;
 }
 
 /** They lie on top of one another, and each hides itself when it is out of view. */
-const Scenes = ({ routes, descriptors }: ScenesProps) => (
+const Scenes = ({ routes, descriptors, Scene = Fragment }: ScenesProps) => (
   <div className="scenes">
     {routes.map(({ key }) => (
-      <Fragment key={key}>{descriptors[key]?.render()}</Fragment>
+      <Scene key={key}>{descriptors[key]?.render()}</Scene>
     ))}
   </div>
 );
+
+/** On closing, it gives the keyboard's focus back to the control that it was opened from. */
+function Page({ children }: PropsWithChildren) {
+  // A field is left out, since focusing it would raise a phone's keyboard.
+  const [opener] = useState(() => document.querySelector<HTMLElement>(':focus-visible:not(input, textarea)'));
+  useEffect(() => {
+    const refocus = () => document.activeElement === document.body && opener?.focus({ preventScroll: true });
+    return () => input.afterTap(refocus);
+  }, [opener]);
+  return children;
+}
 
 function Stack(props: NativeStackNavigatorProps) {
   const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
   return (
     <NavigationContent>
-      <Scenes routes={state.routes} descriptors={descriptors} />
+      <Scenes routes={state.routes} descriptors={descriptors} Scene={Page} />
     </NavigationContent>
   );
 }

@@ -1,5 +1,6 @@
 /** What has to happen when the user goes somewhere else, and where a restart takes them. */
 import type { NavigationState } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { closeSwipedRow } from '../components/swipe/swipedRow';
 import { useCaptureFocus } from '../data/capture';
 import { finishEditing, useDraft } from '../data/editing';
@@ -28,7 +29,12 @@ const placeOf = (state = navigationRef.getRootState()) => ({
   screen: navigationRef.getCurrentRoute()?.key ?? '',
 });
 
+function setPageTitle() {
+  if (Platform.OS === 'web') document.title = `${navigationRef.getCurrentRoute()?.name} · Plaindue`;
+}
+
 export function onRouteChange(state: NavigationState | undefined): void {
+  setPageTitle();
   const showsDetail = state?.routes.some(
     ({ name, params }) => name === 'Task' || (params as StackRoutes['Home'])?.task,
   );
@@ -60,6 +66,7 @@ function resumeTyping() {
 
 export function onNavigationReady(): void {
   lastPlace = placeOf();
+  setPageTitle();
   resumeTyping();
   // A draft whose line has changed is only placed once its file has been read.
   const known = useDraft.getState().draft;

@@ -3,6 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import type { AgendaScrolling } from '../components/list/TaskSections';
 import { useCalendar } from '../data/calendar';
 import { useDraft } from '../data/editing';
+import { useIsLoaded } from '../data/listStates';
 import { currentCapture } from '../data/stored/captureDrafts';
 import { CalendarDaysIcon } from '../icons/glyphs';
 import { realTiming } from '../lib/timing';
@@ -82,9 +83,11 @@ export function UpcomingScreen() {
   const { jumpTo, viewFrom, showsToday } = position;
   const chosen = position.chosen < today ? today : position.chosen;
 
+  const loaded = useIsLoaded();
   useEffect(() => {
-    if (jumpTo) return realTiming.after(JUMP_MS, () => setPosition((now) => ({ ...now, jumpTo: null })));
-  }, [jumpTo]);
+    if (jumpTo && loaded)
+      return realTiming.after(JUMP_MS, () => setPosition((now) => ({ ...now, jumpTo: null })));
+  }, [jumpTo, loaded]);
 
   const agenda = useMemo(() => agendaOf(found, today), [found, today]);
   const inView = useMemo(() => daysInViewFrom(agenda, viewFrom), [agenda, viewFrom]);

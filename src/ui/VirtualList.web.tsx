@@ -2,9 +2,24 @@
  * FlashList places each row itself, which in a browser takes several renders and layouts for every change. Here the
  * rows in view follow one another on the page, so they are right at once, and in order for the keyboard and a screen reader.
  */
-import { observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
-import { memo, useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type Range,
+  defaultRangeExtractor,
+  observeElementRect,
+  useVirtualizer,
+} from '@tanstack/react-virtual';
+import {
+  type KeyboardEvent,
+  memo,
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Dimensions } from 'react-native';
+import { input } from '../device/input';
 import type { VirtualListProps } from './VirtualList';
 
 const USUAL_ROW_HEIGHT = 66;
@@ -40,10 +55,23 @@ export function VirtualList<Item>({
     (row: number) => (row === 0 ? 'header' : row > items.length ? 'footer' : keyOf(items[row - 1]!)),
     [items, keyOf],
   );
+
+  // The row that last had the focus stays drawn. Otherwise scrolling would take the focus from an editor, and
+  // what was typed next would run as shortcuts.
+  const [focusedKey, setFocusedKey] = useState<unknown>();
+  const rangeExtractor = useMemo(() => {
+    const kept = focusedKey ? items.findIndex((item) => keyOf(item) === focusedKey) + 1 : 0;
+    return (range: Range) => {
+      const near = defaultRangeExtractor(range);
+      return kept && !near.includes(kept) ? [...near, kept].sort((one, other) => one - other) : near;
+    };
+  }, [items, keyOf, focusedKey]);
+
   // eslint-disable-next-line react-hooks/incompatible-library -- Nothing memoised is given the virtualizer.
   const list = useVirtualizer({
     count: items.length + 2,
     getItemKey,
+    rangeExtractor,
     getScrollElement: () => frame.current,
     estimateSize: (row) => (row ? USUAL_ROW_HEIGHT : 0),
     initialRect: {
@@ -78,6 +106,13 @@ export function VirtualList<Item>({
   );
   useLayoutEffect(() => onLaidOut?.());
 
+  // The browser's own Home and End stop short, once the rows on the way have been measured.
+  const onKeyDown = (event: KeyboardEvent) => {
+    if ((event.key !== 'Home' && event.key !== 'End') || input.isTyping()) return;
+    event.preventDefault();
+    list.scrollToIndex(event.key === 'Home' ? 0 : items.length + 1);
+  };
+
   const rows = list.getVirtualItems();
   const above = rows[0]?.start ?? 0;
   return (
@@ -85,14 +120,22 @@ export function VirtualList<Item>({
       ref={frame}
       className="list"
       tabIndex={tabIndex}
+      onKeyDown={onKeyDown}
       onScroll={({ currentTarget }) => {
         setIsScrolled(currentTarget.scrollTop > 0);
         onScroll();
       }}
     >
       <div style={{ marginTop: above, minHeight: list.getTotalSize() - above }}>
-        {rows.map(({ key, index }) => (
-          <div key={key} ref={list.measureElement} data-index={index} className="box">
+        {rows.map(({ key, index, start }, place) => (
+          <div
+            key={key}
+            ref={list.measureElement}
+            data-index={index}
+            className="box"
+            style={{ marginTop: start - (rows[place - 1]?.end ?? above) || undefined }}
+            onFocus={() => setFocusedKey(key)}
+          >
             {key === 'header' ? (
               header
             ) : key === 'footer' ? (

@@ -3,7 +3,7 @@ import { input } from '../device/input';
 import { useInView } from './inView';
 
 /** What Android's Back and a keyboard's Escape close, innermost first. A sheet comes before all of these, as a modal. */
-const LAYERS = ['search', 'editor', 'selection', 'page'] as const;
+const LAYERS = ['swipe', 'search', 'editor', 'selection', 'page'] as const;
 
 type Layer = (typeof LAYERS)[number];
 

@@ -82,6 +82,39 @@ test('a row that is dragged aside and back is closed, and takes the next tap', a
   await expectFile(app.folder).toBe('x 2030-01-14 One\n');
 });
 
+test('a swiped row closes for a mouse drag on Delete, Escape, a search and selecting', async ({ launch }) => {
+  const app = await launch('One\nTwo\n');
+  await app.rowsReady();
+  const leftEdge = async () => (await app.box('One').boundingBox()).x;
+  const closed = await leftEdge();
+  const dragDelete = async () => {
+    await app.button('Delete').hover({ position: { x: 4, y: 20 } });
+    const { x, y } = await app.button('Delete').boundingBox();
+    await app.page.mouse.down();
+    await app.page.mouse.move(x + 60, y + 20, { steps: 4 });
+    await app.page.mouse.up();
+    await app.page.clock.runFor(500);
+    await app.keys('Escape');
+  };
+  for (const close of [
+    dragDelete,
+    () => app.keys('Escape'),
+    () =>
+      app
+        .search('Two')
+        .then(() => app.box('One').waitFor({ state: 'detached' }))
+        .then(() => app.press('Cancel')),
+    () => app.press('Select tasks'),
+  ]) {
+    await app.swipe('One', 'left');
+    await app.page.clock.runFor(500);
+    await close();
+    await expect.poll(leftEdge).toBe(closed);
+    await expect(app.button('Delete')).toHaveCount(0);
+  }
+  expect(app.folder.text()).toBe('One\nTwo\n');
+});
+
 test('a link opens only after a dialog that shows its whole address', async ({ launch }) => {
   const app = await launch('See [notes](https://example.org/a?b=c) [bad](javascript:alert(1)) <b>x</b>\n');
   await app.page.evaluate(() => (window.open = (address) => (window.opened = address)));

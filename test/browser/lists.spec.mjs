@@ -84,6 +84,23 @@ test('each screen has an address, and Back retraces them', async ({ launch }) =>
   await expect(app.text('No tasks yet')).toBeVisible();
 });
 
+test('a page gives the focus back, and Back after a reload names the tab', async ({ launch }) => {
+  const app = await launch('One\nTwo\n', DESKTOP);
+  await app.rowsReady();
+  await app.keys('j', 'j', '?');
+  await app.role('heading', 'Help').waitFor();
+  await app.keys('Escape');
+  await expect(app.box('Two')).toBeFocused();
+
+  await app.tab('Today');
+  await app.tab('Archive');
+  await expect(app.page).toHaveURL(/archive/);
+  await app.page.reload();
+  await expect(app.page).toHaveTitle('Archive · Plaindue');
+  await app.page.goBack();
+  await expect(app.page).toHaveTitle('Today · Plaindue');
+});
+
 test('a wide window has a rail and a detail pane', async ({ launch }) => {
   const app = await launch('Paint +House\nOther\n', DESKTOP);
   await app.page.getByRole('navigation').getByRole('button', { name: 'Filter +House' }).click();

@@ -21,7 +21,7 @@ const rowsInView = (app) =>
 
 /** Every row that stays in view moves as far as the wheel turns. */
 async function expectSteadyScrolling(app, distance, steps) {
-  await app.page.mouse.move(200, 450);
+  await app.page.mouse.move(300, 450);
   for (let step = 0; step < steps; step++) {
     const rows = await rowsInView(app);
     const { title, top } = distance < 0 ? rows[0] : rows.at(-1);
@@ -110,4 +110,66 @@ test('an editor that was scrolled away is saved when the add field is used', asy
   await app.role('textbox', 'Add a task').tap();
   await app.page.keyboard.type('Fresh\n', { delay: 60 });
   await expectFile(app.folder).toBe(`${numbered(80).replace('Task 2', 'Task 2 half')}2030-01-14 Fresh\n`);
+});
+
+test('typing goes on in an editor that was scrolled away, and runs no shortcut', async ({ launch }) => {
+  const app = await launch(numbered(300), DESKTOP);
+  await app.rowsReady();
+  await app.keys('j', 'j', 'j', 'Enter', ...' typo');
+  await expectSteadyScrolling(app, 400, 4);
+  await app.keys(...Array(4).fill('Backspace'), ...'box 2', 'Enter');
+  await expectFile(app.folder).toBe(numbered(300).replace('Task 2', 'Task 2 box 2'));
+});
+
+test('the paging keys reach both ends, and a cursor left behind does not pull the list back', async ({
+  launch,
+}) => {
+  const tasks = numbered(300, (index) => (index % 4 ? '' : ' rec:often'));
+  const app = await launch(tasks, { ...DESKTOP, ...textSize(200) });
+  await app.rowsReady();
+  await app.keys('j');
+  await expect(async () => {
+    await app.keys('PageDown');
+    expect(Number((await rowsInView(app))[0].title.slice(5))).toBeGreaterThan(40);
+  }).toPass({ intervals: [200], timeout: 15_000 });
+  for (const [key, title] of [
+    ['Home', 'Task 0'],
+    ['End', 'Task 299'],
+  ]) {
+    await app.keys(key);
+    await expect(app.box(title)).toBeInViewport();
+  }
+
+  app.folder.put(`Above\n${tasks}`);
+  await app.text('301').first().waitFor();
+  await app.tapRow('Task 297');
+  await app.enter('Edit task line', 'Edited');
+  await app.role('textbox', 'Add a task').click();
+  await expectFile(app.folder).toContain('Edited');
+  await expect(app.box('Edited')).toBeInViewport();
+  await app.keys('Escape', 'j');
+  await expect(app.box('Task 1')).toBeInViewport();
+});
+
+test('a restart returns to a half-edited row, and to the day that a task was being typed for', async ({
+  launch,
+}) => {
+  const app = await launch(numbered(300, dueInTurn));
+  await app.press('Dismiss');
+  await app.rowsReady();
+  await expectSteadyScrolling(app, 300, 5);
+  await app.tapRow((await rowsInView(app))[1].title);
+  await app.page.keyboard.type(' half');
+  await app.page.reload();
+  const editor = app.role('textbox', 'Edit task line');
+  await expect(editor).toBeFocused();
+  await expect(editor).toBeInViewport();
+  await app.press('Cancel edit');
+
+  await app.tab('Upcoming');
+  await app.pressAll('Show month', 'Thu 31 Jan');
+  await app.role('textbox', 'Add a task').fill('Half');
+  await app.page.reload();
+  await app.box(/^Task 64\b/).waitFor();
+  await expect.poll(async () => (await rowsInView(app))[0].title).toMatch(/^Task 64\b/);
 });

@@ -55,7 +55,12 @@ export function CardList<Line extends { id: number }>({
   const ownScroller = useRef<Scroller>(null);
   const scroller = ref ?? ownScroller;
 
-  useLayoutEffect(() => scroller.current?.scrollTo(0), [scroller, arrangement]);
+  // Not for the first one: after a restart, the list may already be on its way to an editor.
+  const lastArrangement = useRef(arrangement);
+  useLayoutEffect(() => {
+    if (arrangement !== lastArrangement.current) scroller.current?.scrollTo(0);
+    lastArrangement.current = arrangement;
+  }, [scroller, arrangement]);
 
   const onScroll = () => {
     closeSwipedRow();

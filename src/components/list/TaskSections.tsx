@@ -107,8 +107,13 @@ export function TaskSections({
 
   const newestIndex = newest && inView ? rowOf(items, newest.id) : -1;
   const jumpIndex = agenda?.jumpTo ? items.findIndex(({ section }) => section.key === agenda.jumpTo) : -1;
-  const wanted = [jumpIndex, editorIndex, newestIndex, cursor ? rowOf(items, cursor.id, cursor.section) : -1];
-  const keepRowInView = useRowInView(scroller, wanted.find((index) => index >= 0) ?? -1, jumpIndex >= 0);
+  const cursorIndex = cursor ? rowOf(items, cursor.id, cursor.section) : -1;
+  const keepRowInView = useRowInView(scroller, [
+    { key: `day ${agenda?.jumpTo}`, index: jumpIndex, toTop: true },
+    { key: `editor ${editor?.id}`, index: editorIndex },
+    { key: `newest ${newest?.id}`, index: newestIndex },
+    { key: `cursor ${cursor?.id} ${cursor?.section}`, index: cursorIndex },
+  ]);
   const accountForNewest = useEffectEvent(() => {
     if (!newest || !inView || newestIndex >= 0) return;
     sayWhereItWent(newest, { tab, view }, sections.find(({ lines }) => lines.includes(newest))?.title);

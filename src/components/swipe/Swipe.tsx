@@ -65,7 +65,7 @@ const Row = () => useContext(RowContext);
 
 export function Swipe({ task, rowKey, actions, children }: SwipeProps) {
   const { card } = usePalette();
-  const side = useSwipedSide(rowKey);
+  const side = useSwipedSide(rowKey, actions.length > 0);
   const offset = useSharedValue(0);
   const limit = useSharedValue(0);
 
@@ -73,8 +73,6 @@ export function Swipe({ task, rowKey, actions, children }: SwipeProps) {
   useLayoutEffect(() => {
     ownKey.set(rowKey);
     offset.set(0);
-    // The row itself may be going, in the middle of its drag.
-    return () => endDrag(rowKey, false);
   }, [offset, ownKey, rowKey]);
   useEffect(() => {
     if (side) return () => offset.set(withTiming(0, SNAP));

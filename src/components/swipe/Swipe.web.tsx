@@ -9,7 +9,7 @@ import { beginDrag, endDrag, useSwipedSide } from './swipedRow';
 
 export function Swipe({ task, rowKey, actions, children }: SwipeProps) {
   const { card } = usePalette();
-  const side = useSwipedSide(rowKey);
+  const side = useSwipedSide(rowKey, actions.length > 0);
   /** Undefined until the row is first dragged. */
   const [moved, setMoved] = useState<{ offset: number; transition?: string }>();
   const offset = (side && moved?.offset) || 0;

@@ -5,6 +5,7 @@ import { usePalette } from '../../theme/usePalette';
 import type { TaskLine } from '../../todotxt/line/taskLine';
 import { Label } from '../../ui/Label';
 import { Tap } from '../../ui/Tap';
+import { useCloseOnBack } from '../../ui/backButton';
 import { Box } from '../../ui/plain';
 import type { RowAction } from '../list/rowActions';
 import { BUTTON_WIDTH } from './swipeRules';
@@ -17,6 +18,7 @@ interface Props extends Pick<RowAction, 'side'> {
 
 export function SwipeButtons({ task, side, actions }: Props) {
   const palette = usePalette();
+  useCloseOnBack('swipe', closeSwipedRow);
   return (
     <Box style={[styles.buttons, { [side]: 0 }]}>
       {actions

@@ -9,6 +9,13 @@ interface Listener {
   onEnd(velocity: number): void;
 }
 
+/** A mouse ends each drag with a click on whatever it began on, which may be Delete. */
+function swallowClick() {
+  const swallow = (click: Event) => click.stopPropagation();
+  addEventListener('click', swallow, true);
+  setTimeout(() => removeEventListener('click', swallow, true));
+}
+
 /** Follows a browser's pointer from its press, and reports it if it moves sideways before it moves up or down. */
 export function followSidewaysDrag(press: PointerEvent, { onMove, onEnd }: Listener): void {
   const following = new AbortController();
@@ -31,6 +38,7 @@ export function followSidewaysDrag(press: PointerEvent, { onMove, onEnd }: Liste
   const end = ({ timeStamp }: PointerEvent) => {
     following.abort();
     if (moves.length === 1) return;
+    if (press.pointerType !== 'touch') swallowClick();
     const from = moves.find((move) => timeStamp - move.timeStamp < FLICK_MS) ?? moves.at(-1)!;
     onEnd(((moves.at(-1)!.clientX - from.clientX) * 1000) / Math.max(1, timeStamp - from.timeStamp));
   };

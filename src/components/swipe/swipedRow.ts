@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { SNAP_MS } from './swipeRules';
 
@@ -11,9 +12,19 @@ const CLICK_AFTER_DRAG_MS = 100;
 let draggedKey: string | null = null;
 let endTimer: ReturnType<typeof setTimeout> | undefined;
 
-/** The side whose buttons this row shows, if any. */
-export const useSwipedSide = (rowKey: string) =>
-  useSwipedRow((swiped) => (swiped.rowKey === rowKey ? swiped.side : null));
+function forgetRow(rowKey: string) {
+  if (useSwipedRow.getState().rowKey !== rowKey) return;
+  draggedKey = null;
+  closeSwipedRow();
+}
+
+/** The side whose buttons this row shows, if any. A row closes when it goes or loses its buttons, even in mid-drag. */
+export function useSwipedSide(rowKey: string, hasButtons: boolean) {
+  useEffect(() => {
+    if (hasButtons) return () => forgetRow(rowKey);
+  }, [rowKey, hasButtons]);
+  return useSwipedRow((swiped) => (swiped.rowKey === rowKey ? swiped.side : null));
+}
 
 /** Not while it is dragged: a list that scrolls a little would take the buttons from behind the moving row. */
 export function closeSwipedRow(): void {
@@ -37,7 +48,7 @@ export function endDrag(rowKey: string, staysOpen: boolean): void {
   endTimer = setTimeout(end, staysOpen ? CLICK_AFTER_DRAG_MS : SNAP_MS);
 }
 
-/** A mouse ends each drag with a click, and a tap on an open row only closes it. A tap on another row counts. */
+/** A short drag can also count as a tap, and a tap on an open row only closes it. A tap on another row counts. */
 export function unlessSwiping(rowKey: string, act: () => void): void {
   if (draggedKey) return;
   const isOpen = useSwipedRow.getState().rowKey === rowKey;

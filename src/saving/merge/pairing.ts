@@ -11,7 +11,7 @@ export function unmatched(partners: Int32Array): number[] {
 }
 
 /** For each new line, the index of its known line, and the other way round. */
-export class Pairing {
+class Pairing {
   readonly knownOf: Int32Array;
   readonly lineOf: Int32Array;
 
