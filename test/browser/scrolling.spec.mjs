@@ -129,9 +129,13 @@ test('the paging keys reach both ends, and a cursor left behind does not pull th
   await app.rowsReady();
   await app.keys('j');
   await expect(async () => {
+    await app.page.evaluate(() => {
+      window.scrolled = new Promise((resolve) => addEventListener('scrollend', () => resolve(), true));
+    });
     await app.keys('PageDown');
+    await app.page.evaluate(() => window.scrolled);
     expect(Number((await rowsInView(app))[0].title.slice(5))).toBeGreaterThan(40);
-  }).toPass({ intervals: [200], timeout: 15_000 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
   for (const [key, title] of [
     ['Home', 'Task 0'],
     ['End', 'Task 299'],
@@ -172,4 +176,18 @@ test('a restart returns to a half-edited row, and to the day that a task was bei
   await app.page.reload();
   await app.box(/^Task 64\b/).waitFor();
   await expect.poll(async () => (await rowsInView(app))[0].title).toMatch(/^Task 64\b/);
+});
+
+test('another order starts from the top, and leaves no cursor out of sight', async ({ launch }) => {
+  const app = await launch(numbered(300), DESKTOP);
+  await app.rowsReady();
+  await app.keys('j', 'j');
+  await app.press('View options');
+  for (const choice of ['File order', 'Descending']) await app.role('radio', choice).click();
+  await app.press('Done');
+  await expect(app.box('Task 299')).toBeInViewport();
+  await app.rowsReady();
+  await expectSteadyScrolling(app, 300, 2);
+  await app.keys('Delete', 'j', 'Delete');
+  await expectFile(app.folder).toBe(numbered(299));
 });

@@ -34,6 +34,15 @@ test('a swipe opens one side of one row, if it goes far or fast enough', async (
   expect(folder.text('todo.txt')).toBe('x 2030-01-14 Rake\n');
 });
 
+test('selecting closes a swiped row for good', async () => {
+  await app.openWith('Rake\n');
+  await swipe(0, [-100]);
+  expect(buttons()).toEqual(['Delete']);
+  await app.press('Select tasks');
+  await app.press('Stop selecting');
+  expect(buttons()).toEqual([]);
+});
+
 test('the list scrolls to a task that is added below the screen', async () => {
   await app.openWith(Array.from({ length: 60 }, (_, number) => `Task ${number}\n`).join(''));
   expect(app.titles()).not.toContain('Task 59');

@@ -93,6 +93,10 @@ export function TaskSections({
   }, [editorLeft]);
   useCloseOnBack('editor', !!editor && finishEditing);
 
+  // Another arrangement starts from the top, and keys must not act on a task that it has put out of sight.
+  const dropCursor = useEffectEvent(() => cursor && useSelection.setState({ cursor: null }));
+  useEffect(() => void dropCursor(), [arrangement]);
+
   useEffect(() => {
     if (!inView) return;
     setShownRows(() =>
@@ -108,12 +112,13 @@ export function TaskSections({
   const newestIndex = newest && inView ? rowOf(items, newest.id) : -1;
   const jumpIndex = agenda?.jumpTo ? items.findIndex(({ section }) => section.key === agenda.jumpTo) : -1;
   const cursorIndex = cursor ? rowOf(items, cursor.id, cursor.section) : -1;
-  const keepRowInView = useRowInView(scroller, [
+  const wanted = [
     { key: `day ${agenda?.jumpTo}`, index: jumpIndex, toTop: true },
     { key: `editor ${editor?.id}`, index: editorIndex },
     { key: `newest ${newest?.id}`, index: newestIndex },
     { key: `cursor ${cursor?.id} ${cursor?.section}`, index: cursorIndex },
-  ]);
+  ];
+  const keepRowInView = useRowInView(scroller, wanted, arrangement);
   const accountForNewest = useEffectEvent(() => {
     if (!newest || !inView || newestIndex >= 0) return;
     sayWhereItWent(newest, { tab, view }, sections.find(({ lines }) => lines.includes(newest))?.title);

@@ -17,6 +17,7 @@ interface WantedRow {
 interface Effort {
   /** Of the rows that were wanted at the last layout. */
   keys: string[];
+  arrangement?: string;
   sizes?: string;
   wasInView?: boolean;
   jumpsLeft: number;
@@ -25,10 +26,14 @@ interface Effort {
 
 /**
  * Brings the first of the wanted rows into view, and keeps it there as an editor grows or the keyboard rises,
- * until the user scrolls it away. Answers what to call after each layout. FlashList's `scrollToIndex` draws five
- * screens on its way; this jumps to the row's estimated place and corrects from there.
+ * until the user scrolls it away or asks for another arrangement. Answers what to call after each layout.
+ * FlashList's `scrollToIndex` draws five screens on its way; this jumps to the row's estimated place and corrects.
  */
-export function useRowInView(scroller: RefObject<Scroller | null>, wanted: readonly WantedRow[]): () => void {
+export function useRowInView(
+  scroller: RefObject<Scroller | null>,
+  wanted: readonly WantedRow[],
+  arrangement: string,
+): () => void {
   const effortRef = useRef<Effort>({ keys: [], jumpsLeft: 0 });
 
   const step = () => {
@@ -42,6 +47,8 @@ export function useRowInView(scroller: RefObject<Scroller | null>, wanted: reado
     const { top: now, height: room } = list.inView();
     if (!room) return;
 
+    if (arrangement !== effort.arrangement)
+      Object.assign(effort, { arrangement, wasInView: false, jumpsLeft: 0 });
     const { top, height } = row;
     const sizes = `${first.index} ${height} ${room}`;
     const isSameRow = first.key === effort.keys[0];
