@@ -19,7 +19,7 @@ export interface Scroller {
 export interface VirtualListProps<Item> {
   ref: Ref<Scroller>;
   items: readonly Item[];
-  keyOf(item: Item): string;
+  keyOf(item: Item): number;
   /** A phone reuses a row for another item of the same type. */
   typeOf(item: Item): string;
   renderItem(info: { item: Item }): ReactElement;
@@ -75,7 +75,7 @@ export function VirtualList<Item>({
       {...props}
       ref={list}
       data={painted ? items : items.slice(0, SCREENFUL)}
-      keyExtractor={keyOf}
+      keyExtractor={(item) => String(keyOf(item))}
       getItemType={typeOf}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

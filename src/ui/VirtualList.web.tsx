@@ -60,7 +60,7 @@ export function VirtualList<Item>({
   // what was typed next would run as shortcuts.
   const [focusedKey, setFocusedKey] = useState<unknown>();
   const rangeExtractor = useMemo(() => {
-    const kept = focusedKey ? items.findIndex((item) => keyOf(item) === focusedKey) + 1 : 0;
+    const kept = focusedKey === undefined ? 0 : items.findIndex((item) => keyOf(item) === focusedKey) + 1;
     return (range: Range) => {
       const near = defaultRangeExtractor(range);
       return kept && !near.includes(kept) ? [...near, kept].sort((one, other) => one - other) : near;

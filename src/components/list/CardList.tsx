@@ -7,7 +7,7 @@ import { TOAST_ROOM } from '../../ui/ToastBar';
 import { type Scroller, VirtualList } from '../../ui/VirtualList';
 import { Box } from '../../ui/plain';
 import { closeSwipedRow } from '../swipe/swipedRow';
-import type { ListItem } from './listItems';
+import { type ListItem, keyOfItem } from './listItems';
 
 /** For a list whose position is followed from outside, and whose rows can arrive above those in view. */
 export interface Following<Line> {
@@ -31,7 +31,6 @@ interface Props<Line> {
   ref?: RefObject<Scroller | null>;
 }
 
-const keyOf = ({ section, line }: ListItem<{ id: number }>) => `${section.key} ${line?.id}`;
 const typeOf = ({ line }: ListItem<unknown>) => (line ? 'line' : 'title');
 
 const plainTitle = ({ title, lines }: Section<unknown>) => (
@@ -86,7 +85,7 @@ export function CardList<Line extends { id: number }>({
     <VirtualList
       ref={scroller}
       items={items}
-      keyOf={keyOf}
+      keyOf={keyOfItem}
       typeOf={typeOf}
       renderItem={renderItem}
       header={<Box style={styles.header}>{header}</Box>}

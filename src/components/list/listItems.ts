@@ -6,6 +6,16 @@ export interface ListItem<Line> {
   line: Line | null;
 }
 
+const sectionNumbers = new Map<string, number>();
+const IDS_IN_SECTION = 2 ** 32;
+
+/** A task can be in several sections. A browser's list looks up every item's key, and numbers are quicker than text. */
+export function keyOfItem({ section, line }: ListItem<{ id: number }>): number {
+  let number = sectionNumbers.get(section.key);
+  if (number === undefined) sectionNumbers.set(section.key, (number = sectionNumbers.size));
+  return number * IDS_IN_SECTION + (line ? line.id : IDS_IN_SECTION / 2);
+}
+
 export function listItems<Line>(sections: readonly Section<Line>[], isFolded?: (key: string) => boolean) {
   const items: ListItem<Line>[] = [];
   for (const section of sections) {
