@@ -94,7 +94,7 @@ export function VirtualList<Item>({
     ref,
     () => ({
       rowAt(index) {
-        const row = index < 0 ? undefined : list.measurementsCache[index + 1];
+        const row = list.measurementsCache[index + 1];
         return row && { top: row.start, height: row.size };
       },
       inView: () => ({ top: list.scrollOffset ?? 0, height: list.scrollRect?.height ?? 0 }),
@@ -114,7 +114,6 @@ export function VirtualList<Item>({
   };
 
   const rows = list.getVirtualItems();
-  const above = rows[0]?.start ?? 0;
   return (
     <div
       ref={frame}
@@ -126,14 +125,15 @@ export function VirtualList<Item>({
         onScroll();
       }}
     >
-      <div style={{ marginTop: above, minHeight: list.getTotalSize() - above }}>
+      <div style={{ display: 'flow-root', minHeight: list.getTotalSize() }}>
         {rows.map(({ key, index, start }, place) => (
           <div
             key={key}
             ref={list.measureElement}
             data-index={index}
             className="box"
-            style={{ marginTop: start - (rows[place - 1]?.end ?? above) || undefined }}
+            // The margin stands for the rows before it that are not drawn.
+            style={{ marginTop: start - (rows[place - 1]?.end ?? 0) || undefined }}
             onFocus={() => setFocusedKey(key)}
           >
             {key === 'header' ? (

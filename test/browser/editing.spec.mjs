@@ -82,7 +82,7 @@ test('a row that is dragged aside and back is closed, and takes the next tap', a
   await expectFile(app.folder).toBe('x 2030-01-14 One\n');
 });
 
-test('a swiped row closes for a mouse drag on Delete, Escape, a search and selecting', async ({ launch }) => {
+test('Escape, a search and selecting close a swipe; a drag on Delete is no press', async ({ launch }) => {
   const app = await launch('One\nTwo\n');
   await app.rowsReady();
   const leftEdge = async () => (await app.box('One').boundingBox()).x;

@@ -23,9 +23,9 @@ import { Box } from '../../ui/plain';
 import { shieldTaps } from '../../ui/underTheFinger';
 import { Ring } from '../Ring';
 import { Swipe } from '../swipe/Swipe';
+import { unlessSwiping } from '../swipe/swipedRow';
 import { ROW, TaskBody } from './TaskBody';
 import { type RowAction, useRowActions } from './rowActions';
-import { unlessSwiping } from '../swipe/swipedRow';
 
 interface Props {
   line: TaskLine;
